@@ -1,0 +1,25 @@
+from sqlalchemy import select
+
+from dev.server.seed.accounts import seed_accounts
+from dev.server.seed.context import SeedContext
+from dev.server.seed.project_tasks import seed_tasks
+from dev.server.seed.projects import seed_projects
+from redloop.models.accounts import Company
+from redloop.runtime import Runtime
+
+# In dependency order.
+SEED_FUNCTIONS = [
+    seed_tasks,
+]
+
+
+def seed_database(runtime: Runtime) -> None:
+    """Fill an empty database in one transaction; leave any other unchanged."""
+    with runtime.session_factory.begin() as session:
+        if session.scalar(select(Company.id).limit(1)):
+            return
+        users = seed_accounts(session)
+        context = SeedContext(runtime, session, users, seed_projects(session, users))
+        for seed_feature in SEED_FUNCTIONS:
+            seed_feature(context)
+            session.flush()

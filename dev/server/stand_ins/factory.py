@@ -1,0 +1,16 @@
+from dev.server.switches import Switches
+from redloop.integrations.factory import create_integrations
+from redloop.integrations.protocols import Integrations
+from redloop.settings import Settings
+
+
+def create_dev_integrations(settings: Settings, switches: Switches) -> Integrations:
+    """Use the real adapter of each service whose address is set, and a stand-in for the rest."""
+    configured = create_integrations(settings)
+    return Integrations(
+        mailer=configured.mailer,
+        transcriber=configured.transcriber,
+        language_model=configured.language_model,
+        web_search=configured.web_search,
+        page_reader=configured.page_reader,
+    )

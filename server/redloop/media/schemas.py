@@ -1,0 +1,13 @@
+from uuid import UUID
+
+from redloop.models.media import MediaKind
+from redloop.wire import WireModel
+
+
+class MediaFileRecord(WireModel):
+    id: UUID
+    kind: MediaKind
+
+
+class MediaReceipt(WireModel):
+    remote_key: UUID

@@ -1,0 +1,26 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from redloop.models.base import Entity
+
+
+class AuthorizationCode(Entity):
+    __tablename__ = "authorization_codes"
+
+    code_hash: Mapped[str] = mapped_column(unique=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    code_challenge: Mapped[str]
+    redirect_uri: Mapped[str]
+    expires_at: Mapped[datetime]
+
+
+class UserSession(Entity):
+    """One sign-in. Deleting the row revokes all of its tokens."""
+
+    __tablename__ = "user_sessions"
+
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    refresh_generation: Mapped[int] = mapped_column(default=0)

@@ -1,0 +1,16 @@
+from uuid import UUID
+
+from redloop.models.plans import SheetKind
+from redloop.wire import WireModel
+
+
+class SheetRecord(WireModel):
+    id: UUID
+    sheet_number: str
+    title: str
+    kind: SheetKind
+    revision_id: UUID
+    image_url: str
+    width: int
+    height: int
+    tile_size: int

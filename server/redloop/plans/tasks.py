@@ -1,0 +1,3 @@
+from redloop.jobs.service import JobHandler
+
+JOB_HANDLERS: dict[str, JobHandler] = {}
