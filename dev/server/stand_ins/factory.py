@@ -1,3 +1,4 @@
+from dev.server.stand_ins.language_model import ScriptedLanguageModel
 from dev.server.switches import Switches
 from redloop.integrations.factory import create_integrations
 from redloop.integrations.protocols import Integrations
@@ -10,7 +11,7 @@ def create_dev_integrations(settings: Settings, switches: Switches) -> Integrati
     return Integrations(
         mailer=configured.mailer,
         transcriber=configured.transcriber,
-        language_model=configured.language_model,
+        language_model=configured.language_model or ScriptedLanguageModel(switches),
         web_search=configured.web_search,
         page_reader=configured.page_reader,
     )

@@ -1,7 +1,18 @@
+from redloop.integrations.language_model import OpenAiCompatibleModel
 from redloop.integrations.protocols import Integrations
 from redloop.settings import Settings
 
 
 def create_integrations(settings: Settings) -> Integrations:
     """Create the adapter of each service whose address is set."""
-    return Integrations()
+    return Integrations(
+        language_model=create_language_model(settings),
+    )
+
+
+def create_language_model(settings: Settings) -> OpenAiCompatibleModel | None:
+    if settings.language_model_url is None:
+        return None
+    return OpenAiCompatibleModel(
+        settings.language_model_url, settings.language_model_name, settings.language_model_api_key
+    )
