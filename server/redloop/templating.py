@@ -1,4 +1,14 @@
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
+
+
+def format_local_time(timestamp: datetime, time_zone: str) -> str:
+    """Format as "Jan 8, 2027, 8:05 AM MST"."""
+    local = timestamp.astimezone(ZoneInfo(time_zone))
+    return f"{local:%b} {local.day}, {local.year}, {local.hour % 12 or 12}:{local:%M %p %Z}"
+
 
 template_environment = Environment(
     loader=PackageLoader("redloop"),
@@ -7,6 +17,7 @@ template_environment = Environment(
     trim_blocks=True,
     lstrip_blocks=True,
 )
+template_environment.filters["local_time"] = format_local_time
 
 
 def render_template(template_name: str, **context: object) -> str:

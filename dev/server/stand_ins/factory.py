@@ -1,3 +1,4 @@
+from dev.server.stand_ins.file_mailer import FileMailer
 from dev.server.stand_ins.language_model import ScriptedLanguageModel
 from dev.server.switches import Switches
 from redloop.integrations.factory import create_integrations
@@ -9,7 +10,7 @@ def create_dev_integrations(settings: Settings, switches: Switches) -> Integrati
     """Use the real adapter of each service whose address is set, and a stand-in for the rest."""
     configured = create_integrations(settings)
     return Integrations(
-        mailer=configured.mailer,
+        mailer=configured.mailer or FileMailer(settings.media_directory.parent / "mail"),
         transcriber=configured.transcriber,
         language_model=configured.language_model or ScriptedLanguageModel(switches),
         web_search=configured.web_search,

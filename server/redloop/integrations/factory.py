@@ -1,11 +1,13 @@
 from redloop.integrations.language_model import OpenAiCompatibleModel
 from redloop.integrations.protocols import Integrations
+from redloop.integrations.smtp import SmtpMailer
 from redloop.settings import Settings
 
 
 def create_integrations(settings: Settings) -> Integrations:
     """Create the adapter of each service whose address is set."""
     return Integrations(
+        mailer=SmtpMailer(settings) if settings.smtp_host else None,
         language_model=create_language_model(settings),
     )
 

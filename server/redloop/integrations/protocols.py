@@ -13,6 +13,14 @@ class IntegrationError(Exception):
     """A configured external service failed or gave an unusable response."""
 
 
+class RecipientsRefusedError(IntegrationError):
+    """The mail server refused every recipient."""
+
+
+class DeliveryUnknownError(IntegrationError):
+    """The mail server may have accepted the message, but that was not confirmed."""
+
+
 class Mailer(Protocol):
     async def send_message(self, message: EmailMessage) -> list[str]:
         """Return the refused recipients. Raise IntegrationError if no recipient was accepted."""
