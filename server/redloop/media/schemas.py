@@ -9,5 +9,13 @@ class MediaFileRecord(WireModel):
     kind: MediaKind
 
 
+class MediaUploadFields(WireModel):
+    """The text fields of the multipart body."""
+
+    id: UUID
+    project_id: UUID
+    kind: MediaKind
+
+
 class MediaReceipt(WireModel):
     remote_key: UUID

@@ -20,5 +20,6 @@ class MediaFile(ProjectEntity):
 
     uploader_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     kind: Mapped[MediaKind]
+    content_type: Mapped[str]
     byte_size: Mapped[int]
     sha256: Mapped[str]

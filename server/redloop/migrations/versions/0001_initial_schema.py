@@ -157,6 +157,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Enum("photo", "audio", name="mediakind"), nullable=False),
+        sa.Column("content_type", sa.Text(), nullable=False),
         sa.Column("byte_size", sa.Integer(), nullable=False),
         sa.Column("sha256", sa.Text(), nullable=False),
         sa.Column("project_id", sa.Uuid(), nullable=False),
