@@ -17,8 +17,13 @@ class SheetRevision(ProjectEntity):
 
     __tablename__ = "sheet_revisions"
 
+    # Identifies the stored PDF; see redloop.plans.storage.
+    source_id: Mapped[UUID]
+    page_index: Mapped[int]
     width: Mapped[int]
     height: Mapped[int]
+    # Empty for a scan.
+    text: Mapped[str]
 
 
 class PlanSheet(ProjectEntity):

@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from redloop.models.plans import SheetKind
-from redloop.wire import WireModel
+from redloop.wire import RequiredShortText, ShortText, WireModel
 
 
 class SheetRecord(WireModel):
@@ -14,3 +14,9 @@ class SheetRecord(WireModel):
     width: int
     height: int
     tile_size: int
+
+
+class SheetDetails(WireModel):
+    sheet_number: RequiredShortText
+    title: ShortText
+    kind: SheetKind
