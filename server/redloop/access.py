@@ -20,6 +20,7 @@ CompanyEntityT = TypeVar("CompanyEntityT", bound=CompanyEntity)
 ProjectEntityT = TypeVar("ProjectEntityT", bound=ProjectEntity)
 
 SUPERVISOR_ROLES = (UserRole.LEAD, UserRole.PM, UserRole.ADMIN)
+MANAGER_ROLES = (UserRole.PM, UserRole.ADMIN)
 
 
 @dataclass(frozen=True)

@@ -17,6 +17,8 @@ from redloop.integrations.protocols import Integrations
 from redloop.limits import MAX_JSON_BODY_BYTES
 from redloop.markers.router import router as markers_router
 from redloop.media.router import router as media_router
+from redloop.office.middleware import OfficeGuardMiddleware
+from redloop.office.router import router as office_router
 from redloop.plans.router import router as plans_router
 from redloop.project_tasks.router import router as project_tasks_router
 from redloop.projects.router import router as projects_router
@@ -34,6 +36,7 @@ ROUTERS = (
     health_router,
     markers_router,
     media_router,
+    office_router,
     plans_router,
     project_tasks_router,
     projects_router,
@@ -48,6 +51,7 @@ ROUTERS = (
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app = create_api()
     app.state.runtime = create_runtime(settings, integrations)
+    app.add_middleware(OfficeGuardMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.mount("/static", StaticFiles(packages=[("redloop", "static")]), name="static")
     register_error_handlers(app)

@@ -1,13 +1,14 @@
-"""Turns every refusal into a `{code, detail}` response."""
+"""Turns every refusal into a `{code, detail}` response, or into an error page."""
 
 import structlog
-from fastapi import FastAPI, Request
+from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
 from starlette.exceptions import HTTPException
 
 from redloop.errors import ErrorCode, ServiceError
+from redloop.html_responses import is_page_path, render_error_page
 from redloop.wire import ErrorBody, remove_unstorable_characters
 
 MAX_REPORTED_ERROR_COUNT = 5
@@ -27,28 +28,38 @@ def build_error_response(code: ErrorCode, detail: str) -> JSONResponse:
 
 
 def register_error_handlers(app: FastAPI) -> None:
-    @app.exception_handler(ServiceError)
-    async def handle_service_error(_request: Request, error: ServiceError) -> JSONResponse:
-        return build_error_response(error.code, error.detail)
+    app.exception_handler(ServiceError)(handle_service_error)
+    app.exception_handler(RequestValidationError)(handle_validation_error)
+    app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(OperationalError)(handle_database_error)
 
-    @app.exception_handler(RequestValidationError)
-    async def handle_validation_error(
-        _request: Request, error: RequestValidationError
-    ) -> JSONResponse:
-        messages = [
-            f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}"
-            for field_error in error.errors()[:MAX_REPORTED_ERROR_COUNT]
-        ]
-        return build_error_response(ErrorCode.VALIDATION_FAILED, "; ".join(messages))
 
-    @app.exception_handler(HTTPException)
-    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.REQUEST_MALFORMED)
-        response = build_error_response(code, error.detail)
-        response.headers.update(error.headers or {})
-        return response
+async def handle_service_error(request: Request, error: ServiceError) -> Response:
+    return _build_refusal(request, error.code, error.detail)
 
-    @app.exception_handler(OperationalError)
-    async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("database_unavailable", exc_info=error)
-        return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable")
+
+async def handle_validation_error(request: Request, error: RequestValidationError) -> Response:
+    messages = [
+        f"{'.'.join(map(str, field_error['loc']))}: {field_error['msg']}"
+        for field_error in error.errors()[:MAX_REPORTED_ERROR_COUNT]
+    ]
+    return _build_refusal(request, ErrorCode.VALIDATION_FAILED, "; ".join(messages))
+
+
+async def handle_http_error(request: Request, error: HTTPException) -> Response:
+    code = ERROR_CODES_BY_STATUS.get(error.status_code, ErrorCode.REQUEST_MALFORMED)
+    response = _build_refusal(request, code, error.detail)
+    response.headers.update(error.headers or {})
+    return response
+
+
+async def handle_database_error(request: Request, error: OperationalError) -> Response:
+    logger.error("database_unavailable", exc_info=error)
+    return _build_refusal(request, ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable")
+
+
+def _build_refusal(request: Request, code: ErrorCode, detail: str) -> Response:
+    path = request.scope["path"]
+    if is_page_path(path):
+        return render_error_page(path, code)
+    return build_error_response(code, detail)

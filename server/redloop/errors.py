@@ -22,6 +22,7 @@ class ErrorCode(StrEnum):
 
     COMPANY_FORBIDDEN = "company_forbidden", 403
     COMPANY_INACTIVE = "company_inactive", 403
+    ORIGIN_FORBIDDEN = "origin_forbidden", 403
     PROJECT_FORBIDDEN = "project_forbidden", 403
     ROLE_FORBIDDEN = "role_forbidden", 403
 
@@ -31,12 +32,14 @@ class ErrorCode(StrEnum):
     EMAIL_CONFLICT = "email_conflict", 409
     ID_CONFLICT = "id_conflict", 409
     LABEL_CONFLICT = "label_conflict", 409
+    LAST_ADMIN_REQUIRED = "last_admin_required", 409
     MEDIA_PENDING = "media_pending", 409
     PM_MISSING = "pm_missing", 409
     REPORT_READ_ONLY = "report_read_only", 409
     STATUS_CONFLICT = "status_conflict", 409
     VERSION_CONFLICT = "version_conflict", 409
 
+    LINK_EXPIRED = "link_expired", 410
     RECORD_DELETED = "record_deleted", 410
     BODY_TOO_LARGE = "body_too_large", 413
 

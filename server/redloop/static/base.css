@@ -45,19 +45,43 @@ a { color: var(--accent-text); }
 
 input, select, textarea { min-height: 48px; padding: 10px 14px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
 
+input:is([type='checkbox'], [type='radio']) { flex: none; width: 24px; height: 24px; min-height: 0; margin: 0; accent-color: var(--accent); }
+
+::file-selector-button { margin-right: 12px; padding: 6px 12px; border: 0; border-radius: 8px; background: var(--surface-inset); color: inherit; font: inherit; font-weight: 600; cursor: pointer; }
+
+textarea { resize: vertical; }
+
+strong { font-weight: 600; }
+
+[aria-invalid] { border-color: var(--warning); }
+
 .stack { display: grid; gap: 16px; }
 
 .card { padding: 20px; border: 1px solid var(--border); border-radius: 16px; background: var(--surface); }
 
-.field { display: grid; gap: 6px; }
+.field { display: grid; grid-template-columns: minmax(0, 1fr); gap: 6px; }
 
 .label { color: var(--text-subtle); font-size: 12px; font-weight: 600; letter-spacing: 0.8px; text-transform: uppercase; }
 
 .subtle { color: var(--text-subtle); font-size: 14px; }
 
-.notice { padding: 12px 14px; border-radius: 12px; background: var(--warning-fill); color: var(--warning); font-weight: 600; }
+.field-error { color: var(--warning); font-size: 14px; font-weight: 600; }
+
+.icon { flex: none; width: 20px; height: 20px; fill: none; stroke: currentcolor; stroke-width: 1.7; stroke-linecap: round; stroke-linejoin: round; }
+
+.text-link { justify-self: center; padding: 12px; font-weight: 600; }
+
+.notice { display: flex; align-items: center; gap: 10px; padding: 12px 14px; border-radius: 12px; background: var(--warning-fill); color: var(--warning); font-weight: 600; }
+
+.notice.success { background: var(--success-fill); color: var(--success); }
+
+.notice.info { background: var(--info-fill); color: var(--info); }
 
 .button { display: inline-flex; align-items: center; justify-content: center; gap: 8px; min-height: 48px; padding: 0 18px; border: 0; border-radius: 14px; background: var(--surface-inset); color: var(--text); font: inherit; font-weight: 600; text-decoration: none; cursor: pointer; }
+
+.button:hover { filter: brightness(0.94); }
+
+.button:disabled { opacity: 0.5; cursor: not-allowed; }
 
 .button:active { opacity: 0.7; }
 

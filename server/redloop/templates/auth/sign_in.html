@@ -1,21 +1,14 @@
 {% extends "auth/layout.html" %}
+{% from "macros/fields.html" import render_form_error, render_input with context %}
 {% block title %}Sign in{% endblock %}
 {% block content %}
-  {% if error_message %}
-    <p class="notice" role="alert">{{ error_message }}</p>
-  {% endif %}
+  {{ render_form_error() }}
   <form method="post" class="stack">
-    {% block hidden_fields %}{% endblock %}
-    <label class="field">
-      <span class="label">Work email</span>
-      <input type="email" name="email" value="{{ email }}" autocomplete="username" autocapitalize="none" maxlength="200" required>
-    </label>
-    <label class="field">
-      <span class="label">Password</span>
-      <input type="password" name="password" autocomplete="current-password" required>
-    </label>
+    {{ render_input("email", "Work email", type="email", autocomplete="username", autocapitalize="none") }}
+    {{ render_input("password", "Password", type="password", autocomplete="current-password") }}
     <button class="button primary">Sign in</button>
   </form>
+  <a class="text-link" href="/auth/forgot-password">Forgot password</a>
 {% endblock %}
 {% block footer %}
   <p class="subtle">No account? Ask your office to add you.</p>

@@ -1,0 +1,21 @@
+from fastapi import APIRouter, Response
+from fastapi.responses import RedirectResponse
+
+from redloop.html_responses import OFFICE_PATH
+from redloop.office.projects import router as projects_router
+from redloop.office.sign_in import router as sign_in_router
+
+# Their paths are relative to OFFICE_PATH.
+PAGE_ROUTERS = (
+    projects_router,
+    sign_in_router,
+)
+
+router = APIRouter(prefix=OFFICE_PATH, include_in_schema=False)
+for page_router in PAGE_ROUTERS:
+    router.include_router(page_router)
+
+
+@router.get("")
+async def redirect_to_projects() -> Response:
+    return RedirectResponse("/office/projects", status_code=303)
