@@ -2,6 +2,8 @@ from sqlalchemy import select
 
 from dev.server.seed.accounts import seed_accounts
 from dev.server.seed.context import SeedContext
+from dev.server.seed.markers import seed_markers
+from dev.server.seed.plans import seed_plans
 from dev.server.seed.project_tasks import seed_tasks
 from dev.server.seed.projects import seed_projects
 from redloop.models.accounts import Company
@@ -9,6 +11,8 @@ from redloop.runtime import Runtime
 
 # In dependency order.
 SEED_FUNCTIONS = [
+    seed_plans,
+    seed_markers,
     seed_tasks,
 ]
 

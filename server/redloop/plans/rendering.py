@@ -2,6 +2,7 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing
+from io import BytesIO
 from math import ceil
 from pathlib import Path
 from uuid import UUID, uuid4
@@ -9,6 +10,7 @@ from uuid import UUID, uuid4
 import pypdfium2 as pdfium
 from PIL import Image
 
+from redloop.media.storage import write_file_atomically_sync
 from redloop.models.plans import SheetRevision
 from redloop.plans import storage
 from redloop.plans.pdf import POINTS_PER_INCH, open_pdf
@@ -98,6 +100,7 @@ def _scale_size(size: tuple[float, float], scale: float) -> tuple[int, int]:
 
 
 def _write_image(image: Image.Image, path: Path) -> None:
-    path.parent.mkdir(parents=True, exist_ok=True)
+    output = BytesIO()
     # In lossless mode `method` and `quality` set the effort. These give a third of a PNG's size.
-    image.save(path, "WEBP", lossless=True, method=1, quality=0)
+    image.save(output, "WEBP", lossless=True, method=1, quality=0)
+    write_file_atomically_sync(path, output.getvalue())
