@@ -126,11 +126,18 @@ def load_referenced_record(
     session: Session, project_id: UUID, model: type[ProjectEntityT], record_id: UUID
 ) -> ProjectEntityT:
     """Load a record that a request body names; it must belong to the authorized `project_id`."""
+    record = load_referenced_record_or_tombstone(session, project_id, model, record_id)
+    _require_not_deleted(record)
+    return record
+
+
+def load_referenced_record_or_tombstone(
+    session: Session, project_id: UUID, model: type[ProjectEntityT], record_id: UUID
+) -> ProjectEntityT:
     record = _load_record(session, model, record_id)
     if record.project_id != project_id:
         detail = f"{model.__name__} id={record_id} is not in project_id={project_id}"
         raise ServiceError(ErrorCode.PROJECT_FORBIDDEN, detail)
-    _require_not_deleted(record)
     return record
 
 

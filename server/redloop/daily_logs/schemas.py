@@ -1,7 +1,10 @@
 import datetime
 from uuid import UUID
 
-from redloop.wire import WireModel
+from pydantic import Field
+
+from redloop.limits import MAX_CREW_COUNT
+from redloop.wire import LongText, PhotoKeys, ShortText, WireModel
 
 
 class DailyLogRecord(WireModel):
@@ -13,3 +16,15 @@ class DailyLogRecord(WireModel):
     crew_count: int
     notes: str
     photo_keys: list[UUID]
+
+
+class DailyLogContent(WireModel):
+    date: datetime.date
+    weather: ShortText
+    crew_count: int = Field(ge=0, le=MAX_CREW_COUNT)
+    notes: LongText
+    photo_keys: PhotoKeys
+
+
+class DailyLogInput(DailyLogContent):
+    id: UUID

@@ -35,7 +35,7 @@ class EmailAttachment:
 
 @dataclass(frozen=True)
 class EmailContent:
-    """Holds no database state, so a message is built after the transaction has ended."""
+    """Fully loaded, so that the message can be built after the transaction has ended."""
 
     branding: CompanyBranding
     subject: str

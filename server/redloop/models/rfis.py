@@ -21,6 +21,12 @@ class EmailStatus(StrEnum):
     FAILED = auto()
 
 
+class EmailFailure(StrEnum):
+    NOT_SENT = auto()
+    RECIPIENTS_REFUSED = auto()
+    MAY_HAVE_BEEN_SENT = auto()
+
+
 class Rfi(ProjectEntity):
     __tablename__ = "rfis"
     __table_args__ = (create_pull_index(), UniqueConstraint("project_id", "number"))
@@ -34,6 +40,12 @@ class Rfi(ProjectEntity):
     sheet_id: Mapped[UUID | None] = mapped_column(ForeignKey("plan_sheets.id"))
     x: Mapped[float | None]
     y: Mapped[float | None]
+    # The sheet as the author saw it; a later revision does not change these.
+    sheet_revision_id: Mapped[UUID | None] = mapped_column(ForeignKey("sheet_revisions.id"))
+    sheet_number: Mapped[str | None]
+    sheet_width: Mapped[int | None]
+    sheet_height: Mapped[int | None]
+    sheet_tile_size: Mapped[int | None]
     snapshot_url: Mapped[str | None]
     author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     author_name: Mapped[str] = map_user_name(author_id)
@@ -58,9 +70,12 @@ class RfiEmail(ProjectEntity):
     __table_args__ = (create_pull_index(),)
 
     rfi_id: Mapped[UUID] = mapped_column(ForeignKey("rfis.id"), index=True)
+    # The thread at the time of the request, which is the one that the sender previewed.
+    response_ids: Mapped[list[UUID]] = mapped_column(default=list)
     recipients: Mapped[list[str]]
     refused_recipients: Mapped[list[str]] = mapped_column(default=list)
     status: Mapped[EmailStatus] = mapped_column(default=EmailStatus.QUEUED)
+    failure: Mapped[EmailFailure | None]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     user_name: Mapped[str] = map_user_name(user_id)
     sent_at: Mapped[datetime | None]

@@ -1,3 +1,99 @@
-from fastapi import APIRouter
+from uuid import UUID
+
+from fastapi import APIRouter, Response
+
+from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession, OperationId
+from redloop.media.responses import IMMUTABLE_FILE_HEADERS
+from redloop.rfis import email_service, service
+from redloop.rfis.schemas import (
+    RfiEmailInput,
+    RfiEmailPreview,
+    RfiEmailRecord,
+    RfiInput,
+    RfiResponseInput,
+    RfiStatusInput,
+)
+from redloop.rfis.snapshots import load_rfi_snapshot
+from redloop.sync.idempotency import OperationReceipt, claim_operation
 
 router = APIRouter(tags=["rfis"])
+
+
+@router.post("/projects/{project_id}/rfis")
+def create_rfi(
+    project_id: UUID,
+    rfi: RfiInput,
+    operation_id: OperationId,
+    session: DatabaseSession,
+    actor: CurrentActor,
+) -> OperationReceipt:
+    if claim_operation(session, actor, operation_id):
+        service.create_rfi(session, actor, project_id, rfi)
+    return OperationReceipt(operation_id=operation_id)
+
+
+@router.put("/rfis/{rfi_id}/status")
+def set_rfi_status(
+    rfi_id: UUID,
+    change: RfiStatusInput,
+    operation_id: OperationId,
+    session: DatabaseSession,
+    actor: CurrentActor,
+) -> OperationReceipt:
+    if claim_operation(session, actor, operation_id):
+        service.set_rfi_status(session, actor, rfi_id, change.status)
+    return OperationReceipt(operation_id=operation_id)
+
+
+@router.post("/rfis/{rfi_id}/responses")
+def add_rfi_response(
+    rfi_id: UUID,
+    response: RfiResponseInput,
+    operation_id: OperationId,
+    session: DatabaseSession,
+    actor: CurrentActor,
+) -> OperationReceipt:
+    if claim_operation(session, actor, operation_id):
+        service.add_rfi_response(session, actor, rfi_id, response)
+    return OperationReceipt(operation_id=operation_id)
+
+
+@router.delete("/rfi-responses/{response_id}")
+def delete_rfi_response(
+    response_id: UUID, operation_id: OperationId, session: DatabaseSession, actor: CurrentActor
+) -> OperationReceipt:
+    if claim_operation(session, actor, operation_id):
+        service.delete_rfi_response(session, actor, response_id)
+    return OperationReceipt(operation_id=operation_id)
+
+
+@router.get("/rfis/{rfi_id}/snapshot", response_class=Response)
+def get_rfi_snapshot(
+    rfi_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: CurrentActor
+) -> Response:
+    """A PNG of the sheet revision that the author saw, with a pin at the center."""
+    snapshot_png = load_rfi_snapshot(session, runtime.settings, actor, rfi_id)
+    return Response(snapshot_png, media_type="image/png", headers=IMMUTABLE_FILE_HEADERS)
+
+
+@router.get("/rfis/{rfi_id}/email-preview")
+def get_rfi_email_preview(
+    rfi_id: UUID, runtime: CurrentRuntime, actor: CurrentActor
+) -> RfiEmailPreview:
+    """The message as it is sent, with images as data URLs. `media_pending` while photos upload."""
+    return email_service.build_email_preview(runtime, actor, rfi_id)
+
+
+@router.post("/rfis/{rfi_id}/email")
+def send_rfi_email(
+    rfi_id: UUID,
+    email: RfiEmailInput,
+    operation_id: OperationId,
+    runtime: CurrentRuntime,
+    session: DatabaseSession,
+    actor: CurrentActor,
+) -> RfiEmailRecord:
+    """The email's id is the Idempotency-Key. A replay returns its current status."""
+    if claim_operation(session, actor, operation_id):
+        email_service.queue_email(session, runtime, actor, rfi_id, operation_id, email)
+    return email_service.load_email_record(session, actor, operation_id)

@@ -1,11 +1,25 @@
 from datetime import datetime
+from typing import Self
 from uuid import UUID
 
-from redloop.models.rfis import EmailStatus, RfiStatus
-from redloop.wire import WireModel
+from pydantic import Field, model_validator
+
+from redloop.emails.recipients import RecipientList
+from redloop.models.rfis import EmailFailure, EmailStatus, RfiStatus
+from redloop.wire import (
+    LongText,
+    PhotoKeys,
+    RequiredLongText,
+    RequiredShortText,
+    SheetFraction,
+    Timestamp,
+    WireModel,
+)
 
 
 class RfiRecord(WireModel):
+    """The `sheet` fields describe the revision that the author saw, and never change."""
+
     id: UUID
     number: int
     subject: str
@@ -13,6 +27,11 @@ class RfiRecord(WireModel):
     status: RfiStatus
     marker_id: UUID | None
     sheet_id: UUID | None
+    sheet_revision_id: UUID | None
+    sheet_number: str | None
+    sheet_width: int | None
+    sheet_height: int | None
+    sheet_tile_size: int | None
     x: float | None
     y: float | None
     snapshot_url: str | None
@@ -38,7 +57,63 @@ class RfiEmailRecord(WireModel):
     recipients: list[str]
     refused_recipients: list[str]
     status: EmailStatus
+    failure: EmailFailure | None
     user_id: UUID
     user_name: str
     created_at: datetime
     sent_at: datetime | None
+
+
+class RfiPosition(WireModel):
+    sheet_id: UUID
+    sheet_revision_id: UUID
+    x: SheetFraction
+    y: SheetFraction
+
+
+class RfiInput(WireModel):
+    """`position` is null only for an RFI that is raised from an unplaced marker."""
+
+    id: UUID
+    subject: RequiredShortText
+    question: RequiredLongText
+    marker_id: UUID | None
+    position: RfiPosition | None
+    raised_at: Timestamp
+
+    @model_validator(mode="after")
+    def require_position_or_marker(self) -> Self:
+        if self.position is None and self.marker_id is None:
+            raise ValueError("position and markerId are both null")
+        return self
+
+
+class RfiStatusInput(WireModel):
+    status: RfiStatus
+
+
+class RfiResponseInput(WireModel):
+    id: UUID
+    text: LongText
+    photo_keys: PhotoKeys
+    at: Timestamp
+
+    @model_validator(mode="after")
+    def require_text_or_photo(self) -> Self:
+        if not self.text and not self.photo_keys:
+            raise ValueError("text and photoKeys are both empty")
+        return self
+
+
+class RfiEmailPreview(WireModel):
+    subject: str
+    html: str
+    response_ids: list[UUID]
+
+
+class RfiEmailInput(WireModel):
+    recipients: RecipientList
+    response_ids: list[UUID] | None = Field(
+        default=None,
+        description="From the preview. If the thread has changed since, the send is refused.",
+    )

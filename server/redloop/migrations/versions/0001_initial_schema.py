@@ -72,6 +72,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_users_company_id"), "users", ["company_id"], unique=False)
     op.create_table(
+        "wiki_articles",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("body_html", sa.Text(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_vector",
+            postgresql.TSVECTOR(),
+            sa.Computed(
+                "setweight(to_tsvector('english', regexp_replace(title, '[[:punct:]]', ' ', 'g')), 'A') || setweight(to_tsvector('simple', regexp_replace(title, '[[:punct:]]', ' ', 'g')), 'A') || setweight(to_tsvector('english', regexp_replace(body_markdown, '[[:punct:]]', ' ', 'g')), 'D') || setweight(to_tsvector('simple', regexp_replace(body_markdown, '[[:punct:]]', ' ', 'g')), 'D')",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_wiki_articles_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wiki_articles")),
+    )
+    op.create_index(
+        op.f("ix_wiki_articles_company_id"), "wiki_articles", ["company_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_wiki_articles_search_vector"),
+        "wiki_articles",
+        ["search_vector"],
+        unique=False,
+        postgresql_using="gin",
+    )
+    op.create_table(
         "applied_operations",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("operation_id", sa.Uuid(), nullable=False),
@@ -452,6 +485,11 @@ def upgrade() -> None:
         sa.Column("sheet_id", sa.Uuid(), nullable=True),
         sa.Column("x", sa.Double(), nullable=True),
         sa.Column("y", sa.Double(), nullable=True),
+        sa.Column("sheet_revision_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_number", sa.Text(), nullable=True),
+        sa.Column("sheet_width", sa.Integer(), nullable=True),
+        sa.Column("sheet_height", sa.Integer(), nullable=True),
+        sa.Column("sheet_tile_size", sa.Integer(), nullable=True),
         sa.Column("snapshot_url", sa.Text(), nullable=True),
         sa.Column("author_id", sa.Uuid(), nullable=False),
         sa.Column("raised_at", sa.DateTime(timezone=True), nullable=False),
@@ -463,6 +501,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["marker_id"], ["markers.id"], name=op.f("fk_rfis_marker_id")),
         sa.ForeignKeyConstraint(["project_id"], ["projects.id"], name=op.f("fk_rfis_project_id")),
         sa.ForeignKeyConstraint(["sheet_id"], ["plan_sheets.id"], name=op.f("fk_rfis_sheet_id")),
+        sa.ForeignKeyConstraint(
+            ["sheet_revision_id"], ["sheet_revisions.id"], name=op.f("fk_rfis_sheet_revision_id")
+        ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_rfis")),
         sa.UniqueConstraint("project_id", "number", name=op.f("uq_rfis_project_id_number")),
     )
@@ -473,10 +514,16 @@ def upgrade() -> None:
         "rfi_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("rfi_id", sa.Uuid(), nullable=False),
+        sa.Column("response_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("recipients", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("refused_recipients", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column(
             "status", sa.Enum("queued", "sent", "failed", name="emailstatus"), nullable=False
+        ),
+        sa.Column(
+            "failure",
+            sa.Enum("not_sent", "recipients_refused", "may_have_been_sent", name="emailfailure"),
+            nullable=True,
         ),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
