@@ -7,6 +7,8 @@ from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from redloop.assistant.router import router as assistant_router
+from redloop.assistant.router import socket_documentation
+from redloop.assistant.socket_server import AnswerSocketServer
 from redloop.auth.router import router as auth_router
 from redloop.auth.sign_in_page import router as sign_in_page_router
 from redloop.bootstrap import create_runtime
@@ -51,6 +53,8 @@ ROUTERS = (
 def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app = create_api()
     app.state.runtime = create_runtime(settings, integrations)
+    app.state.socket_server = AnswerSocketServer(lambda: app.state.runtime)
+    app.mount("/socket.io", app.state.socket_server.asgi_app)
     app.add_middleware(OfficeGuardMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.mount("/static", StaticFiles(packages=[("redloop", "static")]), name="static")
@@ -66,6 +70,7 @@ def create_api() -> FastAPI:
         openapi_url=None,
         max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=_build_operation_id,
+        webhooks=socket_documentation,
         responses={"4XX": {"model": ErrorBody}},
     )
     for router in ROUTERS:

@@ -130,6 +130,25 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_authorization_codes_code_hash")),
     )
     op.create_table(
+        "company_memories",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.Enum("standard", "ahj_note", name="memorykind"), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["users.id"], name=op.f("fk_company_memories_author_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_company_memories_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_company_memories")),
+    )
+    op.create_index(
+        op.f("ix_company_memories_company_id"), "company_memories", ["company_id"], unique=False
+    )
+    op.create_table(
         "projects",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -159,6 +178,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_user_sessions")),
     )
     op.create_index(op.f("ix_user_sessions_user_id"), "user_sessions", ["user_id"], unique=False)
+    op.create_table(
+        "conversations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("mode", sa.Enum("standard", "advanced", name="assistantmode"), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_conversations_company_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_conversations_project_id")
+        ),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], name=op.f("fk_conversations_user_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
+    )
+    op.create_index(
+        op.f("ix_conversations_company_id"), "conversations", ["company_id"], unique=False
+    )
+    op.create_index(op.f("ix_conversations_user_id"), "conversations", ["user_id"], unique=False)
     op.create_table(
         "daily_logs",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -304,6 +347,61 @@ def upgrade() -> None:
         "site_walks",
         ["project_id", "version"],
         unique=False,
+    )
+    op.create_table(
+        "conversation_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("conversation_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("role", sa.Enum("user", "assistant", name="messagerole"), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("streaming", "done", "stopped", "failed", name="messagestatus"),
+            nullable=False,
+        ),
+        sa.Column("mode", sa.Enum("standard", "advanced", name="assistantmode"), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("thinking", sa.Text(), nullable=False),
+        sa.Column("thinking_seconds", sa.Integer(), nullable=True),
+        sa.Column(
+            "sources", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "web_search",
+            sa.Enum("not_used", "succeeded", "failed", name="websearchstatus"),
+            nullable=False,
+        ),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "(status = 'streaming') = (lease_expires_at IS NOT NULL)",
+            name=op.f("ck_conversation_messages_lease"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["conversation_id"],
+            ["conversations.id"],
+            name=op.f("fk_conversation_messages_conversation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_conversation_messages_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_conversation_messages")),
+        sa.UniqueConstraint(
+            "conversation_id",
+            "position",
+            name=op.f("uq_conversation_messages_conversation_id_position"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_conversation_messages_lease_expires_at"),
+        "conversation_messages",
+        ["lease_expires_at"],
+        unique=False,
+        postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
     )
     op.create_table(
         "plan_sheets",
