@@ -17,6 +17,7 @@ from redloop.media.storage import MediaVariant, get_media_path, write_file_atomi
 from redloop.models.media import MediaFile, MediaKind
 from redloop.runtime import Runtime
 from redloop.settings import Settings
+from redloop.walks.progress import record_file_arrival
 
 
 async def store_upload(
@@ -106,6 +107,7 @@ def _insert_media_file(
             _require_same_upload(stored_file, fields, media_file.sha256)
         else:
             session.add(media_file)
+        record_file_arrival(session, stored_file or media_file)
 
 
 def _require_same_upload(stored_file: MediaFile, fields: MediaUploadFields, digest: str) -> None:

@@ -19,6 +19,22 @@ class WalkStatus(StrEnum):
     SENT = auto()
 
 
+class ReportSendStatus(StrEnum):
+    """The latest send of a walk that is still ready. `unconfirmed` means "may have been sent"."""
+
+    SENDING = auto()
+    FAILED = auto()
+    UNCONFIRMED = auto()
+
+
+class TranscriptionStatus(StrEnum):
+    PENDING = auto()
+    DONE = auto()
+    UNREADABLE = auto()
+    # The transcriber failed or was not configured; drafting tries again.
+    DEFERRED = auto()
+
+
 class SiteWalk(ProjectEntity):
     __tablename__ = "site_walks"
     __table_args__ = (create_pull_index(),)
@@ -32,6 +48,10 @@ class SiteWalk(ProjectEntity):
     draft_failure_count: Mapped[int] = mapped_column(default=0)
     report: Mapped[JsonObject | None]
     report_version: Mapped[int] = mapped_column(default=0)
+    send_status: Mapped[ReportSendStatus | None]
+    sender_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id"))
+    recipient_name: Mapped[str | None] = map_user_name(recipient_id)
     sent_at: Mapped[datetime | None]
 
 
@@ -48,4 +68,8 @@ class WalkMedia(ProjectEntity):
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     location_tag: Mapped[str] = mapped_column(default="")
+    # Null for a photo, and for a segment whose file has not arrived.
+    transcription_status: Mapped[TranscriptionStatus | None]
     transcript: Mapped[str | None]
+    # The fields of each TranscriptSegment.
+    transcript_segments: Mapped[list[JsonObject]] = mapped_column(default=list)

@@ -331,6 +331,13 @@ def upgrade() -> None:
             "report", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=True
         ),
         sa.Column("report_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "send_status",
+            sa.Enum("sending", "failed", "unconfirmed", name="reportsendstatus"),
+            nullable=True,
+        ),
+        sa.Column("sender_id", sa.Uuid(), nullable=True),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
@@ -340,6 +347,10 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(
             ["project_id"], ["projects.id"], name=op.f("fk_site_walks_project_id")
         ),
+        sa.ForeignKeyConstraint(
+            ["recipient_id"], ["users.id"], name=op.f("fk_site_walks_recipient_id")
+        ),
+        sa.ForeignKeyConstraint(["sender_id"], ["users.id"], name=op.f("fk_site_walks_sender_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_site_walks")),
     )
     op.create_index(
@@ -469,7 +480,17 @@ def upgrade() -> None:
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lng", sa.Double(), nullable=True),
         sa.Column("location_tag", sa.Text(), nullable=False),
+        sa.Column(
+            "transcription_status",
+            sa.Enum("pending", "done", "unreadable", "deferred", name="transcriptionstatus"),
+            nullable=True,
+        ),
         sa.Column("transcript", sa.Text(), nullable=True),
+        sa.Column(
+            "transcript_segments",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("version", sa.BigInteger(), nullable=False),
         sa.Column("is_deleted", sa.Boolean(), nullable=False),

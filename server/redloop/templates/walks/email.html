@@ -1,0 +1,4 @@
+{% extends "emails/layout.html" %}
+{% block content %}
+{% include "walks/report.html" %}
+{% endblock %}
