@@ -6,6 +6,7 @@ import click
 
 from redloop.application import create_api
 from redloop.database import migrate_database
+from redloop.device_import.command import print_device_positions
 from redloop.settings import DatabaseSettings
 
 
@@ -24,3 +25,6 @@ def run_migrations() -> None:
 def print_openapi() -> None:
     """Print the API's OpenAPI document."""
     click.echo(json.dumps(create_api().openapi(), indent=2))
+
+
+cli.add_command(print_device_positions)
