@@ -2,10 +2,13 @@ from sqlalchemy import select
 
 from dev.server.seed.accounts import seed_accounts
 from dev.server.seed.context import SeedContext
+from dev.server.seed.daily_logs import seed_daily_logs
 from dev.server.seed.markers import seed_markers
 from dev.server.seed.plans import seed_plans
 from dev.server.seed.project_tasks import seed_tasks
 from dev.server.seed.projects import seed_projects
+from dev.server.seed.rfis import seed_rfis
+from dev.server.seed.wiki import seed_wiki
 from redloop.models.accounts import Company
 from redloop.runtime import Runtime
 
@@ -14,6 +17,9 @@ SEED_FUNCTIONS = [
     seed_plans,
     seed_markers,
     seed_tasks,
+    seed_rfis,
+    seed_daily_logs,
+    seed_wiki,
 ]
 
 

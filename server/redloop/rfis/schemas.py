@@ -49,6 +49,7 @@ class RfiResponseRecord(WireModel):
     user_id: UUID
     user_name: str
     at: datetime
+    created_at: datetime = Field(description="Server time, which orders responses among emails.")
 
 
 class RfiEmailRecord(WireModel):
