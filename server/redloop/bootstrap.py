@@ -4,6 +4,7 @@ from sqlalchemy.orm import sessionmaker
 
 from redloop.accounts import tasks as account_tasks
 from redloop.database import create_database_engine
+from redloop.device_import import tasks as device_import_tasks
 from redloop.integrations.protocols import Integrations
 from redloop.jobs.tasks import create_celery, register_job_tasks
 from redloop.plans import tasks as plan_tasks
@@ -15,6 +16,7 @@ from redloop.walks import tasks as walk_tasks
 
 JOB_HANDLERS = (
     account_tasks.JOB_HANDLERS
+    | device_import_tasks.JOB_HANDLERS
     | plan_tasks.JOB_HANDLERS
     | rfi_tasks.JOB_HANDLERS
     | walk_tasks.JOB_HANDLERS

@@ -10,6 +10,7 @@ import click
 
 from redloop.device_import.device_list import read_device_list
 from redloop.device_import.placement import FloorPlanPage, PlanPosition, locate_devices
+from redloop.device_import.spreadsheet import FORMULA_PREFIXES
 from redloop.errors import ServiceError
 from redloop.limits import MAX_DEVICE_LIST_BYTES
 from redloop.models.plans import SheetKind
@@ -17,7 +18,6 @@ from redloop.plans.pdf import open_pdf
 from redloop.plans.title_block import read_title_block
 
 InputFile = click.Path(exists=True, dir_okay=False, path_type=Path)
-FORMULA_PREFIXES = ("=", "+", "-", "@")
 
 
 def _parse_page_numbers(

@@ -21,6 +21,7 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 # The container of both .xls files and password-protected .xlsx files.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 CSV_DELIMITERS = ",;\t|"
+FORMULA_PREFIXES = ("=", "+", "-", "@")
 MAX_EXPANDED_BYTES = 5 * MAX_DEVICE_LIST_BYTES
 MAX_COLUMN_COUNT = 100
 MAX_WORKSHEET_ROW_COUNT = 1_048_576

@@ -36,6 +36,7 @@ def set_marker_position(
     marker.sheet_id = position.sheet_id
     marker.x = position.x
     marker.y = position.y
+    marker.is_position_imported = False
 
 
 def _require_unused_label(session: Session, project_id: UUID, label: str) -> None:

@@ -40,6 +40,8 @@ class Marker(ProjectEntity):
     sheet_id: Mapped[UUID | None] = mapped_column(ForeignKey("plan_sheets.id"))
     x: Mapped[float | None]
     y: Mapped[float | None]
+    # False once a person sets the position, which a later device import then leaves alone.
+    is_position_imported: Mapped[bool] = mapped_column(default=False)
     # Null means "Not started".
     phase: Mapped[Phase | None]
     last_rollback_event_id: Mapped[UUID | None]

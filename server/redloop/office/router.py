@@ -2,12 +2,16 @@ from fastapi import APIRouter, Response
 from fastapi.responses import RedirectResponse
 
 from redloop.html_responses import OFFICE_PATH
+from redloop.office.device_imports import router as device_imports_router
+from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
 from redloop.office.projects import router as projects_router
 from redloop.office.sign_in import router as sign_in_router
 
 # Their paths are relative to OFFICE_PATH.
 PAGE_ROUTERS = (
+    device_imports_router,
+    devices_router,
     files_router,
     projects_router,
     sign_in_router,

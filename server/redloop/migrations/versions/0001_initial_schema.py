@@ -229,6 +229,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "device_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("locating", "ready", "failed", "saved", name="deviceimportstatus"),
+            nullable=False,
+        ),
+        sa.Column(
+            "devices", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column(
+            "placements", postgresql.JSONB(none_as_null=True, astext_type=sa.Text()), nullable=False
+        ),
+        sa.Column("sheet_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_device_imports_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_imports")),
+    )
+    op.create_table(
         "media_files",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("uploader_id", sa.Uuid(), nullable=False),
@@ -518,6 +543,7 @@ def upgrade() -> None:
         sa.Column("sheet_id", sa.Uuid(), nullable=True),
         sa.Column("x", sa.Double(), nullable=True),
         sa.Column("y", sa.Double(), nullable=True),
+        sa.Column("is_position_imported", sa.Boolean(), nullable=False),
         sa.Column(
             "phase", sa.Enum("box_set", "wire_run", "trimmed", "done", name="phase"), nullable=True
         ),

@@ -1,0 +1,105 @@
+"""Writes a project's device list, with who reached each phase and when, as XLSX."""
+
+import io
+import re
+from datetime import datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from openpyxl import Workbook
+from openpyxl.cell import Cell, WriteOnlyCell
+from openpyxl.styles import Font
+from openpyxl.utils import get_column_letter
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from redloop.device_import.labels import build_label_sort_key
+from redloop.device_import.spreadsheet import FORMULA_PREFIXES
+from redloop.models.markers import Marker, MarkerEvent, Phase
+from redloop.plans.service import list_sheets
+
+PHASES = list(Phase)
+PHASE_NAMES = {phase: phase.replace("_", " ").capitalize() for phase in Phase}
+HEADERS = [
+    *("Label", "Device type", "Sheet", "Location", "Circuit", "Phase"),
+    *(f"{name} {suffix}" for name in PHASE_NAMES.values() for suffix in ("by", "on")),
+]
+COLUMN_WIDTH = 20
+NON_XML_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]")
+
+CellValue = str | datetime | None
+Advances = dict[tuple[UUID, Phase | None], tuple[str, datetime]]
+
+
+def export_device_list(session: Session, project_id: UUID, time_zone: ZoneInfo) -> bytes:
+    """`project_id` must be authorized. The importer accepts the result."""
+    sheet_numbers = {sheet.id: sheet.sheet_number for sheet in list_sheets(session, project_id)}
+    advances = _map_latest_advances(session, project_id, time_zone)
+    markers = session.scalars(select(Marker).filter_by(project_id=project_id, is_deleted=False))
+    rows = [
+        [
+            marker.label,
+            marker.device_type,
+            sheet_numbers.get(marker.sheet_id) if marker.sheet_id else None,
+            marker.location,
+            marker.circuit,
+            *_list_progress_values(marker, advances),
+        ]
+        for marker in sorted(markers, key=lambda marker: build_label_sort_key(marker.label))
+    ]
+    return _build_workbook(rows)
+
+
+def _map_latest_advances(session: Session, project_id: UUID, time_zone: ZoneInfo) -> Advances:
+    events = session.execute(
+        select(MarkerEvent.marker_id, MarkerEvent.to_phase, MarkerEvent.user_name, MarkerEvent.at)
+        .filter_by(project_id=project_id, is_superseded=False)
+        .where(MarkerEvent.from_phase.is_(None) | (MarkerEvent.from_phase < MarkerEvent.to_phase))
+        .order_by(MarkerEvent.sequence)
+    )
+    # A spreadsheet's dates have no time zone.
+    return {
+        (marker_id, phase): (user_name, at.astimezone(time_zone).replace(tzinfo=None))
+        for marker_id, phase, user_name, at in events
+    }
+
+
+def _list_progress_values(marker: Marker, advances: Advances) -> list[CellValue]:
+    """A phase that a lead stepped back from is left empty."""
+    if marker.phase is None:
+        return ["Not started"]
+    values: list[CellValue] = [PHASE_NAMES[marker.phase]]
+    for phase in PHASES[: PHASES.index(marker.phase) + 1]:
+        values.extend(advances.get((marker.id, phase), (None, None)))
+    return values
+
+
+def _build_workbook(rows: list[list[CellValue]]) -> bytes:
+    workbook = Workbook(write_only=True)
+    worksheet = workbook.create_sheet("Devices")
+    worksheet.freeze_panes = "B2"
+    worksheet.auto_filter.ref = f"A1:{get_column_letter(len(HEADERS))}{len(rows) + 1}"
+    header_cells = [WriteOnlyCell(worksheet, header) for header in HEADERS]
+    for column_number, cell in enumerate(header_cells, start=1):
+        cell.font = Font(bold=True)
+        worksheet.column_dimensions[get_column_letter(column_number)].width = COLUMN_WIDTH
+    worksheet.append(header_cells)
+    for row in rows:
+        worksheet.append([_fill_cell(WriteOnlyCell(worksheet), value) for value in row])
+    output = io.BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def _fill_cell(cell: Cell, value: CellValue) -> Cell:
+    if isinstance(value, datetime):
+        cell.value = value
+        cell.number_format = "yyyy-mm-dd h:mm AM/PM"
+    elif value:
+        cell.value = NON_XML_CHARACTERS.sub("", value)
+        # openpyxl would store text that starts with "=" as a formula.
+        cell.data_type = "s"
+        if value.startswith(FORMULA_PREFIXES):
+            # Keeps it text after someone edits the cell in Excel.
+            cell.quotePrefix = True
+    return cell

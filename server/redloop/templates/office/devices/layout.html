@@ -1,0 +1,2 @@
+{% extends "office/project_layout.html" %}
+{% block head %}<link rel="stylesheet" href="/static/devices.css">{% endblock %}
