@@ -1,6 +1,7 @@
 from sqlalchemy import select
 
 from dev.server.seed.accounts import seed_accounts
+from dev.server.seed.assistant import seed_assistant
 from dev.server.seed.context import SeedContext
 from dev.server.seed.daily_logs import seed_daily_logs
 from dev.server.seed.markers import seed_markers
@@ -20,6 +21,7 @@ SEED_FUNCTIONS = [
     seed_rfis,
     seed_daily_logs,
     seed_wiki,
+    seed_assistant,
 ]
 
 

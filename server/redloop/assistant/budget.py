@@ -21,7 +21,8 @@ INPUT_FRACTION = 0.85
 
 # An upper bound for the instructions and the tool definitions.
 INSTRUCTION_TOKENS = 1500
-MIN_SHEET_TOKENS = 2000
+# An overview, one crop and some text.
+MIN_SHEET_TOKENS = 2600
 PASSAGE_LENGTH = 600
 
 
@@ -73,6 +74,10 @@ def excerpt_text(text: str, query: str, token_limit: int) -> str:
     passages = textwrap.wrap(text, PASSAGE_LENGTH, replace_whitespace=False, break_on_hyphens=False)
     excerpts = [f"[excerpt] {passage}" for passage in passages]
     return "\n".join(select_passages(excerpts, query, token_limit))
+
+
+def truncate_text(text: str, token_limit: int) -> str:
+    return text.encode()[: token_limit * BYTES_PER_TOKEN].decode(errors="ignore")
 
 
 def _extract_words(text: str) -> set[str]:

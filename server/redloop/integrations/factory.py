@@ -1,6 +1,8 @@
 from redloop.integrations.language_model import OpenAiCompatibleModel
+from redloop.integrations.page_reader import PublicPageReader
 from redloop.integrations.protocols import Integrations
 from redloop.integrations.smtp import SmtpMailer
+from redloop.integrations.web_search import SearxngSearch
 from redloop.settings import Settings
 
 
@@ -9,6 +11,8 @@ def create_integrations(settings: Settings) -> Integrations:
     return Integrations(
         mailer=SmtpMailer(settings) if settings.smtp_host else None,
         language_model=create_language_model(settings),
+        web_search=SearxngSearch(settings.search_url) if settings.search_url else None,
+        page_reader=PublicPageReader() if settings.search_url else None,
     )
 
 

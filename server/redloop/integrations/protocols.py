@@ -1,6 +1,6 @@
 """The interfaces of the external services. Entries pass adapters or stand-ins that satisfy them."""
 
-from collections.abc import AsyncIterator, Sequence
+from collections.abc import AsyncGenerator, Sequence
 from dataclasses import dataclass
 from email.message import EmailMessage
 from typing import Any, Protocol
@@ -68,7 +68,7 @@ class ChatRequest:
 
 
 class LanguageModel(Protocol):
-    def stream_chat(self, request: ChatRequest) -> AsyncIterator[ChatEvent]:
+    def stream_chat(self, request: ChatRequest) -> AsyncGenerator[ChatEvent]:
         """Yield one completion. Raise IntegrationError unless it ends with a finish_reason."""
 
 
