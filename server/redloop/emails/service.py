@@ -1,11 +1,15 @@
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
+from contextlib import contextmanager
+
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.orm import Session
 
 from redloop.emails.content import EmailContent
 from redloop.emails.message import build_message
 from redloop.errors import ErrorCode, ServiceError
 from redloop.integrations.protocols import DeliveryUnknownError, Mailer
-from redloop.jobs.service import LeaseExpiredError
+from redloop.jobs.service import JobClaim, LeaseExpiredError, complete_job
 from redloop.runtime import Runtime
 
 
@@ -23,6 +27,16 @@ def send_email(runtime: Runtime, content: EmailContent, recipients: Sequence[str
     """
     mailer = require_mailer(runtime)
     return asyncio.run(mailer.send_message(build_message(runtime.settings, content, recipients)))
+
+
+@contextmanager
+def complete_email_job(runtime: Runtime, claim: JobClaim) -> Iterator[Session]:
+    """`complete_job` for use after `send_email`, when a database error does not mean "not sent"."""
+    try:
+        with complete_job(runtime, claim) as session:
+            yield session
+    except SQLAlchemyError as error:
+        raise DeliveryUnknownError(f"the result of job_id={claim.job_id} was not stored") from error
 
 
 def is_delivery_unknown(error: Exception) -> bool:

@@ -1,12 +1,11 @@
 from uuid import UUID
 
 from sqlalchemy import select
-from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.orm import Session
 
-from redloop.emails.service import is_delivery_unknown, send_email
-from redloop.integrations.protocols import DeliveryUnknownError, RecipientsRefusedError
-from redloop.jobs.service import JobClaim, JobHandler, begin_job_transaction, complete_job
+from redloop.emails.service import complete_email_job, is_delivery_unknown, send_email
+from redloop.integrations.protocols import RecipientsRefusedError
+from redloop.jobs.service import JobClaim, JobHandler, begin_job_transaction
 from redloop.models.base import get_current_time
 from redloop.models.rfis import EmailFailure, EmailStatus, Rfi, RfiEmail, RfiResponse
 from redloop.rfis.email_content import load_email_content
@@ -26,15 +25,11 @@ def send_rfi_email(runtime: Runtime, claim: JobClaim) -> None:
 
     refused_recipients = send_email(runtime, content, email.recipients)
 
-    try:
-        with complete_job(runtime, claim) as session:
-            email = _load_email_for_write(session, claim.subject_id)
-            email.status = EmailStatus.SENT
-            email.sent_at = get_current_time()
-            email.refused_recipients = refused_recipients
-    except SQLAlchemyError as error:
-        detail = f"the result of email_id={claim.subject_id} was not stored"
-        raise DeliveryUnknownError(detail) from error
+    with complete_email_job(runtime, claim) as session:
+        email = _load_email_for_write(session, claim.subject_id)
+        email.status = EmailStatus.SENT
+        email.sent_at = get_current_time()
+        email.refused_recipients = refused_recipients
 
 
 def record_email_failure(session: Session, email_id: UUID, error: Exception) -> None:

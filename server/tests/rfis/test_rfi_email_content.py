@@ -75,7 +75,7 @@ def test_email_shows_each_photo(receive_email, create_rfi, create_rfi_response, 
         pytest.param("License FA-2041", id="footer"),
     ],
 )
-def test_html_and_plain_text_both_have(
+def test_text_is_in_both_html_and_plain_parts(
     receive_email, create_rfi, create_rfi_response, expected_text
 ):
     rfi = create_rfi()

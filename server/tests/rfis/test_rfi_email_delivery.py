@@ -2,6 +2,7 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import text
 
 from redloop.bootstrap import JOB_HANDLERS
 from redloop.integrations.protocols import Integrations
@@ -42,6 +43,17 @@ def deliver_email(post_email, run_queued_jobs, pull_changes):
         return pull_changes().collections.rfi_emails[0]
 
     return deliver_email
+
+
+@pytest.fixture
+def unwritable_sent_status(runtime):
+    with runtime.engine.begin() as connection:
+        connection.execute(
+            text("ALTER TABLE rfi_emails ADD CONSTRAINT fault CHECK (status <> 'sent')")
+        )
+    yield
+    with runtime.engine.begin() as connection:
+        connection.execute(text("ALTER TABLE rfi_emails DROP CONSTRAINT fault"))
 
 
 def test_email_is_queued_until_the_job_runs(post_email):
@@ -94,6 +106,11 @@ def test_unconfirmed_message_may_have_been_sent(deliver_email, smtp_server):
     email = deliver_email()
 
     assert (email.status, email.failure) == ("failed", "may_have_been_sent")
+
+
+@pytest.mark.usefixtures("unwritable_sent_status")
+def test_message_whose_result_was_not_stored_may_have_been_sent(deliver_email):
+    assert deliver_email().failure == "may_have_been_sent"
 
 
 def test_email_with_an_expired_lease_is_not_sent_again(
