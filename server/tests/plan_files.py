@@ -3,6 +3,7 @@
 from io import BytesIO
 from typing import NamedTuple
 
+import pypdfium2 as pdfium
 from reportlab.pdfgen.canvas import Canvas
 
 # 1,200 x 800 pixels: two tiles.
@@ -42,3 +43,20 @@ def build_title_block(sheet_number="FA-101", title="LEVEL 1 PLAN"):
         PageText("SHEET NUMBER", 330, 34, 4),
         PageText(sheet_number, 330, 12, 20),
     ]
+
+
+def build_plan_set(*sheet_numbers):
+    return build_pdf([build_title_block(sheet_number) for sheet_number in sheet_numbers])
+
+
+def rotate_pdf(pdf_bytes, rotation):
+    output = BytesIO()
+    with pdfium.PdfDocument(pdf_bytes) as document:
+        for page in document:
+            page.set_rotation(rotation)
+        document.save(output)
+    return output.getvalue()
+
+
+def list_plan_files(settings):
+    return list((settings.media_directory / "plans").rglob("*"))

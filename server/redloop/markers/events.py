@@ -6,7 +6,13 @@ from uuid import UUID
 from sqlalchemy import insert, select
 from sqlalchemy.orm import Session
 
-from redloop.access import Actor, load_project, require_project_media, require_role
+from redloop.access import (
+    Actor,
+    load_project,
+    load_referenced_record,
+    require_project_media,
+    require_role,
+)
 from redloop.errors import ErrorCode, ServiceError
 from redloop.markers.schemas import MarkerEventInput, MarkerEventResult
 from redloop.models.accounts import UserRole
@@ -98,11 +104,8 @@ def _require_unused_event_ids(session: Session, event_ids: Sequence[UUID]) -> No
 
 
 def _load_markers(session: Session, project_id: UUID, marker_ids: set[UUID]) -> dict[UUID, Marker]:
-    markers = session.scalars(
-        select(Marker).where(Marker.id.in_(marker_ids), Marker.project_id == project_id)
-    )
-    markers_by_id = {marker.id: marker for marker in markers}
-    if missing_ids := marker_ids - markers_by_id.keys():
-        detail = f"Marker id={min(missing_ids)} does not exist in project_id={project_id}"
-        raise ServiceError(ErrorCode.NOT_FOUND, detail)
-    return markers_by_id
+    markers = session.scalars(select(Marker).where(Marker.id.in_(marker_ids))).all()
+    # The markers are now in the identity map, so these checks run no queries.
+    for marker_id in marker_ids:
+        load_referenced_record(session, project_id, Marker, marker_id)
+    return {marker.id: marker for marker in markers}

@@ -47,12 +47,12 @@ def _decode_display_image(image: Image.Image) -> Image.Image:
     scale = MIN_DISPLAY_EDGE / max(image.size)
     image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
     ImageOps.exif_transpose(image, in_place=True)
-    image = _convert_to_rgb(image)
+    image = convert_to_rgb(image)
     image.thumbnail((MAX_DISPLAY_EDGE, MAX_DISPLAY_EDGE))
     return image
 
 
-def _convert_to_rgb(image: Image.Image) -> Image.Image:
+def convert_to_rgb(image: Image.Image) -> Image.Image:
     if image.has_transparency_data:
         background = Image.new("RGBA", image.size, "white")
         return Image.alpha_composite(background, image.convert("RGBA")).convert("RGB")

@@ -5,6 +5,8 @@ from redloop.html_responses import OFFICE_PATH
 from redloop.office.device_imports import router as device_imports_router
 from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
+from redloop.office.plan_imports import router as plan_imports_router
+from redloop.office.plans import router as plans_router
 from redloop.office.projects import router as projects_router
 from redloop.office.sign_in import router as sign_in_router
 
@@ -13,6 +15,8 @@ PAGE_ROUTERS = (
     device_imports_router,
     devices_router,
     files_router,
+    plan_imports_router,
+    plans_router,
     projects_router,
     sign_in_router,
 )

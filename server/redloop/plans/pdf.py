@@ -2,10 +2,12 @@
 
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
+from io import BytesIO
 from pathlib import Path
 from threading import RLock
 
 import pypdfium2 as pdfium
+from PIL import Image
 
 from redloop.errors import ErrorCode, ServiceError
 from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT, MAX_PLAN_PAGE_INCHES, MEGABYTE
@@ -36,6 +38,22 @@ def open_pdf(path: Path) -> Iterator[pdfium.PdfDocument]:
             raise PlanFileError(ErrorCode.FILE_ENCRYPTED, message) from error
         message = "The file is damaged or is not a PDF. Download or export it again."
         raise PlanFileError(ErrorCode.FILE_DAMAGED, message) from error
+
+
+def build_image_pdf(image: Image.Image, dpi: float) -> bytes:
+    """Return a PDF whose one page is `image`, compressed without loss."""
+    width, height = (side * POINTS_PER_INCH / dpi for side in image.size)
+    output = BytesIO()
+    with _pdfium_lock, closing(pdfium.PdfDocument.new()) as document:
+        image_object = pdfium.PdfImage.new(document)
+        with closing(pdfium.PdfBitmap.from_pil(image)) as bitmap:
+            image_object.set_bitmap(bitmap)
+        image_object.set_matrix(pdfium.PdfMatrix().scale(width, height))
+        page = document.new_page(width, height)
+        page.insert_obj(image_object)
+        page.gen_content()
+        document.save(output)
+    return output.getvalue()
 
 
 def require_page_count(page_count: int) -> None:

@@ -7,6 +7,7 @@ from fastapi.responses import FileResponse
 from redloop.access import load_project_record
 from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession
 from redloop.errors import ErrorCode, ServiceError
+from redloop.media.responses import IMMUTABLE_FILE_HEADERS
 from redloop.models.plans import SheetRevision
 from redloop.plans.storage import SHEET_MEDIA_TYPE, TILE_SIZE, get_overview_path, get_tile_path
 
@@ -40,5 +41,4 @@ def get_sheet_tile(
 
 
 def build_sheet_image_response(path: Path) -> FileResponse:
-    headers = {"Cache-Control": "private, max-age=31536000, immutable"}
-    return FileResponse(path, media_type=SHEET_MEDIA_TYPE, headers=headers)
+    return FileResponse(path, media_type=SHEET_MEDIA_TYPE, headers=IMMUTABLE_FILE_HEADERS)

@@ -18,5 +18,10 @@ class SheetRecord(WireModel):
 
 class SheetDetails(WireModel):
     sheet_number: RequiredShortText
-    title: ShortText
+    title: ShortText = ""
     kind: SheetKind
+
+
+class PlanReview(WireModel):
+    # The pages to publish, by page number.
+    pages: dict[int, SheetDetails]

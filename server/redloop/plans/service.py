@@ -2,17 +2,16 @@ import re
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from redloop.access import Actor, load_record_for_write, require_role
+from redloop.access import MANAGER_ROLES, Actor, load_record_for_write, require_role
 from redloop.errors import ErrorCode, ServiceError
-from redloop.models.accounts import UserRole
+from redloop.models.markers import Marker
 from redloop.models.plans import PlanSheet, SheetRevision
+from redloop.models.rfis import Rfi
 from redloop.plans.schemas import SheetDetails
 from redloop.plans.storage import TILE_SIZE
-
-PLAN_MANAGER_ROLES = (UserRole.PM, UserRole.ADMIN)
 
 
 def normalize_sheet_number(sheet_number: str) -> str:
@@ -31,6 +30,15 @@ def list_sheets(session: Session, project_id: UUID) -> list[PlanSheet]:
 def map_sheets_by_number(session: Session, project_id: UUID) -> dict[str, PlanSheet]:
     sheets = list_sheets(session, project_id)
     return {normalize_sheet_number(sheet.sheet_number): sheet for sheet in sheets}
+
+
+def count_markers_by_sheet(session: Session, project_id: UUID) -> dict[UUID | None, int]:
+    rows = session.execute(
+        select(Marker.sheet_id, func.count())
+        .where(Marker.project_id == project_id, ~Marker.is_deleted)
+        .group_by(Marker.sheet_id)
+    )
+    return dict(rows.all())
 
 
 def publish_revisions(
@@ -60,13 +68,24 @@ def publish_revisions(
 
 
 def update_sheet(session: Session, actor: Actor, sheet_id: UUID, details: SheetDetails) -> None:
-    require_role(actor, PLAN_MANAGER_ROLES)
+    require_role(actor, MANAGER_ROLES)
     sheet = load_record_for_write(session, actor, PlanSheet, sheet_id)
     sheets_by_number = map_sheets_by_number(session, sheet.project_id)
     if sheets_by_number.get(normalize_sheet_number(details.sheet_number), sheet) is not sheet:
         detail = f"sheet_number={details.sheet_number!r} is used by another sheet"
         raise ServiceError(ErrorCode.LABEL_CONFLICT, detail)
     _set_details(sheet, details)
+
+
+def delete_sheet(session: Session, actor: Actor, sheet_id: UUID) -> None:
+    require_role(actor, MANAGER_ROLES)
+    sheet = load_record_for_write(session, actor, PlanSheet, sheet_id)
+    for model in (Marker, Rfi):
+        references = select(model.id).filter_by(project_id=sheet.project_id, sheet_id=sheet_id)
+        if record_id := session.scalar(references.limit(1)):
+            detail = f"{model.__name__} id={record_id} refers to sheet_id={sheet_id}"
+            raise ServiceError(ErrorCode.STATUS_CONFLICT, detail)
+    sheet.is_deleted = True
 
 
 def _set_details(sheet: PlanSheet, details: SheetDetails) -> None:

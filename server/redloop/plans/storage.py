@@ -18,17 +18,22 @@ def get_source_path(settings: Settings, source_id: UUID) -> Path:
     return get_source_directory(settings, source_id) / "source.pdf"
 
 
+def get_source_image_path(settings: Settings, source_id: UUID) -> Path:
+    """An uploaded image, from which the import job makes the source PDF."""
+    return get_source_directory(settings, source_id) / "source-image"
+
+
 def get_overview_path(settings: Settings, revision: SheetRevision) -> Path:
-    return _get_page_directory(settings, revision) / "overview.webp"
+    return get_page_directory(settings, revision) / "overview.webp"
 
 
 def get_thumbnail_path(settings: Settings, revision: SheetRevision) -> Path:
-    return _get_page_directory(settings, revision) / "thumbnail.webp"
+    return get_page_directory(settings, revision) / "thumbnail.webp"
 
 
 def get_tile_path(settings: Settings, revision: SheetRevision, column: int, row: int) -> Path:
-    return _get_page_directory(settings, revision) / f"tile-{column}-{row}.webp"
+    return get_page_directory(settings, revision) / f"tile-{column}-{row}.webp"
 
 
-def _get_page_directory(settings: Settings, revision: SheetRevision) -> Path:
+def get_page_directory(settings: Settings, revision: SheetRevision) -> Path:
     return get_source_directory(settings, revision.source_id) / str(revision.page_index)

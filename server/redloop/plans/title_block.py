@@ -2,13 +2,21 @@
 
 import re
 from dataclasses import dataclass
+from functools import partial
 from heapq import nlargest
-from math import hypot
 
 import pypdfium2 as pdfium
 
 from redloop.limits import MAX_TITLE_LENGTH
 from redloop.models.plans import SheetKind
+from redloop.plans.text_geometry import (
+    is_above_caption,
+    is_after_caption,
+    measure_corner_distance,
+    measure_corner_offset,
+    measure_gap,
+    measure_prominence,
+)
 from redloop.plans.text_lines import TextLine, read_text_lines
 
 NUMBER_CAPTION = re.compile(r"(SHEET|DRAWING|DWG|SHT)\b\.? ?(NUMBER|NUM|NO|#)?[.: ]*", re.I)
@@ -36,13 +44,14 @@ OTHER_SHEET_WORDS = re.compile(
 )
 
 # Fractions of the page, measured from its bottom right corner.
-MAX_CORNER_DISTANCE = 0.25
+MAX_NUMBER_CORNER_DISTANCE = 0.25
+MAX_TITLE_CORNER_DISTANCE = 0.6
 MAX_EDGE_DISTANCE = 0.2
 # Points. Device labels and references to other sheets are smaller.
 MIN_UNCAPTIONED_NUMBER_SIZE = 12
-MAX_CAPTION_DISTANCE = 100
 # Multiples of the font size.
 MAX_LINE_SPACING = 1.8
+
 MAX_TITLE_LINE_COUNT = 4
 MAX_CANDIDATE_COUNT = 50
 
@@ -61,7 +70,7 @@ def read_title_block(page: pdfium.PdfPage) -> TitleBlock:
     lines = [
         line
         for line in read_text_lines(page)
-        if min(_measure_corner_offset(page, line)) <= MAX_EDGE_DISTANCE
+        if min(measure_corner_offset(page, line)) <= MAX_EDGE_DISTANCE
     ]
     number_line = _find_number_line(page, lines)
     sheet_number = _parse_sheet_number(number_line.text) if number_line else ""
@@ -83,20 +92,18 @@ def _find_number_line(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine |
 
     def calculate_score(line: TextLine) -> float:
         has_caption = NUMBER_CAPTION.match(line.text) or any(
-            _is_after_caption(caption, line) for caption in captions
+            is_after_caption(caption, line) for caption in captions
         )
         is_plain_number = PLAIN_NUMBER.fullmatch(_remove_caption(NUMBER_CAPTION, line.text))
         if has_caption:
-            return _measure_prominence(page, line) * (0.8 if is_plain_number else 2)
-        is_in_corner = hypot(*_measure_corner_offset(page, line)) <= MAX_CORNER_DISTANCE
+            return measure_prominence(page, line) * (0.8 if is_plain_number else 2)
+        is_in_corner = measure_corner_distance(page, line) <= MAX_NUMBER_CORNER_DISTANCE
         if is_in_corner and line.font_size >= MIN_UNCAPTIONED_NUMBER_SIZE and not is_plain_number:
-            return _measure_prominence(page, line)
+            return measure_prominence(page, line)
         return 0
 
     numbers = (line for line in lines if _parse_sheet_number(line.text))
-    candidates = nlargest(
-        MAX_CANDIDATE_COUNT, numbers, lambda line: _measure_prominence(page, line)
-    )
+    candidates = nlargest(MAX_CANDIDATE_COUNT, numbers, partial(measure_prominence, page))
     return max(filter(calculate_score, candidates), key=calculate_score, default=None)
 
 
@@ -111,23 +118,32 @@ def _parse_sheet_number(text: str) -> str:
 def _find_captioned_title(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine | None:
     captions = (line for line in lines if TITLE_CAPTION.match(line.text))
     # The sheet index on a cover has the same caption, further from the corner.
-    caption = min(
-        captions, key=lambda line: hypot(*_measure_corner_offset(page, line)), default=None
-    )
-    if caption is None or _remove_caption(TITLE_CAPTION, caption.text):
+    caption = min(captions, key=partial(measure_corner_distance, page), default=None)
+    if caption is None or measure_corner_distance(page, caption) > MAX_TITLE_CORNER_DISTANCE:
+        return None
+    if _remove_caption(TITLE_CAPTION, caption.text):
         return caption
-    values = (line for line in lines if _is_after_caption(caption, line) and _is_title_text(line))
-    return min(values, key=lambda line: _measure_gap(caption, line) / line.font_size, default=None)
+    values = (
+        line
+        for line in filter(_is_title_text, lines)
+        if is_after_caption(caption, line)
+        or (is_above_caption(caption, line) and _has_title_words(line))
+    )
+    return min(
+        values,
+        key=lambda line: (not _has_title_words(line), measure_gap(caption, line) / line.font_size),
+        default=None,
+    )
 
 
 def _find_title_by_words(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine | None:
+    candidates = (line for line in lines if _is_title_text(line) and _has_title_words(line))
+    return max(candidates, key=partial(measure_prominence, page), default=None)
+
+
+def _has_title_words(line: TextLine) -> bool:
     patterns = (FLOOR_PLAN_WORDS, LEVEL_WORDS, OTHER_SHEET_WORDS)
-    candidates = (
-        line
-        for line in lines
-        if _is_title_text(line) and any(pattern.search(line.text) for pattern in patterns)
-    )
-    return max(candidates, key=lambda line: _measure_prominence(page, line), default=None)
+    return any(pattern.search(line.text) for pattern in patterns)
 
 
 def _join_title_lines(title_line: TextLine, lines: list[TextLine]) -> str:
@@ -165,36 +181,3 @@ def _is_title_text(line: TextLine) -> bool:
 def _remove_caption(caption_pattern: re.Pattern[str], text: str) -> str:
     match = caption_pattern.match(text)
     return text[match.end() :] if match else text
-
-
-def _is_after_caption(caption: TextLine, line: TextLine) -> bool:
-    """Return whether `line` is close below `caption`, or close to its right."""
-    return (
-        line.quarter_turns == caption.quarter_turns
-        and line.baseline >= caption.baseline - caption.font_size / 2
-        and line.right >= caption.left
-        and _measure_gap(caption, line) <= MAX_CAPTION_DISTANCE + line.font_size
-    )
-
-
-def _measure_gap(caption: TextLine, line: TextLine) -> float:
-    return hypot(max(0, line.left - caption.right), line.baseline - caption.baseline)
-
-
-def _measure_prominence(page: pdfium.PdfPage, line: TextLine) -> float:
-    return line.font_size / (MAX_CORNER_DISTANCE + hypot(*_measure_corner_offset(page, line)))
-
-
-def _measure_corner_offset(page: pdfium.PdfPage, line: TextLine) -> tuple[float, float]:
-    """Return the page fractions between `line` and the right and bottom edges.
-
-    A drawing may be saved sideways, and a title may run up the right edge, so this takes the
-    nearer of two corners: that of the page as displayed, and that of the page as `line` is read.
-    """
-    remaining_turns = (page.get_rotation() // 90 - line.quarter_turns) % 4
-    width, height = reversed(page.get_size()) if remaining_turns % 2 else page.get_size()
-    x, y = (line.left + line.right) / 2 / width, line.baseline / height
-    reading_offset = (1 - x, 1 - y)
-    for _ in range(remaining_turns):
-        x, y = 1 - y, x
-    return min(reading_offset, (1 - x, 1 - y), key=lambda offset: hypot(*offset))

@@ -280,6 +280,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "plan_imports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_names", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("rendering", "ready", "failed", "published", name="planimportstatus"),
+            nullable=False,
+        ),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("project_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("is_deleted", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["project_id"], ["projects.id"], name=op.f("fk_plan_imports_project_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_imports")),
+    )
+    op.create_index(
+        op.f("ix_plan_imports_project_id_version"),
+        "plan_imports",
+        ["project_id", "version"],
+        unique=False,
+    )
+    op.create_table(
         "project_assignments",
         sa.Column("project_id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -438,6 +463,30 @@ def upgrade() -> None:
         ["lease_expires_at"],
         unique=False,
         postgresql_where=sa.text("lease_expires_at IS NOT NULL"),
+    )
+    op.create_table(
+        "plan_import_pages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("import_id", sa.Uuid(), nullable=False),
+        sa.Column("page_number", sa.Integer(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("source_id", sa.Uuid(), nullable=False),
+        sa.Column("page_index", sa.Integer(), nullable=False),
+        sa.Column("revision_id", sa.Uuid(), nullable=True),
+        sa.Column("sheet_number", sa.Text(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("kind", sa.Enum("floor_plan", "other", name="sheetkind"), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["import_id"], ["plan_imports.id"], name=op.f("fk_plan_import_pages_import_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["revision_id"], ["sheet_revisions.id"], name=op.f("fk_plan_import_pages_revision_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_plan_import_pages")),
+        sa.UniqueConstraint(
+            "import_id", "page_number", name=op.f("uq_plan_import_pages_import_id_page_number")
+        ),
     )
     op.create_table(
         "plan_sheets",
