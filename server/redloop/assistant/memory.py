@@ -26,13 +26,16 @@ def add_memory(session: Session, actor: Actor, memory: MemoryInput) -> CompanyMe
     return load_company_record(session, actor, CompanyMemory, memory.id)
 
 
-def update_memory(session: Session, actor: Actor, memory: MemoryInput) -> None:
+def load_memory_for_write(session: Session, actor: Actor, memory_id: UUID) -> CompanyMemory:
     require_role(actor, SUPERVISOR_ROLES)
-    stored_memory = load_company_record(session, actor, CompanyMemory, memory.id)
+    return load_company_record(session, actor, CompanyMemory, memory_id)
+
+
+def update_memory(session: Session, actor: Actor, memory: MemoryInput) -> None:
+    stored_memory = load_memory_for_write(session, actor, memory.id)
     stored_memory.kind = memory.kind
     stored_memory.text = memory.text
 
 
 def delete_memory(session: Session, actor: Actor, memory_id: UUID) -> None:
-    require_role(actor, SUPERVISOR_ROLES)
-    session.delete(load_company_record(session, actor, CompanyMemory, memory_id))
+    session.delete(load_memory_for_write(session, actor, memory_id))

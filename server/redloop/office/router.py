@@ -2,6 +2,8 @@ from fastapi import APIRouter, Response
 from fastapi.responses import RedirectResponse
 
 from redloop.html_responses import OFFICE_PATH
+from redloop.office.answer_stream import router as answer_stream_router
+from redloop.office.assistant import router as assistant_router
 from redloop.office.device_imports import router as device_imports_router
 from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
@@ -9,9 +11,12 @@ from redloop.office.plan_imports import router as plan_imports_router
 from redloop.office.plans import router as plans_router
 from redloop.office.projects import router as projects_router
 from redloop.office.sign_in import router as sign_in_router
+from redloop.office.standards import router as standards_router
 
 # Their paths are relative to OFFICE_PATH.
 PAGE_ROUTERS = (
+    answer_stream_router,
+    assistant_router,
     device_imports_router,
     devices_router,
     files_router,
@@ -19,6 +24,7 @@ PAGE_ROUTERS = (
     plans_router,
     projects_router,
     sign_in_router,
+    standards_router,
 )
 
 router = APIRouter(prefix=OFFICE_PATH, include_in_schema=False)
