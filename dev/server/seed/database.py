@@ -9,6 +9,7 @@ from dev.server.seed.plans import seed_plans
 from dev.server.seed.project_tasks import seed_tasks
 from dev.server.seed.projects import seed_projects
 from dev.server.seed.rfis import seed_rfis
+from dev.server.seed.walks import seed_walks
 from dev.server.seed.wiki import seed_wiki
 from redloop.models.accounts import Company
 from redloop.runtime import Runtime
@@ -22,6 +23,7 @@ SEED_FUNCTIONS = [
     seed_daily_logs,
     seed_wiki,
     seed_assistant,
+    seed_walks,
 ]
 
 

@@ -5,6 +5,7 @@ import re
 from collections.abc import AsyncGenerator
 
 from dev.server.stand_ins.assistant_script import build_script_events
+from dev.server.stand_ins.report_script import build_report_json
 from dev.server.switches import Switches
 from redloop.integrations.protocols import (
     ChatEvent,
@@ -24,7 +25,8 @@ class ScriptedLanguageModel:
 
     async def stream_chat(self, request: ChatRequest) -> AsyncGenerator[ChatEvent]:
         if request.response_schema is not None:
-            raise IntegrationError("no script exists for a request with response_schema")
+            yield ContentDelta(build_report_json(request, self.switches))
+            return
         for event in build_script_events(request):
             if isinstance(event, FunctionCall):
                 yield event

@@ -59,7 +59,7 @@ async def draft_with_model(
         title=overview.title or DEFAULT_TITLE,
         summary=overview.summary,
         attention_items=list(attention_items),
-        sections=sections,
+        sections=_merge_continued_sections(sections),
     )
 
 
@@ -108,6 +108,23 @@ def _build_sections(
         build_section(draft.heading, draft.text, timeline[start:stop], captions)
         for draft, (start, stop) in zip(drafts, index_ranges, strict=True)
     ]
+
+
+def _merge_continued_sections(sections: list[ReportSection]) -> list[ReportSection]:
+    """Join an area that the boundary between two parts divided."""
+    merged_sections = sections[:1]
+    for section in sections[1:]:
+        previous = merged_sections[-1]
+        text = f"{previous.text}\n\n{section.text}".strip()
+        if section.heading != previous.heading or len(text) > MAX_TEXT_LENGTH:
+            merged_sections.append(section)
+            continue
+        previous.text = text
+        previous.photos += section.photos
+        if previous.narration and section.narration:
+            previous.narration.ended_at = section.narration.ended_at
+        previous.narration = previous.narration or section.narration
+    return merged_sections
 
 
 async def _summarize_parts(
