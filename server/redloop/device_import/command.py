@@ -1,7 +1,7 @@
 """The `redloop locate-devices` command."""
 
 import csv
-import sys
+import io
 from collections import Counter
 from contextlib import closing
 from pathlib import Path
@@ -57,11 +57,14 @@ def print_device_positions(
     except ServiceError as error:
         raise click.ClickException(error.detail) from error
 
-    writer = csv.writer(sys.stdout, lineterminator="\n")
+    output = io.StringIO()
+    writer = csv.writer(output, lineterminator="\n")
     writer.writerow(["label", "page", "sheet", "x", "y"])
     for device, placement in zip(devices, placements, strict=True):
         position_cells = _format_position(placement.position, floor_plans)
         writer.writerow([_escape_formula(device.label), *position_cells])
+    # Bytes, so that the output is UTF-8 in any locale.
+    click.echo(output.getvalue().encode(), nl=False)
     searched_pages = ",".join(str(floor_plan.page_index + 1) for floor_plan in floor_plans)
     counts = Counter(placement.outcome.replace("_", " ") for placement in placements)
     summary = ", ".join(f"{count} {outcome}" for outcome, count in counts.most_common())

@@ -130,8 +130,10 @@ def _parse_row(table: DeviceTable, row_number: int, cells: list[str]) -> ListedD
 
 
 def _validate_label(label: str) -> None:
-    if not build_label_key(label):
+    if not label:
         raise ValueError("the label is empty")
+    if not any(map(str.isalnum, label)):
+        raise ValueError(f"the label “{label}” has no letter or digit")
     if isinstance(label, DateText):
         raise ValueError("the label was saved as a date; format the column as text and retype it")
     if label in FORMULA_ERRORS:

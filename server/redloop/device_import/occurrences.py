@@ -23,6 +23,10 @@ CROSS_REFERENCE = re.compile(
     rf"{LABEL_PLACEHOLDER}|=|\b(cont|continued|continues|denotes|indicates)\b|^(note\b|\d+\. )",
     re.IGNORECASE,
 )
+RISER_TITLE = re.compile(
+    r"(?!.*\b(see|refer|per|to)\b)(\S+ ){0,3}((alarm|system) riser|riser diagram)( \S+){0,3}",
+    re.IGNORECASE,
+)
 
 
 class LabelContext(IntEnum):
@@ -31,6 +35,7 @@ class LabelContext(IntEnum):
     TAG = auto()
     RESPACED_TAG = auto()
     BESIDE_WORDS = auto()
+    ON_SHEET_WITH_RISER = auto()
     MENTION = auto()
 
 
@@ -49,6 +54,8 @@ def find_occurrences(page: PdfPage, index: LabelIndex) -> list[LabelOccurrence]:
     matches_by_line = {line: found for line in lines if (found := index.find_matches(line.text))}
     block_lines = find_block_lines(content_lines, matches_by_line)
     converter = PdfPosConv(page, (0, 0, DEVICE_SIZE, DEVICE_SIZE, 0))
+    has_riser = any(RISER_TITLE.fullmatch(line.text) for line in lines)
+    page_context = LabelContext.ON_SHEET_WITH_RISER if has_riser else LabelContext.TAG
     occurrences = []
     for line, matches in matches_by_line.items():
         context = (
@@ -59,7 +66,9 @@ def find_occurrences(page: PdfPage, index: LabelIndex) -> list[LabelOccurrence]:
             x, y = (pixel / DEVICE_SIZE for pixel in converter.to_bitmap(center.real, center.imag))
             spacing = LabelContext.TAG if match.has_listed_spacing else LabelContext.RESPACED_TAG
             if 0 <= x <= 1 and 0 <= y <= 1:
-                occurrences.append(LabelOccurrence(match.key, x, y, max(context, spacing)))
+                occurrences.append(
+                    LabelOccurrence(match.key, x, y, max(page_context, context, spacing))
+                )
     return occurrences
 
 

@@ -7,6 +7,7 @@ import warnings
 import zlib
 from collections.abc import Iterable, Iterator, Sequence
 from datetime import date, time, timedelta
+from itertools import count
 from zipfile import BadZipFile, ZipFile
 
 from bs4 import UnicodeDammit
@@ -22,9 +23,12 @@ ZIP_SIGNATURE = b"PK\x03\x04"
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 CSV_DELIMITERS = ",;\t|"
 FORMULA_PREFIXES = ("=", "+", "-", "@")
-MAX_EXPANDED_BYTES = 5 * MAX_DEVICE_LIST_BYTES
+MAX_EXPANDED_BYTES = 3 * MAX_DEVICE_LIST_BYTES
 MAX_COLUMN_COUNT = 100
+MAX_WORKSHEET_COUNT = 100
 MAX_WORKSHEET_ROW_COUNT = 1_048_576
+# Includes the rows that hold only formatting.
+MAX_STORED_ROW_COUNT = 100_000
 ZERO_PADDED_FORMAT = re.compile(r"0+(\.0+)?")
 CONTROL_CHARACTERS = re.compile(r"[\x01-\x1f\x7f]")
 # openpyxl has no exception class of its own for malformed content.
@@ -99,11 +103,14 @@ def _iterate_worksheets(content: bytes) -> Iterator[tuple[str, Iterator[Numbered
             workbook = load_workbook(io.BytesIO(content), read_only=True, data_only=True)
     except WORKBOOK_ERRORS as error:
         raise _create_damaged_workbook_error() from error
+    if len(workbook.worksheets) > MAX_WORKSHEET_COUNT:
+        raise _create_large_workbook_error(f"has more than {MAX_WORKSHEET_COUNT} worksheets")
+    row_counter = count(1)
     for worksheet in workbook.worksheets:
         if worksheet.sheet_state == "visible":
             # Explicit bounds, because some exporters declare wrong dimensions.
             rows = worksheet.iter_rows(max_row=MAX_WORKSHEET_ROW_COUNT, max_col=MAX_COLUMN_COUNT)
-            yield worksheet.title, _iterate_worksheet_rows(rows)
+            yield worksheet.title, _iterate_worksheet_rows(rows, row_counter)
 
 
 def _require_bounded_expansion(content: bytes) -> None:
@@ -111,21 +118,24 @@ def _require_bounded_expansion(content: bytes) -> None:
     with ZipFile(io.BytesIO(content)) as archive:
         expanded_bytes = sum(entry.file_size for entry in archive.infolist())
     if expanded_bytes > MAX_EXPANDED_BYTES:
-        raise DeviceListError(
-            ErrorCode.LIMIT_EXCEEDED,
-            f"This workbook expands to more than {MAX_EXPANDED_BYTES // MEGABYTE} MB. "
-            "Save the device list alone as CSV.",
-        )
+        cause = f"expands to more than {MAX_EXPANDED_BYTES // MEGABYTE} MB"
+        raise _create_large_workbook_error(cause)
 
 
-def _iterate_worksheet_rows(rows: Iterable[Sequence[WorksheetCell]]) -> Iterator[NumberedRow]:
+def _iterate_worksheet_rows(
+    rows: Iterable[Sequence[WorksheetCell]], row_counter: Iterator[int]
+) -> Iterator[NumberedRow]:
     previous_row = None
     try:
         for row_number, row in enumerate(rows, start=1):
             # openpyxl yields one shared tuple for all the rows that the file omits.
-            if row is not previous_row and any(cells := [_format_cell(cell) for cell in row]):
-                yield row_number, cells
+            if row is previous_row:
+                continue
             previous_row = row
+            if next(row_counter) > MAX_STORED_ROW_COUNT:
+                raise _create_large_workbook_error(f"uses more than {MAX_STORED_ROW_COUNT:,} rows")
+            if any(cells := [_format_cell(cell) for cell in row]):
+                yield row_number, cells
     except WORKBOOK_ERRORS as error:
         raise _create_damaged_workbook_error() from error
 
@@ -151,6 +161,11 @@ def _format_number(value: float, number_format: str) -> str:
 
 def _clean_text(text: str) -> str:
     return " ".join(CONTROL_CHARACTERS.sub(" ", remove_unstorable_characters(text)).split())
+
+
+def _create_large_workbook_error(cause: str) -> DeviceListError:
+    problem = f"This workbook {cause}. Save the device list alone as CSV."
+    return DeviceListError(ErrorCode.LIMIT_EXCEEDED, problem)
 
 
 def _create_damaged_workbook_error() -> DeviceListError:

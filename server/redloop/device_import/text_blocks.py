@@ -74,11 +74,11 @@ def _iterate_between(boxes: list[LineBox], top: float, bottom: float) -> Iterato
 
 
 def _iterate_lines_under_heading(boxes: list[LineBox], heading: LineBox) -> Iterator[TextLine]:
-    indent = MAX_BLOCK_INDENT * heading.size
     previous = heading
     for box in _iterate_between(boxes, heading.baseline + heading.size / 2, math.inf):
-        if box.baseline - previous.baseline > MAX_ROW_PITCH * heading.size:
+        if box.baseline - previous.baseline > MAX_ROW_PITCH * (heading.size + previous.size) / 2:
             return
+        indent = MAX_BLOCK_INDENT * min(heading.size, box.size)
         if box.right > heading.left - indent and box.left < max(
             heading.right, heading.left + indent
         ):

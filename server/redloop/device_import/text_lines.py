@@ -18,7 +18,8 @@ MIN_WORD_GAP = 0.15
 MAX_RUN_OVERLAP = 0.25
 MAX_BASELINE_OFFSET = 0.15
 MAX_DUPLICATE_OFFSET = 0.15
-MAX_ROUNDING_ERROR = 0.08
+MAX_ADVANCE_ERROR = 0.08
+MAX_BASELINE_ERROR = 0.03
 MAX_LETTER_SPACING = 0.5
 MAX_SIZE_RATIO = 1.4
 MAX_ANGLE_RADIANS = 0.05
@@ -143,8 +144,10 @@ def _join_runs(runs: list[TextRun]) -> TextLine:
 def _choose_separator(run: TextRun, next_run: TextRun, letter_spacing: float) -> str:
     """Separate two runs that are closer than a space."""
     # Exporters split a word into single characters, or at its punctuation.
+    glyph_counts = (len(run.glyphs), len(next_run.glyphs))
     adjacent_characters = run.glyphs[-1].character + next_run.glyphs[0].character
-    if min(len(run.glyphs), len(next_run.glyphs)) == 1 or not adjacent_characters.isalnum():
+    if max(glyph_counts) == 1 or not adjacent_characters.isalnum():
         return ""
-    is_aligned = abs(_measure_gap(run, next_run) - letter_spacing) <= MAX_ROUNDING_ERROR
-    return RUN_SEPARATOR if is_aligned else " "
+    gap = _measure_gap(run, next_run) - letter_spacing
+    is_shifted = min(glyph_counts) > 1 and abs(gap.real) > MAX_ADVANCE_ERROR
+    return " " if is_shifted or abs(gap.imag) > MAX_BASELINE_ERROR else RUN_SEPARATOR

@@ -6,7 +6,12 @@ import pytest
 from openpyxl import Workbook
 
 from redloop.device_import.device_list import read_device_list
-from redloop.device_import.spreadsheet import MAX_EXPANDED_BYTES, OLE_SIGNATURE, DeviceListError
+from redloop.device_import.spreadsheet import (
+    MAX_EXPANDED_BYTES,
+    MAX_STORED_ROW_COUNT,
+    OLE_SIGNATURE,
+    DeviceListError,
+)
 from redloop.limits import MAX_DEVICE_LIST_BYTES, MAX_DEVICE_LIST_ROW_COUNT
 
 CLEAN_LIST = 'Label,Type,Location,X,Y\nS•1,Strobe,"Café, east",0.25,0.5\n'
@@ -33,6 +38,14 @@ def serialize_workbook(workbook):
     output = io.BytesIO()
     workbook.save(output)
     return output.getvalue()
+
+
+def build_empty_rows_workbook(row_count):
+    workbook = Workbook(write_only=True)
+    worksheet = workbook.create_sheet()
+    for _ in range(row_count):
+        worksheet.append([])
+    return serialize_workbook(workbook)
 
 
 def build_archive(entry_content):
@@ -98,6 +111,13 @@ def test_numeric_label_reads_as_displayed(value, number_format, expected):
     assert read_device_list(serialize_workbook(workbook))[0].label == expected
 
 
+def test_formatted_last_row_of_a_worksheet_is_ignored():
+    workbook = build_workbook([["Label"], ["SD-1"]])
+    workbook.active["A1048576"].number_format = "0.00"
+
+    assert len(read_device_list(serialize_workbook(workbook))) == 1
+
+
 def test_label_converted_to_a_date_is_refused():
     content = serialize_workbook(build_workbook([["Label"], [date(2026, 2, 14)]]))
 
@@ -109,6 +129,7 @@ def test_label_converted_to_a_date_is_refused():
     [
         ("nac2–14,,", "Row 5: “nac2–14” is also in row 3."),
         (",0.1,0.2", "Row 5: the label is empty."),
+        ("---", "Row 5: the label “---” has no letter or digit."),
         ("D" * 201, "Row 5: the label is longer than 200 characters."),
         ("#REF!", "Row 5: the label is the formula error #REF!."),
         ("SD-1,12,0.2", "Row 5: x is “12”, but must be a number from 0 to 1."),
@@ -144,7 +165,8 @@ def test_list_at_the_row_limit_is_read():
         (lambda: OLE_SIGNATURE + bytes(512), "has a password"),
         (lambda: build_archive(b"")[:40], "damaged"),
         (lambda: build_archive(b""), "isn't an XLSX workbook"),
-        (lambda: build_archive(bytes(MAX_EXPANDED_BYTES + 1)), "expands to more than 50 MB"),
+        (lambda: build_archive(bytes(MAX_EXPANDED_BYTES + 1)), "expands to more than 30 MB"),
+        (lambda: build_empty_rows_workbook(MAX_STORED_ROW_COUNT + 1), "more than 100,000 rows"),
         (lambda: bytes(MAX_DEVICE_LIST_BYTES + 1), "up to 10 MB"),
         (lambda: build_long_list(MAX_DEVICE_LIST_ROW_COUNT + 1), "up to 20,000 rows"),
     ],

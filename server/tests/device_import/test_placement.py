@@ -2,6 +2,7 @@
 
 import pytest
 from PIL import Image
+from reportlab.lib.utils import ImageReader
 
 from redloop.device_import.device_list import ListedDevice
 from redloop.device_import.placement import PlacementOutcome, PlanPosition
@@ -117,6 +118,16 @@ def test_sample_tag_on_every_sheet_is_ignored(drawing, locate_labels):
     assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
 
 
+def test_plan_takes_precedence_over_riser_on_a_floor_plan_sheet(drawing, locate_labels):
+    drawing.draw_label("SEE RISER DIAGRAM", 0.2, 0.8)
+    drawing.draw_label("SD-1", 0.2, 0.3)
+    drawing.finish_sheet("FA-101")
+    drawing.draw_label("FIRE ALARM RISER DIAGRAM", 0.6, 0.8)
+    drawing.draw_label("SD-1", 0.6, 0.6)
+
+    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+
+
 def test_label_printed_twice_on_a_sheet_is_ambiguous(drawing, place_devices):
     drawing.draw_label("SD-1", 0.2, 0.3)
     drawing.draw_label("SD-1", 0.6, 0.3)
@@ -169,7 +180,7 @@ def test_coordinates_for_unknown_sheet_are_not_used(drawing, place_devices):
 
 
 def test_nothing_is_placed_on_a_scan(drawing, place_devices):
-    drawing.canvas.drawInlineImage(Image.new("L", (60, 40)), 0, 0, 1200, 800)
+    drawing.canvas.drawImage(ImageReader(Image.new("L", (60, 40))), 0, 0, 1200, 800)
 
     [placement] = place_devices([ListedDevice(2, "SD-1")])
 

@@ -75,7 +75,9 @@ def test_import_keeps_pin_that_a_lead_corrected(
     assert (marker.x, marker.y) == (0.9, 0.8)
 
 
-def test_imported_pin_follows_a_revision(labeled_sheet, create_sheet, import_device_list, list_rows):
+def test_imported_pin_follows_a_revision(
+    labeled_sheet, create_sheet, import_device_list, list_rows
+):
     import_device_list("Label\nSD-1\n")
     create_sheet("FA-101", pdf_bytes=build_sheet_pdf("SD-1", 0.7, 0.6))
 
@@ -85,7 +87,9 @@ def test_imported_pin_follows_a_revision(labeled_sheet, create_sheet, import_dev
     assert (marker.x, marker.y) == approximate(0.7, 0.6)
 
 
-def test_pin_stays_when_its_label_is_gone(labeled_sheet, create_sheet, import_device_list, list_rows):
+def test_pin_stays_when_its_label_is_gone(
+    labeled_sheet, create_sheet, import_device_list, list_rows
+):
     import_device_list("Label\nSD-1\n")
     create_sheet("FA-101")
 

@@ -122,6 +122,15 @@ def test_tight_neighbors_are_separated(drawing, locate_labels, gap, angle):
     assert [position is not None for position in positions] == [True, True, False]
 
 
+def test_label_split_at_its_hyphen_is_separated_from_touching_text(drawing, locate_labels):
+    for part in (slice(0, 2), slice(2, 3), slice(3, 4)):
+        drawing.draw_part("SD-1", part, 0.2, 0.3)
+    with drawing.move_origin(0.2, 0.3) as canvas:
+        canvas.drawString(drawing.measure_width("SD-1") / 2, -1.7, "170")
+
+    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+
+
 def test_stacked_labels_are_placed(drawing, locate_labels):
     labels = [f"L1M00{number}" for number in range(6)]
     drawing.draw_table([[label] for label in labels], 0.2, 0.3, row_pitch=FONT_SIZE)
