@@ -21,6 +21,7 @@ ProjectEntityT = TypeVar("ProjectEntityT", bound=ProjectEntity)
 
 SUPERVISOR_ROLES = (UserRole.LEAD, UserRole.PM, UserRole.ADMIN)
 MANAGER_ROLES = (UserRole.PM, UserRole.ADMIN)
+ADMIN_ROLES = (UserRole.ADMIN,)
 
 
 @dataclass(frozen=True)

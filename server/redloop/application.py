@@ -6,17 +6,18 @@ from fastapi.routing import APIRoute
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
+from redloop.accounts.password_pages import router as password_pages_router
 from redloop.assistant.router import router as assistant_router
 from redloop.assistant.router import socket_documentation
 from redloop.assistant.socket_server import AnswerSocketServer
 from redloop.auth.router import router as auth_router
 from redloop.auth.sign_in_page import router as sign_in_page_router
+from redloop.body_limit import BodyLimitMiddleware
 from redloop.bootstrap import create_runtime
 from redloop.daily_logs.router import router as daily_logs_router
 from redloop.error_handlers import register_error_handlers
 from redloop.health.router import router as health_router
 from redloop.integrations.protocols import Integrations
-from redloop.limits import MAX_JSON_BODY_BYTES
 from redloop.markers.router import router as markers_router
 from redloop.media.router import router as media_router
 from redloop.office.middleware import OfficeGuardMiddleware
@@ -39,6 +40,7 @@ ROUTERS = (
     markers_router,
     media_router,
     office_router,
+    password_pages_router,
     plans_router,
     project_tasks_router,
     projects_router,
@@ -55,6 +57,7 @@ def create_app(settings: Settings, integrations: Integrations) -> FastAPI:
     app.state.runtime = create_runtime(settings, integrations)
     app.state.socket_server = AnswerSocketServer(lambda: app.state.runtime)
     app.mount("/socket.io", app.state.socket_server.asgi_app)
+    app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(OfficeGuardMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)
     app.mount("/static", StaticFiles(packages=[("redloop", "static")]), name="static")
@@ -68,7 +71,6 @@ def create_api() -> FastAPI:
         title="Redloop",
         version=version("redloop"),
         openapi_url=None,
-        max_body_size=MAX_JSON_BODY_BYTES,
         generate_unique_id_function=_build_operation_id,
         webhooks=socket_documentation,
         responses={"4XX": {"model": ErrorBody}},

@@ -4,13 +4,15 @@ import json
 
 import click
 
+from redloop.accounts.commands import ACCOUNT_COMMANDS
 from redloop.application import create_api
 from redloop.database import migrate_database
 from redloop.device_import.command import print_device_positions
 from redloop.settings import DatabaseSettings
+from redloop.startup import load_settings, read_schema_revision
 
 
-@click.group()
+@click.group(commands=ACCOUNT_COMMANDS)
 def cli() -> None:
     """Administer a Redloop server."""
 
@@ -18,7 +20,12 @@ def cli() -> None:
 @cli.command("migrate")
 def run_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
-    migrate_database(DatabaseSettings().database_url)
+    settings = load_settings(DatabaseSettings)
+    previous_revision = read_schema_revision(settings)
+    migrate_database(settings.database_url)
+    click.echo(
+        f"Schema revision: {previous_revision or 'none'} -> {read_schema_revision(settings)}"
+    )
 
 
 @cli.command("openapi")

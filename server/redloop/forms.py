@@ -82,5 +82,7 @@ CurrentForm = Annotated[HtmlForm, Depends(read_form)]
 
 
 def _describe_error(details: ErrorDetails) -> str:
+    if details["loc"] == ("email",) and details["type"] == "value_error":
+        return "Enter an address like name@company.com."
     message = FIELD_MESSAGES_BY_ERROR_TYPE.get(details["type"], DEFAULT_FIELD_MESSAGE)
     return message.format_map(details.get("ctx", {}))

@@ -27,6 +27,7 @@ ERROR_MESSAGES = {
     ErrorCode.CREDENTIALS_INVALID: "That email and password don’t match.",
     ErrorCode.FILE_DAMAGED: "That file is damaged and can’t be read.",
     ErrorCode.FILE_ENCRYPTED: "That file is protected by a password. Save a copy without one.",
+    ErrorCode.LINK_EXPIRED: "This link has already been used, or has expired.",
     ErrorCode.MAIL_NOT_CONFIGURED: "Email isn’t set up on this server yet.",
     ErrorCode.METHOD_NOT_ALLOWED: "There’s no page at this address.",
     ErrorCode.NOT_FOUND: "There’s no page at this address.",

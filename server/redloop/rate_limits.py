@@ -48,5 +48,10 @@ def subtract_attempt(session: Session, limit: RateLimit, subject: str) -> None:
     )
 
 
+def clear_attempts(session: Session, limit: RateLimit, subject: str) -> None:
+    key = _build_key(limit, subject)
+    session.execute(delete(RateLimitCounter).where(RateLimitCounter.key == key))
+
+
 def _build_key(limit: RateLimit, subject: str) -> str:
     return f"{limit.name}:{subject}"

@@ -15,9 +15,12 @@ class DatabaseSettings(BaseSettings):
     database_url: str = Field(repr=False)
 
 
-class Settings(DatabaseSettings):
+class PublicUrlSettings(DatabaseSettings):
+    public_url: str = Field(pattern=r"^https?://[^/\s]+/?$")
+
+
+class Settings(PublicUrlSettings):
     secret_key: SecretStr = Field(min_length=MIN_SECRET_KEY_LENGTH)
-    public_url: str
     media_directory: Path
     redis_url: str = Field(repr=False)
 

@@ -13,8 +13,12 @@ from redloop.jobs.service import JobClaim, LeaseExpiredError, complete_job
 from redloop.runtime import Runtime
 
 
+def is_mail_configured(runtime: Runtime) -> bool:
+    return None not in (runtime.integrations.mailer, runtime.settings.smtp_from_address)
+
+
 def require_mailer(runtime: Runtime) -> Mailer:
-    if runtime.integrations.mailer is None or runtime.settings.smtp_from_address is None:
+    if runtime.integrations.mailer is None or not is_mail_configured(runtime):
         detail = "SMTP_HOST and SMTP_FROM_ADDRESS must both be set"
         raise ServiceError(ErrorCode.MAIL_NOT_CONFIGURED, detail)
     return runtime.integrations.mailer

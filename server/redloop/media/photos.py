@@ -26,16 +26,21 @@ class PhotoVariants:
     thumbnail_jpeg: bytes
 
 
-def render_photo_variants(content: bytes) -> PhotoVariants:
+def decode_photo(content: bytes) -> tuple[Image.Image, str]:
+    """Return an upright RGB image within MAX_DISPLAY_EDGE, and the MIME type of `content`."""
     try:
         image = Image.open(BytesIO(content), formats=PHOTO_FORMATS)
         content_type = image.get_format_mimetype() or "application/octet-stream"
-        display = _decode_display_image(image)
+        return _decode_display_image(image), content_type
     except Image.DecompressionBombError as error:
         raise _build_pixel_limit_error() from error
     except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
         detail = "file is not a complete JPEG, PNG, WebP or HEIC image"
         raise ServiceError(ErrorCode.MEDIA_INVALID, detail) from error
+
+
+def render_photo_variants(content: bytes) -> PhotoVariants:
+    display, content_type = decode_photo(content)
     thumbnail = display.reduce(max(1, round(max(display.size) / MAX_THUMBNAIL_EDGE)))
     thumbnail.thumbnail((MAX_THUMBNAIL_EDGE, MAX_THUMBNAIL_EDGE))
     return PhotoVariants(content_type, _encode_jpeg(display), _encode_jpeg(thumbnail))

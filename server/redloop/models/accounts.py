@@ -38,6 +38,10 @@ class User(CompanyEntity):
 
     company: Mapped[Company] = relationship(lazy="raise")
 
+    @property
+    def is_invited(self) -> bool:
+        return self.password_hash is None
+
 
 def map_user_name(user_id: Mapped[Any]) -> MappedSQLExpression[Any]:
     """Map a read-only attribute to the name of the user that the `user_id` column refers to."""

@@ -17,6 +17,16 @@ class AuthorizationCode(Entity):
     expires_at: Mapped[datetime]
 
 
+class PasswordLink(Entity):
+    """An invitation or a password reset. Setting a password deletes all of the user's links."""
+
+    __tablename__ = "password_links"
+
+    token_hash: Mapped[str] = mapped_column(unique=True)
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
+    expires_at: Mapped[datetime]
+
+
 class UserSession(Entity):
     """One sign-in. Deleting the row revokes all of its tokens."""
 

@@ -4,11 +4,15 @@ from fastapi.responses import RedirectResponse
 from redloop.html_responses import OFFICE_PATH
 from redloop.office.answer_stream import router as answer_stream_router
 from redloop.office.assistant import router as assistant_router
+from redloop.office.company import router as company_router
+from redloop.office.contacts import router as contacts_router
 from redloop.office.device_imports import router as device_imports_router
 from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
+from redloop.office.people import router as people_router
 from redloop.office.plan_imports import router as plan_imports_router
 from redloop.office.plans import router as plans_router
+from redloop.office.project_tasks import router as project_tasks_router
 from redloop.office.projects import router as projects_router
 from redloop.office.sign_in import router as sign_in_router
 from redloop.office.standards import router as standards_router
@@ -17,11 +21,15 @@ from redloop.office.standards import router as standards_router
 PAGE_ROUTERS = (
     answer_stream_router,
     assistant_router,
+    company_router,
+    contacts_router,
     device_imports_router,
     devices_router,
     files_router,
+    people_router,
     plan_imports_router,
     plans_router,
+    project_tasks_router,
     projects_router,
     sign_in_router,
     standards_router,

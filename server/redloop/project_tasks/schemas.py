@@ -1,7 +1,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from redloop.wire import RequiredLongText, Timestamp, WireModel
+from redloop.wire import RequiredLongText, RequiredShortText, Timestamp, WireModel
 
 
 class TaskRecord(WireModel):
@@ -22,6 +22,12 @@ class TaskCommentRecord(WireModel):
     user_id: UUID
     user_name: str
     at: datetime
+
+
+class TaskInput(WireModel):
+    title: RequiredShortText
+    due_date: date | None = None
+    assignee_id: UUID
 
 
 class TaskCompletionInput(WireModel):

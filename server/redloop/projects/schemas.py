@@ -1,6 +1,7 @@
 from uuid import UUID
 
-from redloop.wire import WireModel
+from redloop.emails.recipients import RecipientAddress
+from redloop.wire import RequiredShortText, ShortText, WireModel
 
 
 class ProjectContact(WireModel):
@@ -26,6 +27,14 @@ class PhaseCounts(WireModel):
     trimmed: int
     done: int
 
+    @property
+    def marker_count(self) -> int:
+        return self.not_started + self.box_set + self.wire_run + self.trimmed + self.done
+
+    @property
+    def progress_percent(self) -> int:
+        return self.done * 100 // self.marker_count if self.marker_count else 0
+
 
 class ProjectSummary(WireModel):
     """A row of the project list. A phone that already holds `cursor` has nothing to pull."""
@@ -37,3 +46,16 @@ class ProjectSummary(WireModel):
     open_task_count: int
     phase_counts: PhaseCounts
     cursor: str
+
+
+class ProjectInput(WireModel):
+    name: RequiredShortText
+    site_city: RequiredShortText
+    pm_user_id: UUID | None = None
+    team_user_ids: list[UUID]
+
+
+class ContactInput(WireModel):
+    name: RequiredShortText
+    email: RecipientAddress
+    role: ShortText = ""

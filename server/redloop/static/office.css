@@ -62,6 +62,22 @@ a.row:hover, a.row[aria-current] { background: color-mix(in srgb, var(--surface-
 .confirmation { width: min(440px, 100vw - 32px); color: inherit; box-shadow: 0 16px 48px #0006; }
 .confirmation::backdrop { background: #0f121699; }
 
+fieldset { min-width: 0; margin: 0; padding: 0; border: 0; }
+legend { margin-bottom: 4px; padding: 0; }
+.choices { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(200px, 100%), 1fr)); gap: 8px; margin-top: 10px; }
+.choice { display: flex; align-items: center; gap: 12px; padding: 10px 14px; border: 1px solid var(--border); border-radius: 12px; line-height: 1.25; cursor: pointer; }
+.copyable { padding: 14px; border-radius: 12px; background: var(--surface-inset); user-select: all; }
+.company-logo { width: 100%; height: 112px; padding: 20px; border: 1px solid var(--border); border-radius: 12px; background: #ffffff; object-fit: contain; }
+.row-link { color: inherit; font-weight: 600; text-decoration-color: var(--border); text-underline-offset: 4px; }
+.row-link:hover { text-decoration-color: currentcolor; }
+.task-toggle { display: grid; flex: none; place-items: center; width: 44px; height: 44px; margin: 0 -4px 0 -8px; padding: 0; border: 0; background: none; color: transparent; cursor: pointer; }
+.task-toggle .icon { width: 26px; height: 26px; padding: 2px; border: 2px solid var(--text-subtle); border-radius: 8px; stroke-width: 3; }
+.task-toggle:hover { color: var(--text-subtle); }
+.task-toggle[aria-pressed='true'] .icon { border-color: var(--success); background: var(--success); color: var(--surface); }
+.photo-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(200px, 45%), 1fr)); gap: 12px; }
+.photo-grid figure { display: grid; align-content: start; gap: 6px; margin: 0; }
+.photo { display: flex; align-items: center; justify-content: center; gap: 6px; width: 100%; aspect-ratio: 4 / 3; border-radius: 12px; background: var(--surface-inset); object-fit: cover; }
+
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
 th, td { padding: 12px 16px; text-align: left; }
 thead th { color: var(--text-subtle); font-size: 12px; font-weight: 600; letter-spacing: 0.8px; text-transform: uppercase; }

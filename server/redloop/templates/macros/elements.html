@@ -1,5 +1,9 @@
 {% set ROLE_NAMES = {"tech": "Tech", "lead": "Lead", "pm": "Project manager", "admin": "Admin"} %}
 
+{% macro format_count(count, noun) -%}
+  {{ "{:,}".format(count) }} {{ noun }}{{ "" if count == 1 else "s" }}
+{%- endmacro %}
+
 {# `name` is the id of a symbol in static/icons.svg. #}
 {% macro render_icon(name) -%}
   <svg class="icon" aria-hidden="true"><use href="/static/icons.svg#{{ name }}"/></svg>

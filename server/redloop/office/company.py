@@ -1,0 +1,46 @@
+from fastapi import APIRouter, Response, UploadFile
+
+from redloop.access import ADMIN_ROLES, require_role
+from redloop.accounts import companies
+from redloop.accounts.schemas import CompanyInput, list_time_zones
+from redloop.errors import ErrorCode
+from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT
+from redloop.office.cookies import redirect_with_notice
+from redloop.office.page import CurrentPage
+
+COMPANY_URL = "/office/company"
+LOGO_ERROR_MESSAGES = {
+    ErrorCode.MEDIA_INVALID: "That file is damaged, or isn’t a PNG, JPEG, WebP or HEIC image.",
+    ErrorCode.LIMIT_EXCEEDED: f"That image is over {MAX_PHOTO_PIXEL_COUNT // 10**6} megapixels.",
+}
+
+router = APIRouter(prefix="/company")
+
+
+@router.get("")
+def show_company(page: CurrentPage) -> Response:
+    require_role(page.actor, ADMIN_ROLES)
+    time_zones = [(name, name.replace("_", " ")) for name in list_time_zones()]
+    return page.render_template("office/company.html", time_zones=time_zones)
+
+
+@router.post("")
+def update_company(page: CurrentPage) -> Response:
+    with page.begin_submission() as session:
+        companies.update_company(session, page.actor, page.form.parse_model(CompanyInput))
+        return redirect_with_notice(COMPANY_URL, "Company saved.")
+    return show_company(page)
+
+
+@router.post("/logo", max_body_size=MAX_MEDIA_BYTES)
+def upload_logo(logo: UploadFile, page: CurrentPage) -> Response:
+    with page.begin_submission(LOGO_ERROR_MESSAGES) as session:
+        companies.set_company_logo(session, page.actor, logo.file.read())
+        return redirect_with_notice(COMPANY_URL, "Logo saved.")
+    return show_company(page)
+
+
+@router.post("/logo/delete")
+def delete_logo(page: CurrentPage) -> Response:
+    companies.set_company_logo(page.session, page.actor, None)
+    return redirect_with_notice(COMPANY_URL, "Logo removed.")

@@ -1,0 +1,6 @@
+{% extends "auth/layout.html" %}
+{% block title %}Check your email{% endblock %}
+{% block content %}
+  <p>If <strong>{{ email }}</strong> has an account, a link is on its way.</p>
+  <p class="subtle">Nothing after a few minutes? Look in your spam folder, or ask your office.</p>
+{% endblock %}
