@@ -10,6 +10,8 @@ from redloop.media import router as media_routes
 from redloop.media.storage import MediaVariant
 from redloop.office.page import OfficeActor
 from redloop.plans import router as plan_routes
+from redloop.rfis import router as rfi_routes
+from redloop.walks import router as walk_routes
 
 router = APIRouter()
 
@@ -35,3 +37,15 @@ def get_sheet_overview(
     revision_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
 ) -> Response:
     return plan_routes.get_sheet_overview(revision_id, runtime, session, actor)
+
+
+@router.get("/rfis/{rfi_id}/snapshot")
+def get_rfi_snapshot(
+    rfi_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
+) -> Response:
+    return rfi_routes.get_rfi_snapshot(rfi_id, runtime, session, actor)
+
+
+@router.get("/walks/{walk_id}/report.pdf")
+def download_report_pdf(walk_id: UUID, runtime: CurrentRuntime, actor: OfficeActor) -> Response:
+    return walk_routes.download_report_pdf(walk_id, runtime, actor)

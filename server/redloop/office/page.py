@@ -18,7 +18,7 @@ from fastapi import Depends, Request
 from fastapi.responses import HTMLResponse
 from sqlalchemy.orm import Session
 
-from redloop.access import MANAGER_ROLES, Actor, create_office_actor
+from redloop.access import MANAGER_ROLES, SUPERVISOR_ROLES, Actor, create_office_actor
 from redloop.dependencies import CurrentRuntime, DatabaseSession
 from redloop.errors import ErrorCode
 from redloop.forms import CurrentForm
@@ -61,6 +61,7 @@ class OfficePage:
             actor=self.actor,
             company=self.user.company,
             is_manager=self.actor.role in MANAGER_ROLES,
+            is_supervisor=self.actor.role in SUPERVISOR_ROLES,
             dates=DateFormatter(ZoneInfo(self.user.company.time_zone)),
             path=self.request.url.path,
             form=self.form,

@@ -38,7 +38,7 @@ def load_email_content(
         context={
             "project": project,
             "rfi": rfi,
-            "location": _describe_location(session, rfi),
+            "location": describe_location(session, rfi),
             "responses": responses,
             "sender_name": sender.name,
         },
@@ -59,7 +59,7 @@ def require_photo_paths(
     return {photo_key: paths[photo_key] for photo_key in photo_keys}
 
 
-def _describe_location(session: Session, rfi: Rfi) -> str:
+def describe_location(session: Session, rfi: Rfi) -> str:
     parts = [f"Sheet {rfi.sheet_number}"] if rfi.sheet_number else []
     if rfi.marker_id:
         marker = session.get_one(Marker, rfi.marker_id)

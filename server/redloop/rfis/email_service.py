@@ -28,7 +28,7 @@ def build_email_preview(runtime: Runtime, actor: Actor, rfi_id: UUID) -> RfiEmai
         rfi = load_project_record(session, actor, Rfi, rfi_id)
         require_role(actor, SUPERVISOR_ROLES)
         require_mailer(runtime)
-        responses = _list_responses(session, rfi)
+        responses = list_responses(session, rfi)
         content = load_email_content(session, runtime.settings, rfi, responses, actor.id)
     message = build_message(runtime.settings, content, [actor.email])
     return RfiEmailPreview(
@@ -50,7 +50,7 @@ def queue_email(
     require_role(actor, SUPERVISOR_ROLES)
     require_mailer(runtime)
     require_unused_id(session, RfiEmail, email_id)
-    responses = _list_responses(session, rfi)
+    responses = list_responses(session, rfi)
     response_ids = [response.id for response in responses]
     if request.response_ids is not None and request.response_ids != response_ids:
         detail = f"responseIds differ from the current thread of rfi_id={rfi_id}"
@@ -73,6 +73,6 @@ def load_email_record(session: Session, actor: Actor, email_id: UUID) -> RfiEmai
     return RfiEmailRecord.model_validate(load_project_record(session, actor, RfiEmail, email_id))
 
 
-def _list_responses(session: Session, rfi: Rfi) -> Sequence[RfiResponse]:
+def list_responses(session: Session, rfi: Rfi) -> Sequence[RfiResponse]:
     responses = select(RfiResponse).where(RfiResponse.rfi_id == rfi.id, ~RfiResponse.is_deleted)
     return session.scalars(responses.order_by(RfiResponse.sequence)).all()

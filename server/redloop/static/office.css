@@ -16,6 +16,7 @@ h2.label, h3.label { font-family: inherit; }
 .stack { grid-template-columns: minmax(0, 1fr); align-content: start; }
 .stack.compact { gap: 10px; }
 .columns { display: grid; grid-template-columns: minmax(0, 1fr) minmax(300px, 31%); align-items: start; gap: 20px; }
+.columns.even { grid-template-columns: repeat(auto-fit, minmax(min(420px, 100%), 1fr)); }
 .card-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(320px, 100%), 1fr)); gap: 16px; }
 .field-row { display: grid; grid-template-columns: repeat(auto-fit, minmax(min(200px, 100%), 1fr)); align-items: start; gap: 16px; }
 .narrow { width: 100%; max-width: 760px; }
@@ -77,6 +78,10 @@ legend { margin-bottom: 4px; padding: 0; }
 .photo-grid { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(200px, 45%), 1fr)); gap: 12px; }
 .photo-grid figure { display: grid; align-content: start; gap: 6px; margin: 0; }
 .photo { display: flex; align-items: center; justify-content: center; gap: 6px; width: 100%; aspect-ratio: 4 / 3; border-radius: 12px; background: var(--surface-inset); object-fit: cover; }
+.report-title { font-size: 26px; }
+.attention { padding: 14px 16px; border-radius: 12px; background: var(--warning-fill); }
+.attention h3 { color: var(--warning); }
+audio { width: 100%; }
 
 table { width: 100%; border-collapse: collapse; overflow-wrap: normal; }
 th, td { padding: 12px 16px; text-align: left; }

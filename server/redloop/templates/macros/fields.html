@@ -29,7 +29,7 @@
 {% macro render_textarea(name, label, value="", rows=4, required=true, hint="") %}
   {% set extra_attributes = kwargs %}
   {% call(attributes) render_field(name, label, hint) %}
-    <textarea rows="{{ rows }}"{{ attributes|xmlattr }}{{ extra_attributes|xmlattr }}{{ " required" if required else "" }}>{{ form.values.get(name, value) }}</textarea>
+    <textarea rows="{{ rows }}" data-confirm-discard{{ " data-unsaved" if form.values.get(name) else "" }}{{ attributes|xmlattr }}{{ extra_attributes|xmlattr }}{{ " required" if required else "" }}>{{ form.values.get(name, value) }}</textarea>
   {% endcall %}
 {% endmacro %}
 

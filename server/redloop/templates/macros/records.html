@@ -9,15 +9,19 @@
   {% endif %}
 {% endmacro %}
 
+{% macro render_photos(photo_ids, author_name) %}
+  {% if photo_ids %}
+    <div class="photo-grid">
+      {% for photo_id in photo_ids %}{{ render_photo(photo_id, "Photo %d by %s" % (loop.index, author_name)) }}{% endfor %}
+    </div>
+  {% endif %}
+{% endmacro %}
+
 {% macro render_message(author_name, timestamp, text, photo_ids=()) %}
   <article class="card stack compact">
     <p class="split"><strong>{{ author_name }}</strong><span class="subtle">{{ dates.format_timestamp(timestamp) }}</span></p>
     {% if text %}<p class="multiline">{{ text }}</p>{% endif %}
-    {% if photo_ids %}
-      <div class="photo-grid">
-        {% for photo_id in photo_ids %}{{ render_photo(photo_id, "Photo %d by %s" % (loop.index, author_name)) }}{% endfor %}
-      </div>
-    {% endif %}
+    {{ render_photos(photo_ids, author_name) }}
   </article>
 {% endmacro %}
 
@@ -33,4 +37,11 @@
     {% if caller is defined %}{{ caller() }}{% endif %}
     {{ render_icon("chevron-right") }}
   </a>
+{% endmacro %}
+
+{% macro render_pager(window, row_count) %}
+  <div class="actions">
+    {% if window.page_number > 1 %}<a class="button" href="?page={{ window.page_number - 1 }}">Newer</a>{% endif %}
+    {% if row_count > window.page_size %}<a class="button" href="?page={{ window.page_number + 1 }}">Older</a>{% endif %}
+  </div>
 {% endmacro %}

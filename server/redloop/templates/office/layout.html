@@ -16,6 +16,7 @@
     <link rel="icon" href="/static/mark.svg">
     <link rel="stylesheet" href="/static/base.css">
     <link rel="stylesheet" href="/static/office.css">
+    <script type="module" src="/static/forms.js"></script>
     {% block head %}{% endblock %}
   </head>
   <body class="office">

@@ -1,0 +1,62 @@
+"""Install progress of an authorized project, by phase and by sheet."""
+
+from collections import Counter, defaultdict
+from dataclasses import dataclass
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from redloop.models.markers import Marker, Phase
+from redloop.models.plans import PlanSheet, SheetKind
+from redloop.plans.service import list_sheets
+from redloop.projects.schemas import PhaseCounts
+from redloop.projects.service import build_phase_counts
+
+
+@dataclass(frozen=True)
+class ProjectProgress:
+    phase_counts: PhaseCounts
+    # The floor plans, and any other sheet that has markers, in sheet order.
+    counts_by_sheet: dict[PlanSheet, PhaseCounts]
+    counts_without_sheet: PhaseCounts
+
+
+class ProgressPin(NamedTuple):
+    label: str
+    phase: Phase | None
+    x: float | None
+    y: float | None
+
+
+def calculate_progress(session: Session, project_id: UUID) -> ProjectProgress:
+    rows = session.execute(
+        select(Marker.sheet_id, Marker.phase, func.count())
+        .where(Marker.project_id == project_id, ~Marker.is_deleted)
+        .group_by(Marker.sheet_id, Marker.phase)
+    )
+    counters: defaultdict[UUID | None, Counter[Phase | None]] = defaultdict(Counter)
+    for sheet_id, phase, marker_count in rows:
+        counters[sheet_id][phase] = marker_count
+    return ProjectProgress(
+        phase_counts=build_phase_counts(sum(counters.values(), Counter())),
+        counts_by_sheet={
+            sheet: build_phase_counts(counters[sheet.id])
+            for sheet in list_sheets(session, project_id)
+            if sheet.kind is SheetKind.FLOOR_PLAN or sheet.id in counters
+        },
+        counts_without_sheet=build_phase_counts(counters[None]),
+    )
+
+
+def list_pins(session: Session, sheet: PlanSheet) -> list[ProgressPin]:
+    rows = session.execute(
+        select(Marker.label, Marker.phase, Marker.x, Marker.y).where(
+            Marker.project_id == sheet.project_id,
+            Marker.sheet_id == sheet.id,
+            Marker.x.is_not(None),
+            ~Marker.is_deleted,
+        )
+    )
+    return [ProgressPin(*row) for row in rows]

@@ -1,0 +1,2 @@
+{% from "macros/elements.html" import render_chip %}
+{{ render_chip(rfi.status|capitalize, {"open": "accent", "answered": "success"}.get(rfi.status, "")) }}

@@ -1,0 +1,20 @@
+{% extends "office/project_layout.html" %}
+{% from "macros/elements.html" import render_chip, render_empty_state %}
+{% from "macros/records.html" import render_pager, render_record_row with context %}
+{% set status_chips = {"capturing": ("In progress", ""), "uploading": ("Uploading", "info"), "drafting": ("Drafting", "info"), "ready": ("Ready", "success"), "failed": ("Draft failed", "warning"), "sent": ("Sent to PM", "")} %}
+{% block title %}Walks{% endblock %}
+{% block actions %}{% endblock %}
+{% block content %}
+  {% if walks %}
+    <div class="card flush">
+      {% for walk, entry in walks[:window.page_size] %}
+        {% call render_record_row(project_url ~ "/" ~ entry.path, entry.title, walk.author_name ~ " · " ~ dates.format_timestamp(entry.at), entry.icon, entry.photo_id) %}
+          {{ render_chip(*status_chips[walk.status]) }}
+        {% endcall %}
+      {% endfor %}
+    </div>
+  {% else %}
+    {{ render_empty_state("camera", "No walks yet", "When someone walks the site with the app, the report appears here.") }}
+  {% endif %}
+  {{ render_pager(window, walks|length) }}
+{% endblock %}
