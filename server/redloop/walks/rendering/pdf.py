@@ -26,14 +26,17 @@ from redloop.walks.schemas import ReportPhoto, ReportSection
 
 PAGE_WIDTH, PAGE_HEIGHT = LETTER
 MARGIN = 54
+VERTICAL_MARGIN = 30
 CONTENT_WIDTH = int(PAGE_WIDTH) - 2 * MARGIN
+CONTENT_HEIGHT = PAGE_HEIGHT - 2 * VERTICAL_MARGIN
+PAGE_NUMBER_BASELINE = 22
 PHOTO_GAP = 12
 PHOTO_WIDTH = (CONTENT_WIDTH - PHOTO_GAP) // 2
 MAX_PHOTO_HEIGHT = 220
 MAX_LOGO_SIZE = (180, 36)
 CORNER_RADIUS = 8
 # The height of a heading and its first lines.
-MIN_SECTION_HEIGHT = 64
+MIN_SECTION_HEIGHT = 56
 # Leaves a shared PDF small enough to attach to an email.
 MAX_EXPORTED_PHOTO_BYTES = 7 * MEGABYTE
 
@@ -78,7 +81,7 @@ def render_report_pdf(view: ReportView, jpegs: Mapping[str, bytes]) -> bytes:
         convert_plain_text(view.branding.footer or view.branding.name, styles.SECONDARY),
     ]
     frame = Frame(
-        MARGIN, MARGIN, CONTENT_WIDTH, PAGE_HEIGHT - 2 * MARGIN, leftPadding=0, rightPadding=0
+        MARGIN, VERTICAL_MARGIN, CONTENT_WIDTH, CONTENT_HEIGHT, leftPadding=0, rightPadding=0
     )
     output = BytesIO()
     BaseDocTemplate(
@@ -160,4 +163,6 @@ def _build_photo_row(photos: Sequence[ReportPhoto], jpegs: Mapping[str, bytes]) 
 def _draw_page_number(canvas: Canvas, _template: BaseDocTemplate) -> None:
     canvas.setFont(styles.SECONDARY.fontName, styles.SECONDARY.fontSize)
     canvas.setFillColor(styles.SUBTLE_TEXT_COLOR)
-    canvas.drawRightString(PAGE_WIDTH - MARGIN, MARGIN / 2, f"Page {canvas.getPageNumber()}")
+    canvas.drawRightString(
+        PAGE_WIDTH - MARGIN, PAGE_NUMBER_BASELINE, f"Page {canvas.getPageNumber()}"
+    )
