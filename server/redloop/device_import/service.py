@@ -1,6 +1,7 @@
+import json
 from uuid import UUID, uuid4
 
-from sqlalchemy import select
+from sqlalchemy import JSON, cast, column, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -49,25 +50,33 @@ def load_device_import(
 def save_device_import(session: Session, actor: Actor, project_id: UUID, import_id: UUID) -> None:
     """Add and update markers by label. Saving a second time changes nothing."""
     device_import = load_device_import(session, actor, project_id, import_id)
-    version = begin_project_write(session, project_id)
+    begin_project_write(session, project_id)
     session.refresh(device_import)
     if device_import.status is DeviceImportStatus.SAVED:
         return
     if device_import.status is not DeviceImportStatus.READY:
         detail = f"import_id={import_id} has status={device_import.status}"
         raise ServiceError(ErrorCode.STATUS_CONFLICT, detail)
-    changed_markers = [
-        row.updated._asdict() | {"project_id": project_id, "version": version}
-        for row in build_review_rows(session, device_import)
-        if row.updated != row.stored
-    ]
-    if changed_markers:
-        statement = insert(Marker).execution_options(render_nulls=True)
-        updates = {name: statement.excluded[name] for name in (*MarkerValues._fields, "version")}
-        upsert = statement.on_conflict_do_update(index_elements=[Marker.id], set_=updates)
-        # RETURNING makes SQLAlchemy send a statement per 1,000 rows instead of one per row.
-        session.execute(upsert.returning(Marker.id), changed_markers)
+    rows = build_review_rows(session, device_import)
+    _upsert_markers(session, project_id, [row.updated for row in rows if row.updated != row.stored])
     device_import.status = DeviceImportStatus.SAVED
+
+
+def _upsert_markers(session: Session, project_id: UUID, markers: list[MarkerValues]) -> None:
+    version = begin_project_write(session, project_id)
+    names = MarkerValues._fields
+    # One JSON parameter: binding each value separately holds the project's lock for seconds.
+    document = json.dumps([marker._asdict() for marker in markers], default=str)
+    records = (
+        func.json_to_recordset(cast(literal(document), JSON))
+        .table_valued(*(column(name, getattr(Marker, name).type) for name in names))
+        .render_derived(with_types=True)
+    )
+    statement = insert(Marker).from_select(
+        [*names, "project_id", "version"], select(records, literal(project_id), literal(version))
+    )
+    updates = {name: statement.excluded[name] for name in (*names, "version")}
+    session.execute(statement.on_conflict_do_update(index_elements=[Marker.id], set_=updates))
 
 
 def list_candidate_positions(session: Session, marker: Marker) -> list[tuple[UUID, PlanPosition]]:
