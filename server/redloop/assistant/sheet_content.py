@@ -154,7 +154,7 @@ def _build_text_part(text: str) -> ContentPart:
 
 def _build_image_part(image: Image.Image) -> ContentPart:
     output = BytesIO()
-    image.save(output, "PNG")
+    image.save(output, "PNG", compress_level=1)
     url = f"data:image/png;base64,{base64.b64encode(output.getvalue()).decode()}"
     content = {"type": "image_url", "image_url": {"url": url}}
     return ContentPart(content, estimate_image_tokens(*image.size))

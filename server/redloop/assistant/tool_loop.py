@@ -18,6 +18,7 @@ from redloop.integrations.protocols import (
     LanguageModel,
     ReasoningDelta,
 )
+from redloop.models.assistant import AssistantMode
 from redloop.runtime import Runtime
 
 MAX_TOOL_ROUND_COUNT = 6
@@ -30,6 +31,8 @@ async def run_tool_loop(runtime: Runtime, actor: Actor, buffer: AnswerBuffer) ->
     model = runtime.integrations.language_model
     if model is None:
         raise IntegrationError("LANGUAGE_MODEL_URL is not set")
+    if buffer.answer.mode is AssistantMode.ADVANCED:
+        buffer.append_thinking_step("Opening the project")
     prompt = await asyncio.to_thread(build_prompt, runtime, actor, buffer.answer.id)
     executor = ToolExecutor(runtime, actor, prompt, buffer)
     messages = list(prompt.messages)
@@ -51,7 +54,6 @@ async def run_tool_loop(runtime: Runtime, actor: Actor, buffer: AnswerBuffer) ->
             result = truncate_text(await executor.execute_call(call, token_limit), token_limit)
             messages.append({"role": "tool", "tool_call_id": call.id, "content": result})
             spare_tokens -= estimate_tokens(result)
-        buffer.start_paragraph()
 
     if calls or not text.strip():
         raise IntegrationError(f"chat completion has no answer: tool_call_count={len(calls)}")
@@ -61,6 +63,7 @@ async def run_tool_loop(runtime: Runtime, actor: Actor, buffer: AnswerBuffer) ->
 async def _stream_completion(
     model: LanguageModel, request: ChatRequest, buffer: AnswerBuffer
 ) -> tuple[str, list[FunctionCall]]:
+    buffer.start_paragraph()
     start_index = len(buffer.answer.text)
     calls = []
     async with aclosing(model.stream_chat(request)) as events:

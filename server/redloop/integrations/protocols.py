@@ -69,7 +69,7 @@ class ChatRequest:
 
 class LanguageModel(Protocol):
     def stream_chat(self, request: ChatRequest) -> AsyncGenerator[ChatEvent]:
-        """Yield one completion. Raise IntegrationError unless it ends with a finish_reason."""
+        """Yield one completion. Raise IntegrationError if it fails or is truncated."""
 
 
 @dataclass(frozen=True)

@@ -41,7 +41,11 @@
       <form method="post" action="{{ url }}/stop"><button class="button small">Stop</button></form>
     {% elif answer.status != "done" %}
       <form class="actions" method="post" action="{{ url }}/retry">
-        {{ render_chip("The answer was interrupted", "warning") if answer.status == "failed" else render_chip("You stopped this answer") }}
+        {% if answer.status == "stopped" %}
+          {{ render_chip("You stopped this answer") }}
+        {% else %}
+          {{ render_chip("The answer was interrupted" if answer.text else "The assistant couldn’t answer", "warning") }}
+        {% endif %}
         <button class="button small">Try again</button>
       </form>
     {% endif %}
