@@ -1,0 +1,25 @@
+import { type AxiosResponse, isAxiosError } from 'axios';
+
+import type { ErrorBody } from '../generated/schema';
+import { RequestError } from '../RequestError';
+
+/** A Wi-Fi login page answers any request with 200. The API never answers with HTML. */
+export function rejectPortalPage(response: AxiosResponse): AxiosResponse {
+  if (String(response.headers['content-type']).startsWith('text/html')) {
+    throw new RequestError('unreachable', `url=${response.config.url} answered with HTML`);
+  }
+  return response;
+}
+
+export function throwRequestError(error: unknown): never {
+  if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) {
+    throw error;
+  }
+  const body = error.response?.data;
+  if (body?.code && body.detail) {
+    throw new RequestError(body.code, body.detail);
+  }
+  // Any other response comes from a proxy or a crash, and only its size limit is permanent.
+  const code = error.response?.status === 413 ? 'body_too_large' : 'unreachable';
+  throw new RequestError(code, error.message);
+}

@@ -1,0 +1,14 @@
+// The phone checks these before it queues; server/redloop/limits.py enforces them.
+
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_ATTACHED_PHOTO_COUNT = 20;
+
+/** The message for a field that is too long, or undefined. Text is never cut off silently. */
+export function getLengthError(text: string, maxLength: number): string | undefined {
+  const excessLength = text.trim().length - maxLength;
+  if (excessLength <= 0) {
+    return undefined;
+  }
+  return `The limit is ${maxLength.toLocaleString('en-US')} characters. Remove ${excessLength}.`;
+}

@@ -1,0 +1,18 @@
+import { isToday, parseISO } from 'date-fns';
+
+import { formatDay, formatLocalDate, formatTime } from './dates';
+import type { TaskRecord } from '../api/generated/schema';
+
+export function isTaskOverdue({ done, dueDate }: TaskRecord): boolean {
+  return !done && dueDate !== null && dueDate < formatLocalDate(new Date());
+}
+
+export function formatTaskStatus({ doneAt, dueDate }: TaskRecord): string {
+  if (doneAt !== null) {
+    return `Done ${isToday(parseISO(doneAt)) ? formatTime(doneAt) : formatDay(doneAt)}`;
+  }
+  if (dueDate === null) {
+    return 'No due date';
+  }
+  return isToday(parseISO(dueDate)) ? 'Due today' : `Due ${formatDay(dueDate)}`;
+}

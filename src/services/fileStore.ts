@@ -1,0 +1,60 @@
+import { Directory, File, Paths } from 'expo-file-system';
+
+/** Paths are relative to the documents directory, whose location changes with an iOS app update. */
+export interface FileStore {
+  readText(path: string): Promise<string | null>;
+  /** Never leaves a partial file at `path`. */
+  writeFile(path: string, content: string | Uint8Array): Promise<void>;
+  /** Moves a file that a device module produced. */
+  importFile(sourceUri: string, path: string): Promise<void>;
+  getFileUri(path: string): Promise<string | null>;
+  getFileSize(path: string): Promise<number | null>;
+  createFormPart(path: string, contentType: string): Promise<Blob | null>;
+  deleteFile(path: string): Promise<void>;
+  deleteDirectory(path: string): Promise<void>;
+  getFreeByteCount(): Promise<number>;
+}
+
+function findFile(path: string): File | null {
+  const file = new File(Paths.document, path);
+  return file.exists ? file : null;
+}
+
+function prepareDestination(path: string): File {
+  const file = new File(Paths.document, path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+export const fileStore: FileStore = {
+  readText: async (path) => findFile(path)?.text() ?? null,
+
+  async writeFile(path, content) {
+    const temporaryFile = prepareDestination(`${path}.tmp`);
+    temporaryFile.write(content);
+    temporaryFile.moveSync(new File(Paths.document, path), { overwrite: true });
+  },
+
+  importFile: async (sourceUri, path) => new File(sourceUri).move(prepareDestination(path)),
+
+  getFileUri: async (path) => findFile(path)?.uri ?? null,
+
+  getFileSize: async (path) => findFile(path)?.size ?? null,
+
+  async createFormPart(path, contentType) {
+    const file = findFile(path);
+    // React Native's FormData takes this descriptor where the DOM's takes a Blob.
+    return file && ({ uri: file.uri, name: file.name, type: contentType } as unknown as Blob);
+  },
+
+  deleteFile: async (path) => findFile(path)?.delete(),
+
+  async deleteDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    if (directory.exists) {
+      directory.delete();
+    }
+  },
+
+  getFreeByteCount: async () => Paths.availableDiskSpace,
+};

@@ -1,0 +1,74 @@
+import type { FileCache } from './FileCache';
+import type { SyncStore } from './syncStore';
+import { buildMediaUrl } from '../api/endpoints/media';
+import type { SheetRecord } from '../api/generated/schema';
+import type { ProjectData } from '../domain/projectData';
+import { listSheetTiles } from '../domain/sheetTiles';
+
+/** Downloads the images that a project needs in order to open without signal. */
+export class OfflineDownloader {
+  private readonly savedUrls = new Set<string>();
+
+  constructor(
+    private readonly fileCache: FileCache,
+    private readonly syncStore: SyncStore,
+    private readonly canDownload: () => boolean,
+  ) {}
+
+  /** `projects` is every project on this phone. A file that fails is tried again on the next call. */
+  async downloadProjects(projects: ProjectData[]): Promise<void> {
+    for (const project of projects) {
+      this.reportProgress(project);
+    }
+    for (const project of projects) {
+      for (const sheet of project.sheets) {
+        await this.downloadFiles(listSheetUrls(sheet));
+        this.reportProgress(project);
+      }
+    }
+    const previewUrls = projects.flatMap(listPreviewUrls);
+    await this.downloadFiles(previewUrls);
+    const sheetUrls = projects.flatMap((project) => project.sheets.flatMap(listSheetUrls));
+    await this.deleteUnusedFiles(new Set([...sheetUrls, ...previewUrls]));
+  }
+
+  private async downloadFiles(urls: string[]): Promise<void> {
+    for (const url of urls.filter((candidate) => !this.savedUrls.has(candidate))) {
+      const lookup = this.canDownload()
+        ? this.fileCache.loadFileUri(url)
+        : this.fileCache.findFileUri(url);
+      if (await lookup.catch(() => null)) {
+        this.savedUrls.add(url);
+      }
+    }
+  }
+
+  private async deleteUnusedFiles(usedUrls: Set<string>): Promise<void> {
+    for (const url of [...this.savedUrls].filter((candidate) => !usedUrls.has(candidate))) {
+      this.savedUrls.delete(url);
+      await this.fileCache.deleteFile(url).catch(() => undefined);
+    }
+  }
+
+  private reportProgress({ id, sheets }: ProjectData): void {
+    const savedSheets = sheets.filter((sheet) =>
+      listSheetUrls(sheet).every((url) => this.savedUrls.has(url)),
+    );
+    const progress = { savedCount: savedSheets.length, totalCount: sheets.length };
+    this.syncStore.setState((state) => ({
+      sheetDownloads: { ...state.sheetDownloads, [id]: progress },
+    }));
+  }
+}
+
+function listSheetUrls(sheet: SheetRecord): string[] {
+  return [sheet.imageUrl, ...listSheetTiles(sheet).map((tile) => tile.url)];
+}
+
+function listPreviewUrls({ rfis, mediaFiles }: ProjectData): string[] {
+  const photos = mediaFiles.filter((media) => media.kind === 'photo');
+  return [
+    ...rfis.flatMap((rfi) => rfi.snapshotUrl ?? []),
+    ...photos.map((photo) => buildMediaUrl(photo.id, 'thumbnail')),
+  ];
+}

@@ -1,0 +1,24 @@
+import type { QueueItem } from '../queueItem';
+import type { OperationDefinition } from './operationDefinition';
+import { taskOperations } from './taskOperations';
+
+const DEFINITIONS = {
+  ...taskOperations,
+};
+
+type OperationType = keyof typeof DEFINITIONS;
+
+type OperationPayload<Type extends OperationType> = Parameters<
+  (typeof DEFINITIONS)[Type]['listEntityIds']
+>[0];
+
+/** A field write: any one of the defined types, with the payload of that type. */
+export type Operation = {
+  [Type in OperationType]: { type: Type; projectId: string; payload: OperationPayload<Type> };
+}[OperationType];
+
+export type PendingOp = QueueItem<Operation>;
+
+export function getDefinition(operation: Operation): OperationDefinition<Operation['payload']> {
+  return DEFINITIONS[operation.type];
+}
