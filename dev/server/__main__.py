@@ -39,10 +39,11 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
 @click.option("--port", default=8000)
 @click.option("--lan", is_flag=True, help="Accept connections from the local network.")
 @click.option("--preview-url", default="http://localhost:8081", help="The browser preview.")
+@click.option("--preview-directory", type=Path, help="An exported preview to serve at /.")
 @click.option("--data-directory", type=Path, default=DEFAULT_DATA_DIRECTORY)
 @click.option("--temporary-database", is_flag=True, help="Use a new database; drop it on exit.")
 def run_dev_server(
-    port: int, lan: bool, preview_url: str, data_directory: Path, temporary_database: bool
+    port: int, lan: bool, preview_url: str, preview_directory: Path | None, data_directory: Path, temporary_database: bool
 ) -> None:
     # SIGTERM raises KeyboardInterrupt too, so that the exit stack runs.
     signal.signal(signal.SIGTERM, signal.default_int_handler)
@@ -55,6 +56,8 @@ def run_dev_server(
         host = find_lan_address() if lan else "localhost"
         settings = build_dev_settings(database_url, host, port, preview_url, data_directory)
         app = create_dev_app(settings, preview_url)
+        if preview_directory:
+            app.frontend("/", directory=preview_directory, fallback="index.html")
         seed_database(app.state.runtime)
         stack.enter_context(run_worker_thread(app.state.runtime))
 

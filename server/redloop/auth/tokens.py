@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from jose import JOSEError, jwt
 from pydantic import BaseModel
@@ -35,6 +35,7 @@ def encode_token(
 ) -> str:
     issued_at = get_current_time()
     payload = claims.model_dump(mode="json")
+    payload["jti"] = str(uuid4())
     payload |= {"aud": audience.value, "iat": issued_at, "exp": issued_at + lifetime}
     return jwt.encode(payload, settings.secret_key.get_secret_value(), ALGORITHM)
 

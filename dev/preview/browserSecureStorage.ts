@@ -1,0 +1,7 @@
+import type { SecureStorage } from '../../src/services/secureStorage';
+
+export const browserSecureStorage: SecureStorage = {
+  readSecret: async (key) => localStorage.getItem(key),
+  writeSecret: async (key, value) => localStorage.setItem(key, value),
+  deleteSecret: async (key) => localStorage.removeItem(key),
+};

@@ -1,0 +1,3 @@
+import { buildPlaywrightConfig } from './support/playwrightConfig';
+
+export default buildPlaywrightConfig(__dirname);

@@ -1,0 +1,45 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('sign-in', async ({ phone, page }) => {
+  await expect(phone.getButton('Sign in with your company')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+});
+
+test('inactive company', async ({ phone, page }) => {
+  await phone.signIn('owen@valley.example');
+  await expect(phone.getText('Your company account is not active')).toBeVisible();
+  await captureScreen(page, 'inactive-company');
+});
+
+test('projects', async ({ phone, page }) => {
+  await phone.signIn();
+  await expect(phone.getText('On this phone')).toHaveCount(4);
+  await captureScreen(page, 'projects');
+  await page.getByRole('searchbox').fill('stadium');
+  await captureScreen(page, 'projects-no-match');
+});
+
+test('no projects', async ({ phone, page }) => {
+  await phone.signIn('noah@northline.example');
+  await phone.waitUntilSynced();
+  await captureScreen(page, 'projects-empty');
+});
+
+test('projects loading', async ({ phone, page }) => {
+  await page.route('**/projects', () => undefined);
+  await phone.signIn();
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await captureScreen(page, 'projects-loading');
+});
+
+test('projects error', async ({ phone, page }) => {
+  await page.route('**/projects', (route) => route.abort());
+  await phone.signIn();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'projects-error');
+  await phone.setOnline(false);
+  await captureScreen(page, 'projects-offline');
+});

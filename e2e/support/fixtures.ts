@@ -1,0 +1,37 @@
+import { test as baseTest } from '@playwright/test';
+
+import { DevServer, SERVER_START_TIMEOUT_MS } from './DevServer';
+import { PreviewPhone } from './PreviewPhone';
+
+interface Phones {
+  phone: PreviewPhone;
+  /** Shares no storage with `phone`. */
+  otherPhone: PreviewPhone;
+}
+
+export const test = baseTest.extend<Phones, { server: DevServer }>({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
+    async ({}, provide) => {
+      const server = await DevServer.startServer();
+      await provide(server);
+      await server.stopServer();
+    },
+    { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
+  ],
+
+  baseURL: ({ server }, provide) => provide(server.url),
+
+  phone: async ({ page }, provide) => {
+    const phone = new PreviewPhone(page);
+    await phone.launchApp();
+    await provide(phone);
+  },
+
+  otherPhone: async ({ browser }, provide) => {
+    const phone = new PreviewPhone(await (await browser.newContext()).newPage());
+    await phone.launchApp();
+    await provide(phone);
+    await phone.page.context().close();
+  },
+});

@@ -1,0 +1,28 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+const SERVICE_TESTS = '<rootDir>/src/services/**/*.test.ts?(x)';
+
+function createProject(displayName, preset, options) {
+  return {
+    displayName,
+    preset,
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('|expo|', '|expo|@shopify/flash-list|'),
+    ),
+    ...options,
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('app', 'jest-expo', {
+      testMatch: ['<rootDir>/src/**/*.test.ts?(x)', `!${SERVICE_TESTS}`],
+      setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
+    }),
+    createProject('ios', 'jest-expo/ios', { testMatch: [SERVICE_TESTS] }),
+    createProject('android', 'jest-expo/android', { testMatch: [SERVICE_TESTS] }),
+  ],
+};

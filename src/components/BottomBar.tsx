@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import AppText from './AppText';
+import { useBottomPadding } from '../hooks/useBottomPadding';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { spacing } from '../theme/tokens';
+
+interface Props {
+  /** Why the action is disabled. */
+  hint?: string | null;
+  children: ReactNode;
+}
+
+/** Holds a screen's primary action, above the safe area and the keyboard. */
+export default function BottomBar({ hint, children }: Props): ReactNode {
+  const styles = useStyles();
+  const paddingBottom = useBottomPadding();
+  return (
+    <View style={[styles.bar, { paddingBottom }]}>
+      {hint ? (
+        <AppText variant="secondary" style={styles.hint}>
+          {hint}
+        </AppText>
+      ) : null}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    gap: spacing.small,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.medium,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  hint: { textAlign: 'center' },
+}));

@@ -1,0 +1,17 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+
+import type { HomeTabRoutes } from './routes';
+import { useTabOptions } from './tabOptions';
+import ProjectListScreen from '../screens/Projects/ProjectListScreen';
+
+const Tabs = createBottomTabNavigator<HomeTabRoutes>();
+
+export default function HomeTabs(): ReactNode {
+  const screenOptions = useTabOptions();
+  return (
+    <Tabs.Navigator screenOptions={screenOptions}>
+      <Tabs.Screen name="Projects" component={ProjectListScreen} />
+    </Tabs.Navigator>
+  );
+}

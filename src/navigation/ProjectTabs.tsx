@@ -1,0 +1,21 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+
+import type { ProjectTabRoutes, RootRoutes } from './routes';
+import { useTabOptions } from './tabOptions';
+import TaskListScreen from '../screens/Tasks/TaskListScreen';
+
+type Props = NativeStackScreenProps<RootRoutes, 'Project'>;
+
+const Tabs = createBottomTabNavigator<ProjectTabRoutes>();
+
+export default function ProjectTabs({ route }: Props): ReactNode {
+  const screenOptions = useTabOptions();
+  const params = { projectId: route.params.projectId };
+  return (
+    <Tabs.Navigator backBehavior="none" screenOptions={screenOptions}>
+      <Tabs.Screen name="Tasks" component={TaskListScreen} initialParams={params} />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,36 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+
+import HomeTabs from './HomeTabs';
+import ProjectTabs from './ProjectTabs';
+import type { RootRoutes } from './routes';
+import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
+import { useActiveScheme } from '../theme/AppearanceProvider';
+import { type ColorScheme, colorTokens } from '../theme/tokens';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export default function RootNavigator(): ReactNode {
+  const scheme = useActiveScheme();
+  return (
+    <NavigationContainer theme={buildNavigationTheme(scheme)}>
+      <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeTabs} />
+        <Stack.Screen name="Project" component={ProjectTabs} />
+        <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+function buildNavigationTheme(scheme: ColorScheme): Theme {
+  const { accent, accentText, background, border, surface, text } = colorTokens[scheme];
+  return {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { primary: accentText, notification: accent, card: surface, background, border, text },
+  };
+}

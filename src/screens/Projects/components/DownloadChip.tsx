@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import StatusChip from '../../../components/StatusChip';
+import { useIsOnline, useSyncState } from '../../../hooks/useSyncState';
+
+interface Props {
+  projectId: string;
+}
+
+/** Says whether the project, with all of its sheets, opens without signal. */
+export default function DownloadChip({ projectId }: Props): ReactNode {
+  const isOnline = useIsOnline();
+  const progress = useSyncState((state) => state.sheetDownloads[projectId]);
+  if (progress && progress.savedCount === progress.totalCount) {
+    return <StatusChip label="On this phone" icon="checkmark" />;
+  }
+  const counts = progress && `${progress.savedCount} of ${progress.totalCount}`;
+  if (!isOnline) {
+    return (
+      <StatusChip
+        label={counts ? `${counts} sheets` : 'Not saved yet'}
+        tone="warning"
+        icon="cloud-offline"
+      />
+    );
+  }
+  return (
+    <StatusChip label={counts ? `Saving ${counts}` : 'Saving'} tone="info" icon="arrow-down" />
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import ActionButton from '../../components/ActionButton';
+import BottomBar from '../../components/BottomBar';
+import EmptyState from '../../components/EmptyState';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScrollContent from '../../components/ScrollContent';
+import { useSession } from '../../context/AppContext';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+
+export default function InactiveCompanyScreen(): ReactNode {
+  const session = useSession((state) => state);
+  const [checkAccount, isChecking] = useAsyncAction(session.refreshProfile, 'Not checked');
+  const [signOut, isSigningOut] = useAsyncAction(session.signOut, 'Not signed out');
+  return (
+    <ScreenFrame>
+      <ScrollContent>
+        <EmptyState
+          icon="business-outline"
+          tone="warning"
+          title="Your company account is not active"
+          message="Ask your office to turn it back on. Any unsent work stays on this phone."
+        >
+          <ActionButton
+            label="Check again"
+            variant="secondary"
+            isBusy={isChecking}
+            onPress={checkAccount}
+          />
+        </EmptyState>
+      </ScrollContent>
+      <BottomBar>
+        <ActionButton label="Sign out" isBusy={isSigningOut} onPress={signOut} />
+      </BottomBar>
+    </ScreenFrame>
+  );
+}

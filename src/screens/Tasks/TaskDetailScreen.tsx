@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import CommentSheet from './components/CommentSheet';
+import { useTaskToggle } from './hooks/useTaskToggle';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import AuthorLine from '../../components/AuthorLine';
+import BottomBar from '../../components/BottomBar';
+import ButtonRow from '../../components/ButtonRow';
+import ContentCard from '../../components/ContentCard';
+import RemovedRecordScreen from '../../components/RemovedRecordScreen';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollContent from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
+import StatusChip from '../../components/StatusChip';
+import SyncChip from '../../components/SyncChip';
+import withProject from '../../components/withProject';
+import { formatDayAndTime } from '../../domain/dates';
+import { PENDING_SEQUENCE, sortBySequence } from '../../domain/projectData';
+import { formatTaskStatus, isTaskOverdue } from '../../domain/taskStatus';
+import { formatCount } from '../../domain/text';
+import type { ProjectScreenProps } from '../../navigation/routes';
+
+function TaskDetailScreen({ project, params }: ProjectScreenProps<'TaskDetail'>): ReactNode {
+  const task = project.tasks.find(({ id }) => id === params.taskId);
+  const toggleTask = useTaskToggle(project.id);
+  const [isCommenting, setIsCommenting] = useState(false);
+  if (!task) {
+    return <RemovedRecordScreen title="Task" />;
+  }
+  const comments = sortBySequence(project.taskComments.filter(({ taskId }) => taskId === task.id));
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Task" subtitle={project.name}>
+        <SyncChip />
+      </ScreenHeader>
+      <ScrollContent>
+        <AppText role="heading" variant="title">
+          {task.title}
+        </AppText>
+        <ContentCard>
+          <AuthorLine name={task.assigneeName} detail={formatTaskStatus(task)}>
+            {task.done && <StatusChip label="Done" tone="success" icon="checkmark" />}
+            {isTaskOverdue(task) && <StatusChip label="Overdue" tone="warning" icon="warning" />}
+          </AuthorLine>
+        </ContentCard>
+        <SectionLabel
+          title={comments.length > 0 ? formatCount(comments.length, 'comment') : 'Comments'}
+        />
+        {comments.length === 0 && (
+          <AppText color="textSubtle">
+            No comments yet. Add one to tell the office how it’s going.
+          </AppText>
+        )}
+        {comments.map((comment) => (
+          <ContentCard key={comment.id}>
+            <AuthorLine
+              name={comment.userName}
+              detail={formatDayAndTime(comment.at)}
+              isWaiting={comment.sequence === PENDING_SEQUENCE}
+            />
+            <AppText selectable>{comment.text}</AppText>
+          </ContentCard>
+        ))}
+      </ScrollContent>
+      <BottomBar>
+        <ButtonRow>
+          <ActionButton
+            label="Comment"
+            icon="chatbubble-outline"
+            variant="secondary"
+            onPress={() => setIsCommenting(true)}
+          />
+          <ActionButton
+            label={task.done ? 'Reopen' : 'Mark done'}
+            icon={task.done ? 'arrow-undo' : 'checkmark'}
+            variant={task.done ? 'secondary' : 'primary'}
+            onPress={() => toggleTask(task)}
+          />
+        </ButtonRow>
+      </BottomBar>
+      {isCommenting && (
+        <CommentSheet
+          projectId={project.id}
+          taskId={task.id}
+          onClose={() => setIsCommenting(false)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default withProject(TaskDetailScreen);

@@ -1,0 +1,73 @@
+import { isToday, parseISO } from 'date-fns';
+import { type ReactNode, useState } from 'react';
+
+import TaskRow from './components/TaskRow';
+import type { TaskRecord } from '../../api/generated/schema';
+import EmptyState from '../../components/EmptyState';
+import GroupedList from '../../components/GroupedList';
+import ListToolbar from '../../components/ListToolbar';
+import ProjectHeader from '../../components/ProjectHeader';
+import ScreenFrame from '../../components/ScreenFrame';
+import SegmentedControl from '../../components/SegmentedControl';
+import withProject from '../../components/withProject';
+import { useCurrentUser } from '../../context/AppContext';
+import { groupDoneTasks, groupTasksByDueDate } from '../../domain/taskGroups';
+import type { ProjectScreenProps } from '../../navigation/routes';
+
+type TaskFilter = 'mine' | 'everyone' | 'done';
+
+const EMPTY_STATES: Record<TaskFilter, { title: string; message: string }> = {
+  mine: {
+    title: 'Nothing on your list',
+    message: 'Tasks show here when your office assigns them to you.',
+  },
+  everyone: {
+    title: 'No open tasks',
+    message: 'Tasks show here when your office adds them to this job.',
+  },
+  done: { title: 'Nothing done yet', message: 'Check off a task and it shows here.' },
+};
+
+function TaskListScreen({ project }: ProjectScreenProps<'Tasks'>): ReactNode {
+  const user = useCurrentUser();
+  const [filter, setFilter] = useState<TaskFilter>('mine');
+  const currentTasks = project.tasks.filter(isOpenOrDoneToday);
+  const myTasks = currentTasks.filter((task) => task.assigneeId === user.id);
+  const groups =
+    filter === 'done'
+      ? groupDoneTasks(project.tasks)
+      : groupTasksByDueDate(filter === 'mine' ? myTasks : currentTasks, new Date());
+  return (
+    <ScreenFrame>
+      <ProjectHeader project={project} />
+      <ListToolbar>
+        <SegmentedControl
+          label="Tasks to show"
+          value={filter}
+          onChange={setFilter}
+          options={[
+            { value: 'mine', label: `Mine ${countOpenTasks(myTasks)}` },
+            { value: 'everyone', label: `Everyone ${countOpenTasks(currentTasks)}` },
+            { value: 'done', label: 'Done' },
+          ]}
+        />
+      </ListToolbar>
+      <GroupedList
+        groups={groups}
+        renderItem={(task) => <TaskRow project={project} task={task} />}
+        emptyState={<EmptyState icon="checkbox-outline" {...EMPTY_STATES[filter]} />}
+      />
+    </ScreenFrame>
+  );
+}
+
+// A task stays in its group for the rest of the day, so that a wrong tap is easy to take back.
+function isOpenOrDoneToday(task: TaskRecord): boolean {
+  return !task.done || (task.doneAt !== null && isToday(parseISO(task.doneAt)));
+}
+
+function countOpenTasks(tasks: TaskRecord[]): number {
+  return tasks.filter((task) => !task.done).length;
+}
+
+export default withProject(TaskListScreen);

@@ -1,0 +1,40 @@
+import { randomUUID } from 'node:crypto';
+
+import { Text } from 'react-native';
+
+import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeFileStore } from './FakeFileStore';
+import { FakeNetworkMonitor } from './FakeNetworkMonitor';
+import { FakePermissions } from './FakePermissions';
+import { FakeKeyValueStorage, FakeSecureStorage } from './FakeStorage';
+import type { DeviceServices } from '../../services/deviceServices';
+import type { InMemoryServer } from '../server/InMemoryServer';
+
+const GRANT = { code: 'code', codeVerifier: 'verifier', redirectUri: 'redloop://sign-in' };
+
+/** The services of a freshly installed app that talks to `server`. */
+export function createFakeServices(server: InMemoryServer) {
+  return {
+    serverUrl: 'https://redloop.test',
+    httpAdapter: server.handleRequest,
+    generateId: randomUUID,
+    appLifecycle: new FakeAppLifecycle(),
+    fileStore: new FakeFileStore(),
+    haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
+    HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,
+    keyValueStorage: new FakeKeyValueStorage(),
+    networkMonitor: new FakeNetworkMonitor(),
+    permissions: new FakePermissions(),
+    photoPicker: {
+      takePhoto: jest.fn(async () => ['file:///cache/camera.jpg']),
+      pickPhotos: jest.fn(async () => ['file:///cache/library.jpg']),
+      recoverPhotos: jest.fn(async (): Promise<string[]> => []),
+    },
+    photoResizer: { resizePhoto: async (sourceUri) => sourceUri },
+    secureStorage: new FakeSecureStorage(),
+    systemBrowser: {
+      requestAuthorization: jest.fn(async () => GRANT),
+      openLink: jest.fn(async () => undefined),
+    },
+  } satisfies DeviceServices;
+}
