@@ -25,6 +25,9 @@ ENCODER_THREAD_COUNT = 4
 RENDER_FLAGS = pdfium.raw.FPDF_ANNOT | pdfium.raw.FPDF_REVERSE_BYTE_ORDER
 WHITE = (255, 255, 255, 255)
 
+# Threads created per page would each grow another malloc arena, and with it the worker's memory.
+_encoder_pool = ThreadPoolExecutor(ENCODER_THREAD_COUNT)
+
 
 def render_revision(
     settings: Settings, project_id: UUID, source_id: UUID, page_index: int
@@ -69,13 +72,12 @@ def _write_tiles(settings: Settings, revision: SheetRevision, page: pdfium.PdfPa
         tile = row_image.crop((left, 0, min(left + TILE_SIZE, revision.width), row_image.height))
         _write_image(tile, storage.get_tile_path(settings, revision, column, row))
 
-    with ThreadPoolExecutor(ENCODER_THREAD_COUNT) as executor:
-        for row, top in enumerate(range(0, revision.height, TILE_SIZE)):
-            row_image = _render_rows(page, page_size, top, min(top + TILE_SIZE, revision.height))
-            columns = range(ceil(revision.width / TILE_SIZE))
-            futures = [executor.submit(write_tile, row_image, column, row) for column in columns]
-            for future in futures:
-                future.result()
+    for row, top in enumerate(range(0, revision.height, TILE_SIZE)):
+        row_image = _render_rows(page, page_size, top, min(top + TILE_SIZE, revision.height))
+        columns = range(ceil(revision.width / TILE_SIZE))
+        futures = [_encoder_pool.submit(write_tile, row_image, column, row) for column in columns]
+        for future in futures:
+            future.result()
 
 
 def _render_rows(

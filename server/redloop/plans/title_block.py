@@ -7,7 +7,6 @@ from heapq import nlargest
 
 import pypdfium2 as pdfium
 
-from redloop.limits import MAX_TITLE_LENGTH
 from redloop.models.plans import SheetKind
 from redloop.plans.text_geometry import (
     is_above_caption,
@@ -24,7 +23,7 @@ TITLE_CAPTION = re.compile(
     r"((SHEET|DRAWING|DWG\.?) (TITLE|NAME|CONTENTS?|DESCRIPTION)|TITLE(?= ?:|$))[: ]*", re.I
 )
 OTHER_CAPTION = re.compile(
-    r"(PROJECT|JOB|SCALE|DATE|DRAWN|CHECKED|APPROVED|DESIGNED|REV|REVISIONS?|KEY ?PLAN)"
+    r"(PROJECT|JOB|SCALE|(ISSUE )?DATE|DRAWN|CHECKED|APPROVED|DESIGNED|REV|REVISIONS?|KEY ?PLAN)"
     r"( (NAME|TITLE|NUMBER|NO|BY|#))?\.?( ?:.*)?",
     re.I,
 )
@@ -54,6 +53,8 @@ MAX_LINE_SPACING = 1.8
 
 MAX_TITLE_LINE_COUNT = 4
 MAX_CANDIDATE_COUNT = 50
+# Longer text is a paragraph of notes.
+MAX_PROPOSED_TITLE_LENGTH = 120
 
 
 @dataclass(frozen=True)
@@ -76,7 +77,9 @@ def read_title_block(page: pdfium.PdfPage) -> TitleBlock:
     sheet_number = _parse_sheet_number(number_line.text) if number_line else ""
     lines = [line for line in lines if line is not number_line]
     title_line = _find_captioned_title(page, lines) or _find_title_by_words(page, lines)
-    title = _join_title_lines(title_line, lines)[:MAX_TITLE_LENGTH] if title_line else ""
+    title = _join_title_lines(title_line, lines) if title_line else ""
+    if len(title) > MAX_PROPOSED_TITLE_LENGTH:
+        title = ""
     return TitleBlock(sheet_number, title, classify_sheet(title))
 
 

@@ -132,6 +132,12 @@ def test_device_label_in_the_corner_is_not_a_sheet_number(read_number_and_title)
     assert read_number_and_title([PageText("N7-01", 2500, 60, 6)]) == ("", "")
 
 
+def test_paragraph_of_notes_is_not_a_title(read_number_and_title):
+    sentence = "The contractor shall verify every device on this plan before the rough-in."
+
+    assert read_number_and_title([PageText(sentence, 2200, y) for y in (90, 80)]) == ("", "")
+
+
 def test_page_without_text_has_no_proposal(read_number_and_title):
     assert read_number_and_title([]) == ("", "")
 
