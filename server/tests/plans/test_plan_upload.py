@@ -57,6 +57,7 @@ def test_oversized_body_is_refused_by_its_declared_length(pm_office_client, plan
     response = pm_office_client.post(f"{plans_url}/import", files={"files": b""}, headers=headers)
 
     assert response.status_code == 413
+    assert "200 MB" in response.text
 
 
 def test_oversized_file_on_disk_is_refused(tmp_path):
