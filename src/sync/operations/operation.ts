@@ -1,9 +1,11 @@
 import type { QueueItem } from '../queueItem';
 import type { OperationDefinition } from './operationDefinition';
 import { taskOperations } from './taskOperations';
+import { walkOperations } from './walkOperations';
 
 const DEFINITIONS = {
   ...taskOperations,
+  ...walkOperations,
 };
 
 type OperationType = keyof typeof DEFINITIONS;

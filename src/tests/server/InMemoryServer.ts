@@ -5,6 +5,7 @@ import { mediaRoutes } from './mediaRoutes';
 import { projectRoutes } from './projectRoutes';
 import { findRoute, Refusal, type RouteTable } from './routeTable';
 import { taskRoutes } from './taskRoutes';
+import { walkRoutes } from './walkRoutes';
 import type { ErrorCode, UserProfile } from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
 
@@ -13,12 +14,14 @@ const ROUTES: RouteTable = {
   ...mediaRoutes,
   ...projectRoutes,
   ...taskRoutes,
+  ...walkRoutes,
 };
 
 /** An axios adapter that stores what it is sent. It holds no business rules; pytest covers those. */
 export class InMemoryServer {
   isOffline = false;
   isForbidden = false;
+  failsReports = false;
   delayMs = 0;
   /** Raise it to expire the access token. */
   tokenGeneration = 1;

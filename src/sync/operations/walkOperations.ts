@@ -1,0 +1,127 @@
+import { defineOperation, WALK_MEDIA_TITLES } from './operationDefinition';
+import {
+  buildReportRetryRequest,
+  buildReportSaveRequest,
+  buildWalkDeletionRequest,
+  buildWalkFinishRequest,
+  buildWalkMediaRemovalRequest,
+  buildWalkMediaRequest,
+  buildWalkStartRequest,
+} from '../../api/endpoints/walks';
+import type {
+  ReportSaveInput,
+  WalkFinishInput,
+  WalkInput,
+  WalkMediaInput,
+} from '../../api/generated/schema';
+import type { ProjectData } from '../../domain/projectData';
+import { formatReportText, formatWalkName } from '../../domain/walks';
+
+export const walkOperations = {
+  startWalk: defineOperation<{ walk: WalkInput }>({
+    buildRequest: ({ walk }, projectId) => buildWalkStartRequest(projectId, walk),
+    listEntityIds: ({ walk }) => [walk.id],
+    applyChange(builder, { walk }, author) {
+      builder.insertRecord('walks', {
+        ...walk,
+        authorId: author.id,
+        authorName: author.name,
+        endedAt: null,
+        status: 'capturing',
+        missingMediaIds: [],
+        draftFailureCount: 0,
+        report: null,
+        reportVersion: 0,
+        sendStatus: null,
+        recipientName: null,
+        sentAt: null,
+      });
+    },
+    buildSummary: ({ walk }, project) => ({ title: `Start ${findWalkName(project, walk.id)}` }),
+  }),
+
+  addWalkMedia: defineOperation<{ walkId: string; media: WalkMediaInput }>({
+    buildRequest: ({ walkId, media }) => buildWalkMediaRequest(walkId, media),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange(builder, { walkId, media }) {
+      const defaults = { durationSeconds: null, lat: null, lng: null, transcript: null };
+      builder.insertRecord('walkMedia', { ...defaults, ...media, walkId });
+    },
+    buildSummary: ({ walkId, media }, project) => ({
+      title: `Add ${media.kind === 'photo' ? 'a photo' : 'narration'} to ${findWalkName(project, walkId)}`,
+      text: media.locationTag || undefined,
+    }),
+    listMedia: ({ media: { id, kind } }) => [{ id, kind, title: WALK_MEDIA_TITLES[kind] }],
+  }),
+
+  removeWalkMedia: defineOperation<{ walkId: string; mediaId: string }>({
+    buildRequest: ({ walkId, mediaId }) => buildWalkMediaRemovalRequest(walkId, mediaId),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange(builder, { walkId, mediaId }) {
+      const missingIds = builder.findRecord('walks', walkId)?.missingMediaIds ?? [];
+      builder.updateRecord('walks', walkId, {
+        missingMediaIds: missingIds.filter((id) => id !== mediaId),
+      });
+      builder.deleteRecord('walkMedia', mediaId);
+    },
+    buildSummary: ({ walkId }, project) => ({
+      title: `Remove an item from ${findWalkName(project, walkId)}`,
+    }),
+  }),
+
+  finishWalk: defineOperation<{ walkId: string; finish: WalkFinishInput }>({
+    buildRequest: ({ walkId, finish }) => buildWalkFinishRequest(walkId, finish),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange(builder, { walkId, finish: { endedAt } }) {
+      if (builder.findRecord('walks', walkId)?.status === 'capturing') {
+        builder.updateRecord('walks', walkId, { status: 'uploading', endedAt });
+      }
+    },
+    buildSummary: ({ walkId }, project) => ({ title: `Finish ${findWalkName(project, walkId)}` }),
+  }),
+
+  /** `draftFailureCount` tells the failure that was retried from a later one. */
+  retryWalkReport: defineOperation<{ walkId: string; draftFailureCount: number }>({
+    buildRequest: ({ walkId }) => buildReportRetryRequest(walkId),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange(builder, { walkId, draftFailureCount }) {
+      const walk = builder.findRecord('walks', walkId);
+      if (walk?.status === 'failed' && walk.draftFailureCount === draftFailureCount) {
+        builder.updateRecord('walks', walkId, { status: 'drafting' });
+      }
+    },
+    buildSummary: ({ walkId }, project) => ({
+      title: `Draft the report of ${findWalkName(project, walkId)} again`,
+    }),
+  }),
+
+  saveWalkReport: defineOperation<{ walkId: string; edit: ReportSaveInput }>({
+    buildRequest: ({ walkId, edit }) => buildReportSaveRequest(walkId, edit),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange(builder, { walkId, edit: { baseVersion, document } }) {
+      const walk = builder.findRecord('walks', walkId);
+      if (walk?.reportVersion === baseVersion && walk.status !== 'sent') {
+        builder.updateRecord('walks', walkId, {
+          status: 'ready',
+          report: document,
+          reportVersion: baseVersion + 1,
+        });
+      }
+    },
+    buildSummary: ({ edit: { document } }) => ({
+      title: `Edit “${document.title}”`,
+      text: formatReportText(document),
+    }),
+  }),
+
+  deleteWalk: defineOperation<{ walkId: string }>({
+    buildRequest: ({ walkId }) => buildWalkDeletionRequest(walkId),
+    listEntityIds: ({ walkId }) => [walkId],
+    applyChange: (builder, { walkId }) => builder.deleteRecord('walks', walkId),
+    buildSummary: ({ walkId }, project) => ({ title: `Delete ${findWalkName(project, walkId)}` }),
+  }),
+};
+
+function findWalkName(project: ProjectData | undefined, walkId: string): string {
+  return formatWalkName(project?.walks.find(({ id }) => id === walkId));
+}
