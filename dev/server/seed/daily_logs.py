@@ -1,4 +1,4 @@
-from dev.server.seed.context import SeedContext, get_relative_date
+from dev.server.seed.context import SeedContext, get_past_time, get_relative_date
 from dev.server.seed.media import store_sample_photo
 from redloop.models.daily_logs import DailyLog
 
@@ -43,6 +43,7 @@ def seed_daily_logs(context: SeedContext) -> None:
                 project_id=project.id,
                 author_id=author.id,
                 date=get_relative_date(day_offset),
+                created_at=get_past_time(day_offset, 15, 48),
                 weather=weather,
                 crew_count=crew_count,
                 notes=notes,

@@ -12,7 +12,7 @@ from redloop.models.walks import SiteWalk
 from redloop.projects import field_records
 from redloop.walks.schemas import ReportDocument
 
-ACTIVITY_ENTRY_COUNT = 5
+ENTRY_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -26,15 +26,14 @@ class FieldActivity:
 
 
 def list_recent_activity(session: Session, project_id: UUID) -> list[FieldActivity]:
-    rows = slice(0, ACTIVITY_ENTRY_COUNT)
-    responses = field_records.list_latest_responses(session, project_id, ACTIVITY_ENTRY_COUNT)
+    responses = field_records.list_latest_responses(session, project_id, ENTRY_COUNT)
     entries = [
-        *map(describe_walk, field_records.list_walks(session, project_id, rows)),
-        *map(_describe_log, field_records.list_daily_logs(session, project_id, rows)),
-        *map(_describe_rfi, field_records.list_rfis(session, project_id, ACTIVITY_ENTRY_COUNT)),
+        *map(describe_walk, field_records.list_walks(session, project_id, 0, ENTRY_COUNT)),
+        *map(_describe_log, field_records.list_daily_logs(session, project_id, 0, ENTRY_COUNT)),
+        *map(_describe_rfi, field_records.list_rfis(session, project_id, ENTRY_COUNT)),
         *(_describe_response(response, rfi) for response, rfi in responses),
     ]
-    return sorted(entries, key=lambda entry: entry.at, reverse=True)[rows]
+    return sorted(entries, key=lambda entry: entry.at, reverse=True)[:ENTRY_COUNT]
 
 
 def describe_walk(walk: SiteWalk) -> FieldActivity:

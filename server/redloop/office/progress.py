@@ -16,7 +16,7 @@ router = APIRouter(prefix="/projects/{project_id}/progress")
 def show_progress(project_id: UUID, page: CurrentPage, sheet_id: UUID | None = None) -> Response:
     project = load_project(page.session, page.actor, project_id)
     progress = calculate_progress(page.session, project_id)
-    sheet = next(iter(progress.counts_by_sheet), None)
+    sheet = progress.find_current_sheet()
     if sheet_id:
         sheet = load_referenced_record(page.session, project_id, PlanSheet, sheet_id)
     activity = list_recent_activity(page.session, project_id)

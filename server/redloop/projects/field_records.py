@@ -3,25 +3,33 @@
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from redloop.models.base import ProjectEntity
 from redloop.models.daily_logs import DailyLog
 from redloop.models.media import MediaFile, MediaKind
 from redloop.models.rfis import Rfi, RfiEmail, RfiResponse
 from redloop.models.walks import SiteWalk
 
 
-def list_walks(session: Session, project_id: UUID, rows: slice) -> Sequence[SiteWalk]:
+def count_records(session: Session, project_id: UUID, model: type[ProjectEntity]) -> int:
+    record_count = select(func.count()).where(model.project_id == project_id, ~model.is_deleted)
+    return session.execute(record_count).scalar_one()
+
+
+def list_walks(session: Session, project_id: UUID, offset: int, limit: int) -> Sequence[SiteWalk]:
     walks = select(SiteWalk).where(SiteWalk.project_id == project_id, ~SiteWalk.is_deleted)
     walks = walks.order_by(SiteWalk.started_at.desc(), SiteWalk.id)
-    return session.scalars(walks.slice(rows.start, rows.stop)).all()
+    return session.scalars(walks.offset(offset).limit(limit)).all()
 
 
-def list_daily_logs(session: Session, project_id: UUID, rows: slice) -> Sequence[DailyLog]:
+def list_daily_logs(
+    session: Session, project_id: UUID, offset: int, limit: int
+) -> Sequence[DailyLog]:
     logs = select(DailyLog).where(DailyLog.project_id == project_id, ~DailyLog.is_deleted)
     logs = logs.order_by(DailyLog.date.desc(), DailyLog.created_at.desc())
-    return session.scalars(logs.slice(rows.start, rows.stop)).all()
+    return session.scalars(logs.offset(offset).limit(limit)).all()
 
 
 def list_rfis(session: Session, project_id: UUID, limit: int | None = None) -> Sequence[Rfi]:

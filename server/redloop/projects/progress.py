@@ -22,6 +22,13 @@ class ProjectProgress:
     counts_by_sheet: dict[PlanSheet, PhaseCounts]
     counts_without_sheet: PhaseCounts
 
+    def find_current_sheet(self) -> PlanSheet | None:
+        """Return the first sheet with unfinished markers, or else the first sheet."""
+        for sheet, counts in self.counts_by_sheet.items():
+            if counts.done < counts.marker_count:
+                return sheet
+        return next(iter(self.counts_by_sheet), None)
+
 
 class ProgressPin(NamedTuple):
     label: str

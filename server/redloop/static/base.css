@@ -31,7 +31,7 @@
 
 * { box-sizing: border-box; }
 
-body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.4 system-ui, sans-serif; }
+body { margin: 0; background: var(--background); color: var(--text); font: 16px/1.4 -apple-system, BlinkMacSystemFont, 'Segoe UI', Inter, Roboto, Arial, sans-serif; }
 
 h1, h2, h3 { margin: 0; font-family: var(--heading-font); font-weight: 600; line-height: 1.15; }
 
@@ -43,7 +43,7 @@ a { color: var(--accent-text); }
 
 :focus-visible { outline: 2px solid var(--text); outline-offset: 1px; }
 
-input, select, textarea { min-height: 48px; padding: 10px 14px; border: 1px solid var(--border); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
+input, select, textarea { min-height: 48px; padding: 10px 14px; border: 1px solid color-mix(in srgb, var(--text-subtle) 70%, var(--surface)); border-radius: 12px; background: var(--surface); color: inherit; font: inherit; }
 
 input:is([type='checkbox'], [type='radio']) { flex: none; width: 24px; height: 24px; min-height: 0; margin: 0; accent-color: var(--accent); }
 

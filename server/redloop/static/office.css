@@ -44,6 +44,7 @@ a.card:hover { border-color: var(--text-subtle); }
 .row { display: flex; align-items: center; gap: 12px; min-height: 56px; padding: 12px 16px; outline-offset: -3px; }
 .row + .row { border-top: 1px solid var(--border); }
 a.row:hover, a.row[aria-current] { background: color-mix(in srgb, var(--surface-inset) 45%, var(--surface)); }
+a.row[aria-current] { box-shadow: inset 3px 0 var(--accent); }
 .row-body { flex: 1; min-width: 0; }
 .row > .icon { color: var(--text-subtle); }
 .figure { font: 600 34px/1.1 var(--heading-font); white-space: nowrap; }
@@ -128,5 +129,7 @@ progress { width: 100%; accent-color: var(--accent); }
   .sidebar nav { display: flex; flex-wrap: wrap; order: 1; width: 100%; }
   .sidebar nav .icon, .account span { display: none; }
   .account { margin-top: 0; }
-  .tabs { column-gap: 20px; }
+  .sidebar nav a { padding: 0 10px; font-size: 14px; }
+  .tabs { column-gap: 20px; font-size: 15px; }
+  a.row > span.icon-tile { display: none; }
 }

@@ -6,7 +6,7 @@ from bs4 import BeautifulSoup
 
 from redloop.models.daily_logs import DailyLog
 from redloop.models.walks import SiteWalk
-from redloop.office.pagination import ListWindow
+from redloop.office.paging import PAGE_SIZE
 from redloop.projects.schemas import PhaseCounts
 
 STARTED_AT = datetime(2020, 1, 9, 2, 30, tzinfo=UTC)
@@ -75,6 +75,13 @@ def test_plan_shows_pins_of_selected_sheet(open_tab, create_sheet, create_marker
     assert (pin["x"], pin["y"], pin.text) == ("25.0%", "50.0%", "D2: Trimmed")
 
 
+def test_plan_defaults_to_first_unfinished_sheet(open_tab, create_sheet, create_marker):
+    create_marker(sheet_id=create_sheet("FA-101").id, phase="done")
+    create_marker(sheet_id=create_sheet("FA-102").id, phase="trimmed")
+
+    assert open_tab("progress").select_one(".plan-badge").text == "FA-102"
+
+
 def test_progress_lists_field_activity(open_tab, reported_walk, create_rfi, create_rfi_response):
     create_rfi_response(create_rfi(subject="Duct"))
 
@@ -108,7 +115,7 @@ def test_pending_photo_has_placeholder(open_tab, insert_log):
 
 
 def test_older_logs_are_on_next_page(open_tab, insert_log):
-    for day_offset in range(ListWindow.page_size + 1):
+    for day_offset in range(PAGE_SIZE + 1):
         insert_log(date=date(2020, 1, 1) + timedelta(days=day_offset))
 
     assert [heading.text for heading in open_tab("logs?page=2").select("h2")] == ["Jan 1, 2020"]

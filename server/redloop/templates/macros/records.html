@@ -38,10 +38,3 @@
     {{ render_icon("chevron-right") }}
   </a>
 {% endmacro %}
-
-{% macro render_pager(window, row_count) %}
-  <div class="actions">
-    {% if window.page_number > 1 %}<a class="button" href="?page={{ window.page_number - 1 }}">Newer</a>{% endif %}
-    {% if row_count > window.page_size %}<a class="button" href="?page={{ window.page_number + 1 }}">Older</a>{% endif %}
-  </div>
-{% endmacro %}

@@ -1,10 +1,11 @@
 {% extends "office/project_layout.html" %}
 {% from "macros/elements.html" import render_chip, render_empty_state %}
-{% from "macros/records.html" import render_pager, render_photos with context %}
+{% from "macros/paging.html" import render_paging %}
+{% from "macros/records.html" import render_photos with context %}
 {% block title %}Logs{% endblock %}
 {% block actions %}{% endblock %}
 {% block content %}
-  {% for log in logs[:window.page_size] %}
+  {% for log in logs %}
     <article id="log-{{ log.id }}" class="card stack compact narrow">
       <div class="page-header">
         <div><h2>{{ dates.format_date(log.date) }}</h2><p class="subtle">{{ log.author_name }}</p></div>
@@ -16,5 +17,5 @@
   {% else %}
     {{ render_empty_state("document", "No daily logs yet", "Logs that the crew writes in the app appear here.") }}
   {% endfor %}
-  {{ render_pager(window, logs|length) }}
+  {% if logs %}{{ render_paging(item_page) }}{% endif %}
 {% endblock %}

@@ -2,9 +2,9 @@
 {% from "macros/elements.html" import render_empty_state, render_icon %}
 {% from "macros/phases.html" import PHASE_NAMES, render_phase_bar, render_phase_ring %}
 {% from "macros/records.html" import render_record_row with context %}
-{% macro render_progress(name, counts) %}
+{% macro render_progress(name, title, counts) %}
   <div class="row-body stack compact">
-    <p class="split"><strong>{{ name }}</strong><span class="chip">{{ counts.progress_percent }}%</span></p>
+    <p class="split sheet-summary"><strong>{{ name }}</strong><span class="row-body subtle">{{ title }}</span><span>{{ counts.progress_percent }}%</span></p>
     {{ render_phase_bar(counts) }}
   </div>
 {% endmacro %}
@@ -20,7 +20,7 @@
   <div class="columns">
     {% if sheet %}
       <div class="card flush">
-        {% with overlay_width = 1100 %}{% include "office/progress/plan.html" %}{% endwith %}
+        {% with overlay_width = 900 %}{% include "office/progress/plan.html" %}{% endwith %}
         <a class="plan-badge" href="{{ project_url }}/progress/{{ sheet.id }}" aria-label="Enlarge {{ sheet.sheet_number }}">{{ sheet.sheet_number }}{{ render_icon("expand") }}</a>
       </div>
     {% else %}
@@ -34,10 +34,10 @@
           <div class="split"><h2 class="label">By sheet</h2><p class="label">{{ progress.phase_counts.progress_percent }}% done overall</p></div>
           <div class="card flush">
             {% for listed_sheet, counts in progress.counts_by_sheet.items() %}
-              <a class="row" href="?sheet_id={{ listed_sheet.id }}"{% if listed_sheet == sheet %} aria-current="true"{% endif %}>{{ render_progress([listed_sheet.sheet_number, listed_sheet.title]|select|join(" · "), counts) }}</a>
+              <a class="row" href="?sheet_id={{ listed_sheet.id }}"{% if listed_sheet == sheet %} aria-current="true"{% endif %}>{{ render_progress(listed_sheet.sheet_number, listed_sheet.title, counts) }}</a>
             {% endfor %}
             {% if progress.counts_without_sheet.marker_count %}
-              <a class="row" href="{{ project_url }}/devices">{{ render_progress("Not on a sheet", progress.counts_without_sheet) }}</a>
+              <a class="row" href="{{ project_url }}/devices">{{ render_progress("Not on a sheet", "", progress.counts_without_sheet) }}</a>
             {% endif %}
           </div>
         </section>

@@ -1,13 +1,14 @@
 {% extends "office/project_layout.html" %}
 {% from "macros/elements.html" import render_chip, render_empty_state %}
-{% from "macros/records.html" import render_pager, render_record_row with context %}
+{% from "macros/paging.html" import render_paging %}
+{% from "macros/records.html" import render_record_row with context %}
 {% set status_chips = {"capturing": ("In progress", ""), "uploading": ("Uploading", "info"), "drafting": ("Drafting", "info"), "ready": ("Ready", "success"), "failed": ("Draft failed", "warning"), "sent": ("Sent to PM", "")} %}
 {% block title %}Walks{% endblock %}
 {% block actions %}{% endblock %}
 {% block content %}
   {% if walks %}
     <div class="card flush">
-      {% for walk, entry in walks[:window.page_size] %}
+      {% for walk, entry in walks %}
         {% call render_record_row(project_url ~ "/" ~ entry.path, entry.title, walk.author_name ~ " · " ~ dates.format_timestamp(entry.at), entry.icon, entry.photo_id) %}
           {{ render_chip(*status_chips[walk.status]) }}
         {% endcall %}
@@ -16,5 +17,5 @@
   {% else %}
     {{ render_empty_state("camera", "No walks yet", "When someone walks the site with the app, the report appears here.") }}
   {% endif %}
-  {{ render_pager(window, walks|length) }}
+  {% if walks %}{{ render_paging(item_page) }}{% endif %}
 {% endblock %}
