@@ -1,5 +1,9 @@
 """The API's production entry: `uvicorn redloop.main:app`."""
 
+import sys
+
+from uvicorn.config import STARTUP_FAILURE
+
 from redloop.application import create_app
 from redloop.integrations.factory import create_integrations
 from redloop.log_configuration import configure_logging
@@ -8,7 +12,12 @@ from redloop.settings import Settings
 from redloop.startup import load_settings, require_current_schema
 
 configure_logging()
-settings = load_settings(Settings)
-require_current_schema(settings)
+try:
+    settings = load_settings(Settings)
+    require_current_schema(settings)
+except SystemExit as error:
+    print(error, file=sys.stderr)
+    # With any other exit code, `uvicorn --workers` restarts the process indefinitely.
+    sys.exit(STARTUP_FAILURE)
 app = create_app(settings, create_integrations(settings))
 app.add_middleware(RequestLogMiddleware)

@@ -104,10 +104,20 @@ def test_api_logs_json_without_query_strings(tmp_path):
     ("secret_key", "expected"),
     [("", "SECRET_KEY is not set"), ("short", "SECRET_KEY is invalid"), ("x" * 32, "migrate")],
 )
-def test_failed_start_gives_one_line(monkeypatch, secret_key, expected):
-    monkeypatch.setenv("SECRET_KEY", secret_key)
+def test_failed_start_gives_one_line(secret_key, expected):
+    environment = os.environ | {"SECRET_KEY": secret_key}
 
-    result = subprocess.run([*UVICORN_COMMAND, "--port", "0"], capture_output=True, text=True)
+    result = subprocess.run(
+        [*UVICORN_COMMAND, "--port", "0"], env=environment, capture_output=True, text=True
+    )
 
     [line] = result.stderr.splitlines()
     assert expected in line
+
+
+def test_failed_start_stops_worker_supervisor():
+    command = [*UVICORN_COMMAND, "--port", "0", "--workers", "2"]
+
+    result = subprocess.run(command, capture_output=True, text=True, timeout=120)
+
+    assert "failed to start, stopping the parent process" in result.stderr
