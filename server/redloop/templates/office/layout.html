@@ -14,8 +14,9 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title %}{% endblock %}{% block title_suffix %}{% endblock %} · Redloop</title>
     <link rel="icon" href="/static/mark.svg">
-    <link rel="stylesheet" href="/static/base.css">
-    <link rel="stylesheet" href="/static/office.css">
+    {% for name in ["base", "office", "components", "content", "phases"] %}
+      <link rel="stylesheet" href="/static/{{ name }}.css">
+    {% endfor %}
     <script type="module" src="/static/forms.js"></script>
     {% block head %}{% endblock %}
   </head>
