@@ -1,4 +1,7 @@
 import type { SheetRecord } from '../api/generated/schema';
+import type { Region } from './zoom';
+
+export type TiledRevision = Pick<SheetRecord, 'revisionId' | 'width' | 'height' | 'tileSize'>;
 
 /** Position and size are in sheet pixels. */
 export interface SheetTile {
@@ -9,7 +12,12 @@ export interface SheetTile {
   height: number;
 }
 
-export function listSheetTiles({ revisionId, width, height, tileSize }: SheetRecord): SheetTile[] {
+export function listSheetTiles({
+  revisionId,
+  width,
+  height,
+  tileSize,
+}: TiledRevision): SheetTile[] {
   const tiles: SheetTile[] = [];
   for (let top = 0; top < height; top += tileSize) {
     for (let left = 0; left < width; left += tileSize) {
@@ -23,4 +31,14 @@ export function listSheetTiles({ revisionId, width, height, tileSize }: SheetRec
     }
   }
   return tiles;
+}
+
+export function listTilesInRegion(revision: TiledRevision, region: Region): SheetTile[] {
+  return listSheetTiles(revision).filter(
+    ({ left, top, width, height }) =>
+      left < region.right &&
+      left + width > region.left &&
+      top < region.bottom &&
+      top + height > region.top,
+  );
 }

@@ -6,20 +6,25 @@ import type { ReactNode } from 'react';
 import HomeTabs from './HomeTabs';
 import ProjectTabs from './ProjectTabs';
 import type { RootRoutes } from './routes';
+import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
 import { useActiveScheme } from '../theme/AppearanceProvider';
 import { type ColorScheme, colorTokens } from '../theme/tokens';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
+// On iOS 26 a swipe anywhere goes back by default, which would compete with panning a plan.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export default function RootNavigator(): ReactNode {
   const scheme = useActiveScheme();
   return (
     <NavigationContainer theme={buildNavigationTheme(scheme)}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Project" component={ProjectTabs} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       </Stack.Navigator>
     </NavigationContainer>
