@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { HomeTabRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
 import ProjectListScreen from '../screens/Projects/ProjectListScreen';
+import WikiListScreen from '../screens/Wiki/WikiListScreen';
 
 const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 
@@ -12,6 +13,7 @@ export default function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={screenOptions}>
       <Tabs.Screen name="Projects" component={ProjectListScreen} />
+      <Tabs.Screen name="Wiki" component={WikiListScreen} />
     </Tabs.Navigator>
   );
 }

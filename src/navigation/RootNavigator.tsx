@@ -8,6 +8,7 @@ import ProjectTabs from './ProjectTabs';
 import type { RootRoutes } from './routes';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
+import WikiArticleScreen from '../screens/Wiki/WikiArticleScreen';
 import { useActiveScheme } from '../theme/AppearanceProvider';
 import { type ColorScheme, colorTokens } from '../theme/tokens';
 
@@ -26,6 +27,7 @@ export default function RootNavigator(): ReactNode {
         <Stack.Screen name="Project" component={ProjectTabs} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="WikiArticle" component={WikiArticleScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -11,6 +11,7 @@ import { loadQueueStore } from './queueStore';
 import { RecordCache } from './RecordCache';
 import { SyncEngine, type SyncServices } from './SyncEngine';
 import type { MediaUpload } from './transports';
+import { WikiCache } from './WikiCache';
 
 /** Everything that this phone holds for one user. No part of it is shared with another user. */
 export interface Workspace {
@@ -18,6 +19,7 @@ export interface Workspace {
   http: HttpClient;
   syncEngine: SyncEngine;
   recordCache: RecordCache;
+  wikiCache: WikiCache;
   /** Sheets, snapshots and thumbnails, which every assigned project keeps on the phone. */
   offlineFiles: FileCache;
   /** Full-size photos and audio that were opened, which can be deleted to free storage. */
@@ -59,6 +61,7 @@ export async function openWorkspace(
       uploadStore,
     }),
     recordCache,
+    wikiCache: new WikiCache(http, recordCache),
     offlineFiles,
     viewedFiles: new FileCache(http, fileStore, `${cacheDirectory}/viewed`),
     draftStore,

@@ -6,7 +6,8 @@ import { projectRoutes } from './projectRoutes';
 import { findRoute, Refusal, type RouteTable } from './routeTable';
 import { taskRoutes } from './taskRoutes';
 import { walkRoutes } from './walkRoutes';
-import type { ErrorCode, UserProfile } from '../../api/generated/schema';
+import { wikiRoutes } from './wikiRoutes';
+import type { ErrorCode, UserProfile, WikiArticleRecord } from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
 
 const ROUTES: RouteTable = {
@@ -15,6 +16,7 @@ const ROUTES: RouteTable = {
   ...projectRoutes,
   ...taskRoutes,
   ...walkRoutes,
+  ...wikiRoutes,
 };
 
 /** An axios adapter that stores what it is sent. It holds no business rules; pytest covers those. */
@@ -23,6 +25,7 @@ export class InMemoryServer {
   isForbidden = false;
   failsReports = false;
   delayMs = 0;
+  wikiArticles: WikiArticleRecord[] = [];
   /** Raise it to expire the access token. */
   tokenGeneration = 1;
   /** The requests that reached the server; `line` is like "POST /media". */
