@@ -46,6 +46,11 @@ export const browserFileStore: FileStore = {
 
   getFileSize: async (path) => (await readBlob(path))?.size ?? null,
 
+  async getDirectorySize(path) {
+    const blobs = await Promise.all((await listPaths(path)).map(readBlob));
+    return blobs.reduce((sum, blob) => sum + (blob?.size ?? 0), 0);
+  },
+
   createFormPart: readBlob,
 
   deleteFile,

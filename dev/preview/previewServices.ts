@@ -1,3 +1,4 @@
+import { browserBiometrics } from './browserBiometrics';
 import { browserFileStore } from './browserFileStore';
 import BrowserHtmlView from './BrowserHtmlView';
 import { createBrowserNetworkMonitor } from './browserNetworkMonitor';
@@ -11,8 +12,13 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
   const deviceServices = createDeviceServices(serverUrl);
   return {
     ...deviceServices,
+    biometrics: browserBiometrics,
     fileStore: browserFileStore,
     HtmlView: BrowserHtmlView,
+    nativeAppearance: {
+      overrideScheme: (scheme) =>
+        (document.documentElement.style.colorScheme = scheme ?? 'light dark'),
+    },
     networkMonitor: createBrowserNetworkMonitor(serverUrl),
     permissions: browserPermissions,
     photoPicker: { ...deviceServices.photoPicker, takePhoto: async () => [takeSamplePhoto()] },

@@ -19,6 +19,8 @@ export interface SessionState {
   status: 'loading' | 'signedOut' | 'signedIn' | 'expired';
   user: UserProfile | null;
   isCapturingWalk: boolean;
+  /** How often a password was entered since the app started. */
+  signInCount: number;
   restoreSession(): Promise<void>;
   signIn(): Promise<void>;
   signOut(): Promise<void>;
@@ -83,6 +85,7 @@ export function createSessionStore(services: SessionServices): SessionStore {
       status: 'loading',
       user: null,
       isCapturingWalk: false,
+      signInCount: 0,
 
       async restoreSession() {
         const session = await credentialStorage.loadSession();
@@ -103,7 +106,7 @@ export function createSessionStore(services: SessionServices): SessionStore {
         await credentialStorage.saveProfile(user);
         await credentialStorage.saveTokens(userTokens);
         tokens = userTokens;
-        set({ status: 'signedIn', user });
+        set({ status: 'signedIn', user, signInCount: get().signInCount + 1 });
       },
 
       async signOut() {

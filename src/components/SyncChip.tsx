@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import StatusChip, { type StatusChipProps } from './StatusChip';
 import TouchTarget from './TouchTarget';
 import { joinDetails } from '../domain/text';
-import { useIsOnline, useQueueItemCount, useSyncState } from '../hooks/useSyncState';
-import { isUnsent, needsAttention } from '../sync/queueItem';
+import { useIsOnline, useSyncState, useUnsentEntries } from '../hooks/useSyncState';
+import { needsAttention } from '../sync/queueItem';
 
 export default function SyncChip(): ReactNode {
   const navigation = useNavigation();
@@ -26,9 +26,9 @@ function useSyncChipProps(): StatusChipProps {
   const isOnline = useIsOnline();
   const hasPullError = useSyncState((state) => state.pullError !== null);
   const hasPulled = useSyncState((state) => state.hasPulled);
-  const unsentCount = useQueueItemCount(isUnsent);
-  const failingCount = useQueueItemCount(needsAttention);
-  const waitingLabel = unsentCount > 0 && `${unsentCount} waiting`;
+  const entries = useUnsentEntries();
+  const failingCount = entries.filter(needsAttention).length;
+  const waitingLabel = entries.length > 0 && `${entries.length} waiting`;
 
   if (failingCount > 0) {
     return { label: `${failingCount} not sent`, tone: 'warning', icon: 'warning' };

@@ -2,13 +2,17 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { UserProfile } from '../api/generated/schema';
+import type { LockState, LockStore } from '../auth/lockStore';
 import type { SessionState, SessionStore } from '../auth/sessionStore';
 import type { DeviceServices } from '../services/deviceServices';
+import type { PreferenceState, PreferenceStore } from '../storage/preferenceStore';
 import type { Workspace } from '../sync/workspace';
 
 export interface AppContextValue {
   services: DeviceServices;
   sessionStore: SessionStore;
+  lockStore: LockStore;
+  preferenceStore: PreferenceStore;
   /** Both are set below WorkspaceProvider. */
   workspace?: Workspace;
   user?: UserProfile;
@@ -33,6 +37,14 @@ export function useServices(): DeviceServices {
 
 export function useSession<Selected>(selector: (state: SessionState) => Selected): Selected {
   return useStore(useAppContext().sessionStore, selector);
+}
+
+export function useLock<Selected>(selector: (state: LockState) => Selected): Selected {
+  return useStore(useAppContext().lockStore, selector);
+}
+
+export function usePreferences<Selected>(selector: (state: PreferenceState) => Selected): Selected {
+  return useStore(useAppContext().preferenceStore, selector);
 }
 
 export function useWorkspace(): Workspace {

@@ -31,6 +31,11 @@ export function formatRelativeDay(dateOrTimestamp: string): string {
   return isYesterday(date) ? 'Yesterday' : formatDay(dateOrTimestamp);
 }
 
+/** The time if it is today, or else the day. */
+export function formatTimeOrDay(timestamp: string): string {
+  return isToday(parseISO(timestamp)) ? formatTime(timestamp) : formatDay(timestamp);
+}
+
 /** "Yesterday, 2:31 PM". */
 export function formatDayAndTime(timestamp: string): string {
   return `${formatRelativeDay(timestamp)}, ${formatTime(timestamp)}`;

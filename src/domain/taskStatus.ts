@@ -1,6 +1,6 @@
 import { isToday, parseISO } from 'date-fns';
 
-import { formatDay, formatLocalDate, formatTime } from './dates';
+import { formatDay, formatLocalDate, formatTimeOrDay } from './dates';
 import type { TaskRecord } from '../api/generated/schema';
 
 export function isTaskOverdue({ done, dueDate }: TaskRecord): boolean {
@@ -9,7 +9,7 @@ export function isTaskOverdue({ done, dueDate }: TaskRecord): boolean {
 
 export function formatTaskStatus({ doneAt, dueDate }: TaskRecord): string {
   if (doneAt !== null) {
-    return `Done ${isToday(parseISO(doneAt)) ? formatTime(doneAt) : formatDay(doneAt)}`;
+    return `Done ${formatTimeOrDay(doneAt)}`;
   }
   if (dueDate === null) {
     return 'No due date';

@@ -1,8 +1,9 @@
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useWorkspace } from '../context/AppContext';
-import type { QueueItem } from '../sync/queueItem';
 import type { SyncState } from '../sync/syncStore';
+import { listUnsentEntries, type UnsentEntry } from '../sync/unsentEntries';
 
 export function useSyncState<Selected>(selector: (state: SyncState) => Selected): Selected {
   return useStore(useWorkspace().syncEngine.store, selector);
@@ -12,13 +13,9 @@ export function useIsOnline(): boolean {
   return useSyncState((state) => state.isOnline);
 }
 
-/** Counts the matching items of both queues. */
-export function useQueueItemCount(predicate: (item: QueueItem<unknown>) => boolean): number {
-  const { operations, uploads } = useWorkspace().syncEngine;
-  const operationCount = useStore(
-    operations.store,
-    (state) => state.items.filter(predicate).length,
-  );
-  const uploadCount = useStore(uploads.store, (state) => state.items.filter(predicate).length);
-  return operationCount + uploadCount;
+export function useUnsentEntries(): UnsentEntry[] {
+  const { syncEngine } = useWorkspace();
+  const pendingOps = useStore(syncEngine.operations.store, (state) => state.items);
+  const uploads = useStore(syncEngine.uploads.store, (state) => state.items);
+  return useMemo(() => listUnsentEntries(pendingOps, uploads), [pendingOps, uploads]);
 }

@@ -5,6 +5,7 @@ import type { HomeTabRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
 import ProjectListScreen from '../screens/Projects/ProjectListScreen';
 import WikiListScreen from '../screens/Wiki/WikiListScreen';
+import SettingsScreen from '../screens/Settings/SettingsScreen';
 
 const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 
@@ -14,6 +15,7 @@ export default function HomeTabs(): ReactNode {
     <Tabs.Navigator screenOptions={screenOptions}>
       <Tabs.Screen name="Projects" component={ProjectListScreen} />
       <Tabs.Screen name="Wiki" component={WikiListScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationContainerProps,
+  type Theme,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
@@ -7,10 +12,14 @@ import HomeTabs from './HomeTabs';
 import ProjectTabs from './ProjectTabs';
 import type { RootRoutes } from './routes';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
+import StorageScreen from '../screens/Settings/StorageScreen';
+import SyncScreen from '../screens/Sync/SyncScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
 import WikiArticleScreen from '../screens/Wiki/WikiArticleScreen';
 import { useActiveScheme } from '../theme/AppearanceProvider';
 import { type ColorScheme, colorTokens } from '../theme/tokens';
+
+type Props = Pick<NavigationContainerProps, 'initialState' | 'onStateChange'>;
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -18,14 +27,17 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export default function RootNavigator(): ReactNode {
+export default function RootNavigator(props: Props): ReactNode {
   const scheme = useActiveScheme();
   return (
-    <NavigationContainer theme={buildNavigationTheme(scheme)}>
+    <NavigationContainer {...props} theme={buildNavigationTheme(scheme)}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Project" component={ProjectTabs} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="Storage" component={StorageScreen} />
+        <Stack.Screen name="Sync" component={SyncScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="WikiArticle" component={WikiArticleScreen} />
       </Stack.Navigator>

@@ -1,39 +1,54 @@
 import { type ReactNode, useEffect } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 
-import RootNavigator from './RootNavigator';
-import { useServices, useSession } from '../context/AppContext';
+import LockGate from './LockGate';
+import { MAX_FAILED_PROMPT_COUNT } from '../auth/lockStore';
+import { useLock, usePreferences, useServices, useSession } from '../context/AppContext';
 import WorkspaceProvider from '../context/WorkspaceProvider';
 import InactiveCompanyScreen from '../screens/Session/InactiveCompanyScreen';
+import LockScreen from '../screens/Session/LockScreen';
 import SignInScreen from '../screens/Session/SignInScreen';
 
 /** Mounts the user's content only while the session allows it. */
 export default function SessionGate(): ReactNode {
-  const { appLifecycle } = useServices();
-  const { showBoundary } = useErrorBoundary();
-  const { status, user, isCapturingWalk, restoreSession, refreshProfile } = useSession(
-    (state) => state,
-  );
-
-  useEffect(() => {
-    // Without signal the stored profile stays in use.
-    const tryRefreshProfile = (): Promise<void> => refreshProfile().catch(() => undefined);
-    restoreSession().then(tryRefreshProfile, showBoundary);
-    return appLifecycle.subscribe((state) => state === 'active' && void tryRefreshProfile());
-  }, [appLifecycle, refreshProfile, restoreSession, showBoundary]);
+  const { status, user, isCapturingWalk } = useSession((state) => state);
+  const { isLocked, failedPromptCount } = useLock((state) => state);
+  useSessionStart();
 
   if (status === 'loading') {
     return null;
   }
-  if (!user || (status === 'expired' && !isCapturingWalk)) {
-    return <SignInScreen hasExpired={status === 'expired'} />;
+  const needsPassword =
+    (status === 'expired' && !isCapturingWalk) || failedPromptCount >= MAX_FAILED_PROMPT_COUNT;
+  if (!user || needsPassword) {
+    return <SignInScreen isReturning={user !== null} />;
   }
   if (!user.company.active) {
-    return <InactiveCompanyScreen />;
+    return isLocked ? <LockScreen /> : <InactiveCompanyScreen />;
   }
   return (
     <WorkspaceProvider key={user.id} user={user}>
-      <RootNavigator />
+      <LockGate />
     </WorkspaceProvider>
   );
+}
+
+function useSessionStart(): void {
+  const { appLifecycle } = useServices();
+  const { showBoundary } = useErrorBoundary();
+  const { restoreSession, refreshProfile } = useSession((state) => state);
+  const { loadLock, trackAppState } = useLock((state) => state);
+  const loadPreferences = usePreferences((state) => state.loadPreferences);
+
+  useEffect(() => {
+    // Without signal the stored profile stays in use.
+    const tryRefreshProfile = (): Promise<void> => refreshProfile().catch(() => undefined);
+    // The lock loads before the session, so that no content can render ahead of it.
+    Promise.all([loadLock(), loadPreferences()])
+      .then(restoreSession)
+      .then(tryRefreshProfile, showBoundary);
+    return appLifecycle.subscribe((state) => state === 'active' && void tryRefreshProfile());
+  }, [appLifecycle, loadLock, loadPreferences, refreshProfile, restoreSession, showBoundary]);
+
+  useEffect(() => appLifecycle.subscribe(trackAppState), [appLifecycle, trackAppState]);
 }

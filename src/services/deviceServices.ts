@@ -1,11 +1,14 @@
 import type { AxiosAdapter } from 'axios';
+import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
+import { type Biometrics, biometrics } from './biometrics';
 import { type FileStore, fileStore } from './fileStore';
 import { type Haptics, haptics } from './haptics';
 import HtmlView from './HtmlView';
 import { type KeyValueStorage, keyValueStorage } from './keyValueStorage';
+import { type NativeAppearance, nativeAppearance } from './nativeAppearance';
 import { createNetworkMonitor, type NetworkMonitor } from './networkMonitor';
 import { type Permissions, permissions } from './permissions';
 import { type PhotoPicker, photoPicker } from './photoPicker';
@@ -15,14 +18,17 @@ import { type SystemBrowser, systemBrowser } from './systemBrowser';
 
 /** Everything that the app needs from outside JavaScript. An entry or a test passes it to App. */
 export interface DeviceServices {
+  appVersion: string;
   serverUrl: string;
   httpAdapter: AxiosAdapter | 'xhr';
   generateId: () => string;
   appLifecycle: AppLifecycle;
+  biometrics: Biometrics;
   fileStore: FileStore;
   haptics: Haptics;
   HtmlView: typeof HtmlView;
   keyValueStorage: KeyValueStorage;
+  nativeAppearance: NativeAppearance;
   networkMonitor: NetworkMonitor;
   permissions: Permissions;
   photoPicker: PhotoPicker;
@@ -33,15 +39,18 @@ export interface DeviceServices {
 
 export function createDeviceServices(serverUrl: string): DeviceServices {
   return {
+    appVersion: Constants.expoConfig?.version ?? '',
     serverUrl,
     // Only XHR sends a native file part and reports upload progress.
     httpAdapter: 'xhr',
     generateId: randomUUID,
     appLifecycle,
+    biometrics,
     fileStore,
     haptics,
     HtmlView,
     keyValueStorage,
+    nativeAppearance,
     networkMonitor: createNetworkMonitor(serverUrl),
     permissions,
     photoPicker,

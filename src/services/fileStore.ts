@@ -9,6 +9,7 @@ export interface FileStore {
   importFile(sourceUri: string, path: string): Promise<void>;
   getFileUri(path: string): Promise<string | null>;
   getFileSize(path: string): Promise<number | null>;
+  getDirectorySize(path: string): Promise<number>;
   createFormPart(path: string, contentType: string): Promise<Blob | null>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
@@ -40,6 +41,11 @@ export const fileStore: FileStore = {
   getFileUri: async (path) => findFile(path)?.uri ?? null,
 
   getFileSize: async (path) => findFile(path)?.size ?? null,
+
+  async getDirectorySize(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? (directory.size ?? 0) : 0;
+  },
 
   async createFormPart(path, contentType) {
     const file = findFile(path);

@@ -15,7 +15,11 @@ export function buildCacheDirectory(userId: string): string {
   return buildUserPath(userId, 'cache');
 }
 
-/** The file of a photo or narration segment that was made on this phone. */
+/** Holds the photos and narration that were made on this phone. */
+export function buildMediaDirectory(userId: string): string {
+  return buildUserPath(userId, 'media');
+}
+
 export function buildMediaPath(userId: string, mediaId: string, kind: MediaKind): string {
-  return buildUserPath(userId, `media/${mediaId}${MEDIA_FORMATS[kind].extension}`);
+  return `${buildMediaDirectory(userId)}/${mediaId}${MEDIA_FORMATS[kind].extension}`;
 }

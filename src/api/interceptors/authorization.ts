@@ -1,4 +1,9 @@
-import axios, { type AxiosInstance, type InternalAxiosRequestConfig, isAxiosError } from 'axios';
+import axios, {
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+  isAxiosError,
+} from 'axios';
 
 import type { ErrorBody } from '../generated/schema';
 
@@ -19,8 +24,14 @@ export function installAuthorization(http: AxiosInstance, authorizer: Authorizer
     return config;
   }
 
+  // This throws after a sign-out, so that a late response cannot refill the cleared caches.
+  function requireSession(response: AxiosResponse): AxiosResponse {
+    authorizer.getAccessToken();
+    return response;
+  }
+
   http.interceptors.request.use(addAuthorizationHeader);
-  http.interceptors.response.use(null, async (error: unknown) => {
+  http.interceptors.response.use(requireSession, async (error: unknown) => {
     if (!isAxiosError<ErrorBody | undefined>(error) || !error.config) {
       throw error;
     }

@@ -7,11 +7,12 @@ import ScreenFrame from '../../components/ScreenFrame';
 import ScrollContent from '../../components/ScrollContent';
 import { useSession } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useSignOut } from '../../hooks/useSignOut';
 
 export default function InactiveCompanyScreen(): ReactNode {
-  const session = useSession((state) => state);
-  const [checkAccount, isChecking] = useAsyncAction(session.refreshProfile, 'Not checked');
-  const [signOut, isSigningOut] = useAsyncAction(session.signOut, 'Not signed out');
+  const refreshProfile = useSession((state) => state.refreshProfile);
+  const [checkAccount, isChecking] = useAsyncAction(refreshProfile, 'Not checked');
+  const [signOut, isSigningOut] = useAsyncAction(useSignOut(), 'Not signed out');
   return (
     <ScreenFrame>
       <ScrollContent>

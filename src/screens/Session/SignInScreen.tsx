@@ -9,17 +9,18 @@ import { useSession } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 interface Props {
-  hasExpired: boolean;
+  /** The session expired, or the biometric lock was not opened. */
+  isReturning: boolean;
 }
 
-export default function SignInScreen({ hasExpired }: Props): ReactNode {
+export default function SignInScreen({ isReturning }: Props): ReactNode {
   const [signIn, isSigningIn] = useAsyncAction(
     useSession((state) => state.signIn),
     'Not signed in',
   );
   return (
     <BrandFrame message="Walks, markers and RFIs for fire alarm crews. With or without signal.">
-      {hasExpired && (
+      {isReturning && (
         <NoticeCard title="Sign in again" message="Your unsent work is still on this phone." />
       )}
       <ActionButton label="Sign in with your company" isBusy={isSigningIn} onPress={signIn} />

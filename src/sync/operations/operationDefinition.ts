@@ -35,6 +35,8 @@ export interface OperationDefinition<Payload> {
   buildSummary(payload: Payload, project: ProjectData | undefined): OperationSummary;
   /** The files to upload with it. */
   listMedia?(payload: Payload): MediaReference[];
+  /** Part of capturing a walk, which the user counts by its photos and narration. */
+  isCaptureStep?: boolean;
 }
 
 /** Fixes `Payload`, so that the methods' parameters need no annotations. */

@@ -19,6 +19,7 @@ import { formatReportText, formatWalkName } from '../../domain/walks';
 
 export const walkOperations = {
   startWalk: defineOperation<{ walk: WalkInput }>({
+    isCaptureStep: true,
     buildRequest: ({ walk }, projectId) => buildWalkStartRequest(projectId, walk),
     listEntityIds: ({ walk }) => [walk.id],
     applyChange(builder, { walk }, author) {
@@ -41,6 +42,7 @@ export const walkOperations = {
   }),
 
   addWalkMedia: defineOperation<{ walkId: string; media: WalkMediaInput }>({
+    isCaptureStep: true,
     buildRequest: ({ walkId, media }) => buildWalkMediaRequest(walkId, media),
     listEntityIds: ({ walkId }) => [walkId],
     applyChange(builder, { walkId, media }) {
@@ -55,6 +57,7 @@ export const walkOperations = {
   }),
 
   removeWalkMedia: defineOperation<{ walkId: string; mediaId: string }>({
+    isCaptureStep: true,
     buildRequest: ({ walkId, mediaId }) => buildWalkMediaRemovalRequest(walkId, mediaId),
     listEntityIds: ({ walkId }) => [walkId],
     applyChange(builder, { walkId, mediaId }) {
@@ -70,6 +73,7 @@ export const walkOperations = {
   }),
 
   finishWalk: defineOperation<{ walkId: string; finish: WalkFinishInput }>({
+    isCaptureStep: true,
     buildRequest: ({ walkId, finish }) => buildWalkFinishRequest(walkId, finish),
     listEntityIds: ({ walkId }) => [walkId],
     applyChange(builder, { walkId, finish: { endedAt } }) {

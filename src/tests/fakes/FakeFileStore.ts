@@ -27,6 +27,13 @@ export class FakeFileStore implements FileStore {
     return this.files.get(path)?.length ?? null;
   }
 
+  async getDirectorySize(path: string) {
+    return this.listPaths(path).reduce(
+      (sum, filePath) => sum + this.files.get(filePath)!.length,
+      0,
+    );
+  }
+
   async createFormPart(path: string, contentType: string) {
     const content = this.files.get(path);
     return content === undefined ? null : new Blob([content as BlobPart], { type: contentType });

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Text } from 'react-native';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeBiometrics } from './FakeBiometrics';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
@@ -15,14 +16,17 @@ const GRANT = { code: 'code', codeVerifier: 'verifier', redirectUri: 'redloop://
 /** The services of a freshly installed app that talks to `server`. */
 export function createFakeServices(server: InMemoryServer) {
   return {
+    appVersion: '1.0.0',
     serverUrl: 'https://redloop.test',
     httpAdapter: server.handleRequest,
     generateId: randomUUID,
     appLifecycle: new FakeAppLifecycle(),
+    biometrics: new FakeBiometrics(),
     fileStore: new FakeFileStore(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,
     keyValueStorage: new FakeKeyValueStorage(),
+    nativeAppearance: { overrideScheme: jest.fn() },
     networkMonitor: new FakeNetworkMonitor(),
     permissions: new FakePermissions(),
     photoPicker: {

@@ -1,0 +1,29 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+
+test('settings, storage and lock', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.waitUntilSynced();
+  await phone.openTab('Settings');
+  page.once('dialog', (prompt) => prompt.accept());
+  await page.getByRole('switch').click();
+  await captureScreen(page, 'settings');
+  await phone.pressButton('Sign out');
+  await captureScreen(page, 'settings-sign-out');
+  await phone.pressButton('Cancel');
+  await phone.pressButton('Storage used');
+  await captureScreen(page, 'storage');
+  page.once('dialog', (prompt) => prompt.dismiss());
+  await page.reload();
+  await expect(phone.getText('Not unlocked')).toBeVisible();
+  await captureScreen(page, 'lock');
+});
+
+test('recovery', async ({ phone, page }) => {
+  await page.evaluate(() => localStorage.setItem('phone/theme', 'unreadable'));
+  await page.reload();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'recovery');
+});

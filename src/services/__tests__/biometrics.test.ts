@@ -1,0 +1,45 @@
+import * as LocalAuthentication from 'expo-local-authentication';
+import { Platform } from 'react-native';
+
+import { biometrics } from '../biometrics';
+
+jest.mock('expo-local-authentication', () => ({
+  AuthenticationType: { FACIAL_RECOGNITION: 2 },
+  authenticateAsync: jest.fn(async () => ({ success: true })),
+  hasHardwareAsync: jest.fn(async () => true),
+  isEnrolledAsync: async () => true,
+  supportedAuthenticationTypesAsync: async () => [2],
+}));
+
+const library = jest.mocked(LocalAuthentication);
+
+test('the passcode cannot unlock', async () => {
+  await biometrics.promptUser();
+
+  expect(library.authenticateAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ disableDeviceFallback: true }),
+  );
+});
+
+test.each([
+  ['user_cancel', 'failure'],
+  ['authentication_failed', 'failure'],
+  ['system_cancel', 'interrupted'],
+  ['lockout', 'lockout'],
+] as const)('the error %s is the result %s', async (error, expectedResult) => {
+  library.authenticateAsync.mockResolvedValueOnce({ success: false, error });
+
+  expect(await biometrics.promptUser()).toBe(expectedResult);
+});
+
+test('only iOS calls face recognition Face ID', async () => {
+  const hardware = await biometrics.findHardware();
+
+  expect(hardware?.name).toBe(Platform.select({ ios: 'Face ID', android: 'face or fingerprint' }));
+});
+
+test('a phone without a sensor has no hardware', async () => {
+  library.hasHardwareAsync.mockResolvedValueOnce(false);
+
+  expect(await biometrics.findHardware()).toBeNull();
+});

@@ -1,0 +1,47 @@
+import type { Workspace } from './workspace';
+import type { FileStore } from '../services/fileStore';
+import { buildCacheDirectory, buildMediaDirectory, buildMediaPath } from '../storage/storagePaths';
+
+/** In bytes. */
+export interface StorageUsage {
+  projects: number;
+  /** Photos and audio that the server also has. */
+  uploadedMedia: number;
+  localOnlyMedia: number;
+  total: number;
+}
+
+export async function measureStorageUsage(
+  fileStore: FileStore,
+  workspace: Workspace,
+): Promise<StorageUsage> {
+  const cacheSize = await fileStore.getDirectorySize(buildCacheDirectory(workspace.userId));
+  const viewedSize = await fileStore.getDirectorySize(workspace.viewedFiles.directory);
+  const mediaSize = await fileStore.getDirectorySize(buildMediaDirectory(workspace.userId));
+  let uploadedSize = 0;
+  for (const path of await listUploadedMediaPaths(workspace)) {
+    uploadedSize += (await fileStore.getFileSize(path)) ?? 0;
+  }
+  return {
+    projects: cacheSize - viewedSize,
+    uploadedMedia: uploadedSize + viewedSize,
+    localOnlyMedia: mediaSize - uploadedSize,
+    total: cacheSize + mediaSize,
+  };
+}
+
+export async function deleteUploadedFiles(
+  fileStore: FileStore,
+  workspace: Workspace,
+): Promise<void> {
+  for (const path of await listUploadedMediaPaths(workspace)) {
+    await fileStore.deleteFile(path);
+  }
+  await fileStore.deleteDirectory(workspace.viewedFiles.directory);
+}
+
+// A file counts as uploaded only once a pull has listed it.
+async function listUploadedMediaPaths({ recordCache, userId }: Workspace): Promise<string[]> {
+  const mediaFiles = (await recordCache.loadProjects()).flatMap((project) => project.mediaFiles);
+  return mediaFiles.map(({ id, kind }) => buildMediaPath(userId, id, kind));
+}
