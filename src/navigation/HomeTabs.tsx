@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import type { HomeTabRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
 import ProjectListScreen from '../screens/Projects/ProjectListScreen';
-import WikiListScreen from '../screens/Wiki/WikiListScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
+import WikiListScreen from '../screens/Wiki/WikiListScreen';
 
 const Tabs = createBottomTabNavigator<HomeTabRoutes>();
 
