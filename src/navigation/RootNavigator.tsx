@@ -26,7 +26,6 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 // On iOS 26 a swipe anywhere goes back by default, which would compete with panning a plan.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
-export default function RootNavigator(): ReactNode {
 export default function RootNavigator(props: Props): ReactNode {
   const scheme = useActiveScheme();
   return (
