@@ -24,7 +24,8 @@ interface Props {
   initialPosition?: SheetPosition & { scale?: number };
   /** The caller unmounts the picker. */
   onConfirm: (position: SheetPosition) => Promise<unknown> | void;
-  onClose: () => void;
+  /** Without it, going back leaves the screen. */
+  onClose?: () => void;
 }
 
 /** Picks a point by moving the plan under a fixed pin. Render it in place of a screen's content. */
@@ -33,7 +34,7 @@ export default function SpotPicker(props: Props): ReactNode {
   const [sheetId, setSheetId] = useState(initialPosition?.sheetId);
   const sheet = selectSheet(sheets, sheetId);
   // Every way of going back closes the picker and keeps the screen.
-  usePreventRemove(true, () => onClose());
+  usePreventRemove(onClose !== undefined, () => onClose?.());
   return (
     <ScreenFrame>
       <ScreenHeader title={title} subtitle={sheet?.title}>

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import type { ProjectTabRoutes, RootRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
+import RfiListScreen from '../screens/Rfis/RfiListScreen';
 import TaskListScreen from '../screens/Tasks/TaskListScreen';
 
 type Props = NativeStackScreenProps<RootRoutes, 'Project'>;
@@ -15,6 +16,7 @@ export default function ProjectTabs({ route }: Props): ReactNode {
   const params = { projectId: route.params.projectId };
   return (
     <Tabs.Navigator backBehavior="none" screenOptions={screenOptions}>
+      <Tabs.Screen name="RFIs" component={RfiListScreen} initialParams={params} />
       <Tabs.Screen name="Tasks" component={TaskListScreen} initialParams={params} />
     </Tabs.Navigator>
   );

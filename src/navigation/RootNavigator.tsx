@@ -14,6 +14,9 @@ import type { RootRoutes } from './routes';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
 import StorageScreen from '../screens/Settings/StorageScreen';
 import SyncScreen from '../screens/Sync/SyncScreen';
+import NewRfiScreen from '../screens/Rfis/NewRfiScreen';
+import RfiDetailScreen from '../screens/Rfis/RfiDetailScreen';
+import RfiEmailScreen from '../screens/Rfis/RfiEmailScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
 import WikiArticleScreen from '../screens/Wiki/WikiArticleScreen';
 import { useActiveScheme } from '../theme/AppearanceProvider';
@@ -37,6 +40,9 @@ export default function RootNavigator(props: Props): ReactNode {
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />
+        <Stack.Screen name="NewRfi" component={NewRfiScreen} />
+        <Stack.Screen name="RfiDetail" component={RfiDetailScreen} />
+        <Stack.Screen name="RfiEmail" component={RfiEmailScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="WikiArticle" component={WikiArticleScreen} />
       </Stack.Navigator>

@@ -1,9 +1,11 @@
 import type { QueueItem } from '../queueItem';
 import type { OperationDefinition } from './operationDefinition';
+import { rfiOperations } from './rfiOperations';
 import { taskOperations } from './taskOperations';
 import { walkOperations } from './walkOperations';
 
 const DEFINITIONS = {
+  ...rfiOperations,
   ...taskOperations,
   ...walkOperations,
 };

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 import { authRoutes } from './authRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { projectRoutes } from './projectRoutes';
+import { rfiRoutes } from './rfiRoutes';
 import { findRoute, Refusal, type RouteTable } from './routeTable';
 import { taskRoutes } from './taskRoutes';
 import { walkRoutes } from './walkRoutes';
@@ -14,6 +15,7 @@ const ROUTES: RouteTable = {
   ...authRoutes,
   ...mediaRoutes,
   ...projectRoutes,
+  ...rfiRoutes,
   ...taskRoutes,
   ...walkRoutes,
   ...wikiRoutes,
@@ -97,8 +99,9 @@ export class InMemoryServer {
       this.authorizeRequest(url, String(headers.Authorization));
     }
     const { handler, ids } = findRoute(this.routes, line);
-    const result = await handler({ server: this, ids, body, query: params ?? {} });
-    return result ?? { operationId: headers['Idempotency-Key'] };
+    const operationId = headers['Idempotency-Key'];
+    const result = await handler({ server: this, ids, body, query: params ?? {}, operationId });
+    return result ?? { operationId };
   }
 
   private authorizeRequest(url: string, authorization: string) {

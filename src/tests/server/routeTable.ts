@@ -7,6 +7,7 @@ interface RouteRequest {
   ids: string[];
   body: any;
   query: Record<string, string>;
+  operationId: string;
 }
 
 /** Keyed like "PUT /tasks/:id/completion". A handler that returns nothing answers with a receipt. */

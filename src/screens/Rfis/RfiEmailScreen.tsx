@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import EmailPreview from './components/EmailPreview';
+import RecipientList from './components/RecipientList';
+import RefusedRfiScreen from './components/RefusedRfiScreen';
+import { useEmailBlocker } from './hooks/useEmailBlocker';
+import { useEmailDraft } from './hooks/useEmailDraft';
+import { useEmailPreview } from './hooks/useEmailPreview';
+import { useEmailSending } from './hooks/useEmailSending';
+import ActionButton from '../../components/ActionButton';
+import BottomBar from '../../components/BottomBar';
+import NoticeCard from '../../components/NoticeCard';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollContent from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
+import SyncChip from '../../components/SyncChip';
+import withProject from '../../components/withProject';
+import { MAX_RECIPIENT_COUNT } from '../../domain/limits';
+import { formatRecipients, getRecipientCountError } from '../../domain/recipients';
+import { formatRfiName, isRfiNumbered } from '../../domain/rfiLabels';
+import type { ProjectScreenProps } from '../../navigation/routes';
+
+function RfiEmailScreen({ project, params: { rfiId } }: ProjectScreenProps<'RfiEmail'>): ReactNode {
+  const { values, updateValues } = useEmailDraft(rfiId);
+  const blocker = useEmailBlocker(project, rfiId);
+  const preview = useEmailPreview(project, rfiId, blocker === null);
+  const [sendEmail, isSending] = useEmailSending(rfiId, preview);
+  const rfi = project.rfis.find(({ id }) => id === rfiId);
+  if (!rfi) {
+    return <RefusedRfiScreen />;
+  }
+  const earlierEmail = project.rfiEmails.find(({ id }) => id === values.emailId);
+  const disabledReason =
+    blocker?.title ??
+    getRecipientCountError(values.recipients) ??
+    (preview.isSuccess ? undefined : 'You can send once the preview loads.');
+  return (
+    <ScreenFrame>
+      <ScreenHeader
+        title={`Email ${isRfiNumbered(rfi) ? formatRfiName(rfi) : 'new RFI'}`}
+        subtitle={`${values.recipients.length} of ${MAX_RECIPIENT_COUNT} recipients`}
+      >
+        {blocker && <SyncChip />}
+      </ScreenHeader>
+      <ScrollContent>
+        <SectionLabel title={project.contacts.length > 0 ? 'Project contacts' : 'Recipients'} />
+        <RecipientList contacts={project.contacts} rfiId={rfiId} />
+        <SectionLabel title="Preview" />
+        {blocker ? <NoticeCard {...blocker} /> : <EmailPreview preview={preview} />}
+      </ScrollContent>
+      {earlierEmail && !isSending ? (
+        <BottomBar
+          hint={`Your email to ${formatRecipients(earlierEmail.recipients, project.contacts)} already reached the server. The thread shows its status.`}
+        >
+          <ActionButton
+            label="Start another email"
+            variant="secondary"
+            onPress={() => updateValues({ emailId: null, recipients: [] })}
+          />
+        </BottomBar>
+      ) : (
+        <BottomBar hint={disabledReason}>
+          <ActionButton
+            label="Send"
+            icon="send"
+            isDisabled={disabledReason !== undefined}
+            isBusy={isSending}
+            onPress={sendEmail}
+          />
+        </BottomBar>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default withProject(RfiEmailScreen);

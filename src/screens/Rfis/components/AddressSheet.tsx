@@ -1,0 +1,56 @@
+import { type ReactNode, useState } from 'react';
+
+import ActionButton from '../../../components/ActionButton';
+import BottomSheet from '../../../components/BottomSheet';
+import LabeledInput from '../../../components/LabeledInput';
+import {
+  deduplicateAddresses,
+  getAddressError,
+  getRecipientCountError,
+  splitAddresses,
+} from '../../../domain/recipients';
+import { useEmailDraft } from '../hooks/useEmailDraft';
+
+interface Props {
+  rfiId: string;
+  onClose: () => void;
+}
+
+export default function AddressSheet({ rfiId, onClose }: Props): ReactNode {
+  const { values, updateValues } = useEmailDraft(rfiId);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const addresses = splitAddresses(values.addressText);
+  const recipients = deduplicateAddresses([...values.recipients, ...addresses]);
+  const error = getAddressError(addresses) ?? getRecipientCountError(recipients);
+
+  function addAddresses(): void {
+    setHasSubmitted(true);
+    if (!error) {
+      const typedAddresses = [...values.typedAddresses, ...addresses];
+      updateValues({ recipients, typedAddresses, addressText: '' });
+      onClose();
+    }
+  }
+
+  return (
+    <BottomSheet
+      title="Add a recipient"
+      onClose={onClose}
+      footer={<ActionButton label="Add" onPress={addAddresses} />}
+    >
+      <LabeledInput
+        label="Email address"
+        placeholder="name@company.com"
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="done"
+        value={values.addressText}
+        onChangeText={(addressText) => updateValues({ addressText })}
+        onSubmitEditing={addAddresses}
+        error={hasSubmitted ? error : undefined}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,47 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { getErrorMessage } from '../../../api/errorMessages';
+import type { RfiEmailPreview } from '../../../api/generated/schema';
+import ActionButton from '../../../components/ActionButton';
+import ContentCard from '../../../components/ContentCard';
+import HtmlDocument from '../../../components/HtmlDocument';
+import NoticeCard from '../../../components/NoticeCard';
+
+interface Props {
+  preview: UseQueryResult<RfiEmailPreview>;
+}
+
+// A WebView without scripts cannot report its height, so it scrolls inside a fixed frame.
+const WINDOW_HEIGHT_FRACTION = 0.6;
+
+export default function EmailPreview({ preview }: Props): ReactNode {
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
+  if (preview.isError) {
+    return (
+      <NoticeCard title="Couldn’t load the preview" message={getErrorMessage(preview.error)}>
+        <ActionButton
+          label="Try again"
+          variant="secondary"
+          isBusy={preview.isFetching}
+          onPress={preview.refetch}
+        />
+      </NoticeCard>
+    );
+  }
+  return (
+    <ContentCard style={[styles.frame, { height }]}>
+      {preview.data ? (
+        <HtmlDocument label="Email preview" html={preview.data.html} />
+      ) : (
+        <ActivityIndicator aria-label="Loading the preview" style={styles.spinner} />
+      )}
+    </ContentCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { padding: 0 },
+  spinner: { height: '40%' },
+});

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import ActionButton from '../../../components/ActionButton';
+import EmptyState from '../../../components/EmptyState';
+import ScreenFrame from '../../../components/ScreenFrame';
+import ScreenHeader from '../../../components/ScreenHeader';
+
+/** Nobody can delete an RFI, so one that disappears is a new one that the server refused. */
+export default function RefusedRfiScreen(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="New RFI" />
+      <EmptyState
+        tone="warning"
+        icon="warning-outline"
+        title="RFI not sent"
+        message="The server didn’t accept it. Sync has the reason and what you wrote."
+      >
+        <ActionButton label="Open Sync" onPress={() => navigation.navigate('Sync')} />
+      </EmptyState>
+    </ScreenFrame>
+  );
+}

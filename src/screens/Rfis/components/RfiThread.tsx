@@ -1,0 +1,55 @@
+import { type ReactNode, useEffect } from 'react';
+
+import EmailCard from './EmailCard';
+import ResponseCard from './ResponseCard';
+import AppText from '../../../components/AppText';
+import SectionLabel from '../../../components/SectionLabel';
+import { useWorkspace } from '../../../context/AppContext';
+import type { ProjectData } from '../../../domain/projectData';
+import { isEmailEntry, listThreadEntries } from '../../../domain/rfiThread';
+import { formatCount, joinDetails } from '../../../domain/text';
+import { useIsOnline } from '../../../hooks/useSyncState';
+
+interface Props {
+  project: ProjectData;
+  rfiId: string;
+}
+
+const POLL_INTERVAL_MS = 3_000;
+
+export default function RfiThread({ project, rfiId }: Props): ReactNode {
+  const { syncEngine } = useWorkspace();
+  const entries = listThreadEntries(project, rfiId);
+  const emails = entries.filter(isEmailEntry);
+  const responseCount = entries.length - emails.length;
+  const isPolling = useIsOnline() && emails.some(({ status }) => status === 'queued');
+  useEffect(() => {
+    const timer = isPolling ? setInterval(syncEngine.pullChanges, POLL_INTERVAL_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [isPolling, syncEngine]);
+
+  const counts = joinDetails(
+    responseCount > 0 && formatCount(responseCount, 'response'),
+    emails.length > 0 && formatCount(emails.length, 'email'),
+  );
+  return (
+    <>
+      <SectionLabel title={counts || 'Responses'} />
+      {entries.length === 0 && (
+        <AppText color="textSubtle">No responses yet. A photo of the spot is a good start.</AppText>
+      )}
+      {entries.map((entry) =>
+        isEmailEntry(entry) ? (
+          <EmailCard
+            key={entry.id}
+            project={project}
+            email={entry}
+            isLatest={entry === emails.at(-1)}
+          />
+        ) : (
+          <ResponseCard key={entry.id} projectId={project.id} response={entry} />
+        ),
+      )}
+    </>
+  );
+}
