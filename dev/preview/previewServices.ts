@@ -4,6 +4,7 @@ import BrowserHtmlView from './BrowserHtmlView';
 import { createBrowserNetworkMonitor } from './browserNetworkMonitor';
 import { browserPermissions } from './browserPermissions';
 import { browserSecureStorage } from './browserSecureStorage';
+import { browserShareSheet } from './browserShareSheet';
 import { takeSamplePhoto } from './samplePhotos';
 import { createDeviceServices, type DeviceServices } from '../../src/services/deviceServices';
 
@@ -23,5 +24,6 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
     permissions: browserPermissions,
     photoPicker: { ...deviceServices.photoPicker, takePhoto: async () => [takeSamplePhoto()] },
     secureStorage: browserSecureStorage,
+    shareSheet: browserShareSheet,
   };
 }

@@ -40,3 +40,9 @@ export function formatTimeOrDay(timestamp: string): string {
 export function formatDayAndTime(timestamp: string): string {
   return `${formatRelativeDay(timestamp)}, ${formatTime(timestamp)}`;
 }
+
+/** "0:42", "61:05". */
+export function formatElapsedTime(totalSeconds: number): string {
+  const seconds = String(Math.floor(totalSeconds % 60)).padStart(2, '0');
+  return `${Math.floor(totalSeconds / 60)}:${seconds}`;
+}

@@ -18,6 +18,8 @@ import NewRfiScreen from '../screens/Rfis/NewRfiScreen';
 import RfiDetailScreen from '../screens/Rfis/RfiDetailScreen';
 import RfiEmailScreen from '../screens/Rfis/RfiEmailScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
+import ReportEditorScreen from '../screens/WalkReport/ReportEditorScreen';
+import WalkReportScreen from '../screens/WalkReport/WalkReportScreen';
 import WikiArticleScreen from '../screens/Wiki/WikiArticleScreen';
 import { useActiveScheme } from '../theme/AppearanceProvider';
 import { type ColorScheme, colorTokens } from '../theme/tokens';
@@ -43,6 +45,8 @@ export default function RootNavigator(props: Props): ReactNode {
         <Stack.Screen name="NewRfi" component={NewRfiScreen} />
         <Stack.Screen name="RfiDetail" component={RfiDetailScreen} />
         <Stack.Screen name="RfiEmail" component={RfiEmailScreen} />
+        <Stack.Screen name="WalkReport" component={WalkReportScreen} />
+        <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
         <Stack.Screen name="WikiArticle" component={WikiArticleScreen} />
       </Stack.Navigator>

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
 import { type Biometrics, biometrics } from './biometrics';
+import { type AudioPlayer, audioPlayer } from './audioPlayer';
 import { type FileStore, fileStore } from './fileStore';
 import { type Haptics, haptics } from './haptics';
 import HtmlView from './HtmlView';
@@ -14,6 +15,7 @@ import { type Permissions, permissions } from './permissions';
 import { type PhotoPicker, photoPicker } from './photoPicker';
 import { type PhotoResizer, photoResizer } from './photoResizer';
 import { type SecureStorage, secureStorage } from './secureStorage';
+import { type ShareSheet, shareSheet } from './shareSheet';
 import { type SystemBrowser, systemBrowser } from './systemBrowser';
 
 /** Everything that the app needs from outside JavaScript. An entry or a test passes it to App. */
@@ -24,6 +26,7 @@ export interface DeviceServices {
   generateId: () => string;
   appLifecycle: AppLifecycle;
   biometrics: Biometrics;
+  audioPlayer: AudioPlayer;
   fileStore: FileStore;
   haptics: Haptics;
   HtmlView: typeof HtmlView;
@@ -34,6 +37,7 @@ export interface DeviceServices {
   photoPicker: PhotoPicker;
   photoResizer: PhotoResizer;
   secureStorage: SecureStorage;
+  shareSheet: ShareSheet;
   systemBrowser: SystemBrowser;
 }
 
@@ -46,6 +50,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     generateId: randomUUID,
     appLifecycle,
     biometrics,
+    audioPlayer,
     fileStore,
     haptics,
     HtmlView,
@@ -56,6 +61,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     photoPicker,
     photoResizer,
     secureStorage,
+    shareSheet,
     systemBrowser,
   };
 }

@@ -4,6 +4,7 @@ import { Text } from 'react-native';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBiometrics } from './FakeBiometrics';
+import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
@@ -22,6 +23,7 @@ export function createFakeServices(server: InMemoryServer) {
     generateId: randomUUID,
     appLifecycle: new FakeAppLifecycle(),
     biometrics: new FakeBiometrics(),
+    audioPlayer: new FakeAudioPlayer(),
     fileStore: new FakeFileStore(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,
@@ -36,6 +38,7 @@ export function createFakeServices(server: InMemoryServer) {
     },
     photoResizer: { resizePhoto: async (sourceUri) => sourceUri },
     secureStorage: new FakeSecureStorage(),
+    shareSheet: { sharePdf: jest.fn(async () => undefined) },
     systemBrowser: {
       requestAuthorization: jest.fn(async () => GRANT),
       openLink: jest.fn(async () => undefined),

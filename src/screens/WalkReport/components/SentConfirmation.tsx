@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import type { WalkRecord } from '../../../api/generated/schema';
+import ActionButton from '../../../components/ActionButton';
+import BottomBar from '../../../components/BottomBar';
+import ButtonRow from '../../../components/ButtonRow';
+import EmptyState from '../../../components/EmptyState';
+import ScrollContent from '../../../components/ScrollContent';
+import { useServices } from '../../../context/AppContext';
+import { formatWalkName } from '../../../domain/walks';
+
+interface Props {
+  walk: WalkRecord;
+  onViewReport: () => void;
+}
+
+export default function SentConfirmation({ walk, onViewReport }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { haptics } = useServices();
+  const title = `Sent to ${walk.recipientName ?? 'the PM'}`;
+
+  useEffect(() => {
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [haptics, title]);
+
+  return (
+    <>
+      <ScrollContent>
+        <EmptyState
+          icon="checkmark"
+          tone="success"
+          title={title}
+          message={`${formatWalkName(walk)} went out by email, with a PDF copy.`}
+        />
+      </ScrollContent>
+      <BottomBar>
+        <ButtonRow>
+          <ActionButton label="View report" variant="secondary" onPress={onViewReport} />
+          <ActionButton label="Done" onPress={navigation.goBack} />
+        </ButtonRow>
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { WalkRecord } from '../../../api/generated/schema';
+import AppText from '../../../components/AppText';
+import WalkStatusChip from '../../../components/WalkStatusChip';
+import { formatDay, formatTime } from '../../../domain/dates';
+import { formatCount, joinDetails } from '../../../domain/text';
+import { getWalkTitle } from '../../../domain/walks';
+import { spacing } from '../../../theme/tokens';
+
+interface Props {
+  walk: WalkRecord;
+  photoCount: number;
+}
+
+export default function WalkHeading({ walk, photoCount }: Props): ReactNode {
+  const times = new Set([walk.startedAt, walk.endedAt ?? walk.startedAt].map(formatTime));
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <AppText role="heading" variant="title" style={styles.title}>
+          {getWalkTitle(walk)}
+        </AppText>
+        <View style={styles.chip}>
+          <WalkStatusChip walk={walk} />
+        </View>
+      </View>
+      <AppText variant="secondary">
+        {joinDetails(formatDay(walk.startedAt), [...times].join(' to '))}
+      </AppText>
+      <AppText variant="secondary">
+        {joinDetails(walk.authorName, formatCount(photoCount, 'photo'))}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: spacing.tight },
+  titleRow: { flexDirection: 'row', gap: spacing.small, marginBottom: spacing.tight },
+  title: { flex: 1 },
+  chip: { paddingTop: 3 },
+});

@@ -1,0 +1,90 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import type { ReportDocument, ReportSaveInput, WalkRecord } from '../../../api/generated/schema';
+import { useWorkspace } from '../../../context/AppContext';
+import type { ProjectData } from '../../../domain/projectData';
+import { areReportsEqual } from '../../../domain/reportConflicts';
+import { buildManualReport, trimReport } from '../../../domain/reportEditing';
+import { listWalkMedia } from '../../../domain/walks';
+import { type FormDraft, useFormDraft } from '../../../hooks/useFormDraft';
+import type { PendingOp } from '../../../sync/operations/operation';
+
+interface DraftValues {
+  document: ReportDocument;
+  /** What the edit started from. Two phones can give different texts the same version number. */
+  baseDocument: ReportDocument;
+}
+
+export interface ReportDraft extends FormDraft<DraftValues> {
+  /** The walk's report or, until it has one, its photos under their location tags. */
+  storedDocument: ReportDocument;
+  /** The walk's report, if it is not what the user's edit started from. */
+  conflictingReport: ReportDocument | null;
+  /** The user has text that the walk's report lacks. */
+  hasUnsavedEdits: boolean;
+  saveReport: () => Promise<void>;
+  discardEdits: () => Promise<void>;
+}
+
+type UnsentSave = ReportSaveInput & Pick<PendingOp, 'id' | 'status' | 'failureCode'>;
+
+export function listUnsentSaves(items: PendingOp[], walkId: string): UnsentSave[] {
+  return items.flatMap(({ id, status, failureCode, content }) =>
+    content.type === 'saveWalkReport' && content.payload.walkId === walkId && status !== 'confirmed'
+      ? [{ id, status, failureCode, ...content.payload.edit }]
+      : [],
+  );
+}
+
+/** The user's newest text of a report: the open draft, or else a save that the server lacks. */
+export function useReportDraft(project: ProjectData, walk: WalkRecord): ReportDraft {
+  const { syncEngine } = useWorkspace();
+  const { id: projectId, walkMedia } = project;
+  const { id: walkId, report } = walk;
+  const items = useStore(syncEngine.operations.store, (state) => state.items);
+  const unsentSaves = listUnsentSaves(items, walkId);
+  const appliedSave = unsentSaves.find(
+    ({ status, document }) => status === 'waiting' && report && areReportsEqual(document, report),
+  );
+  const storedDocument = useMemo(
+    () => report ?? buildManualReport(listWalkMedia({ walkMedia }, walkId)),
+    [report, walkId, walkMedia],
+  );
+  const initialDocument = unsentSaves.at(-1)?.document ?? storedDocument;
+  const draft = useFormDraft<DraftValues>(`report/${walkId}`, {
+    document: initialDocument,
+    baseDocument: initialDocument,
+  });
+  const document = trimReport(draft.values.document);
+  const hasUnsavedEdits = !report || !areReportsEqual(document, trimReport(report));
+  const hasConflict =
+    hasUnsavedEdits && report && !areReportsEqual(draft.values.baseDocument, report);
+
+  async function discardSaves(saves: UnsentSave[]): Promise<void> {
+    await Promise.all(saves.map(({ id }) => syncEngine.operations.discardItem(id)));
+    await draft.deleteDraft();
+  }
+
+  function discardEdits(): Promise<void> {
+    return discardSaves(unsentSaves.filter((save) => save !== appliedSave));
+  }
+
+  // The new save replaces the unsent ones. Queued behind them, it would carry a version number
+  // that a teammate's edit can also reach, and overwrite that edit.
+  async function saveReport(): Promise<void> {
+    if (!hasUnsavedEdits) {
+      return discardEdits();
+    }
+    const edit = { baseVersion: appliedSave?.baseVersion ?? walk.reportVersion, document };
+    await syncEngine.saveOperation({
+      type: 'saveWalkReport',
+      projectId,
+      payload: { walkId, edit },
+    });
+    await discardSaves(unsentSaves);
+  }
+
+  const conflictingReport = hasConflict ? report : null;
+  return { ...draft, storedDocument, conflictingReport, hasUnsavedEdits, saveReport, discardEdits };
+}
