@@ -1,4 +1,5 @@
 import { browserBiometrics } from './browserBiometrics';
+import BrowserDatePicker from './BrowserDatePicker';
 import { browserFileStore } from './browserFileStore';
 import BrowserHtmlView from './BrowserHtmlView';
 import { createBrowserNetworkMonitor } from './browserNetworkMonitor';
@@ -14,6 +15,7 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
   return {
     ...deviceServices,
     biometrics: browserBiometrics,
+    DatePicker: BrowserDatePicker,
     fileStore: browserFileStore,
     HtmlView: BrowserHtmlView,
     nativeAppearance: {

@@ -4,6 +4,7 @@ export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 10_000;
 export const MAX_ATTACHED_PHOTO_COUNT = 20;
 export const MAX_RECIPIENT_COUNT = 20;
+export const MAX_CREW_COUNT = 999;
 
 /** The message for a field that is too long, or undefined. Text is never cut off silently. */
 export function getLengthError(text: string, maxLength: number): string | undefined {

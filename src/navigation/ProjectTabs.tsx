@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import type { ProjectTabRoutes, RootRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
 import RfiListScreen from '../screens/Rfis/RfiListScreen';
+import DailyLogListScreen from '../screens/DailyLogs/DailyLogListScreen';
 import TaskListScreen from '../screens/Tasks/TaskListScreen';
 
 type Props = NativeStackScreenProps<RootRoutes, 'Project'>;
@@ -18,6 +19,7 @@ export default function ProjectTabs({ route }: Props): ReactNode {
     <Tabs.Navigator backBehavior="none" screenOptions={screenOptions}>
       <Tabs.Screen name="RFIs" component={RfiListScreen} initialParams={params} />
       <Tabs.Screen name="Tasks" component={TaskListScreen} initialParams={params} />
+      <Tabs.Screen name="Logs" component={DailyLogListScreen} initialParams={params} />
     </Tabs.Navigator>
   );
 }

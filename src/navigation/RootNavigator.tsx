@@ -11,6 +11,8 @@ import type { ReactNode } from 'react';
 import HomeTabs from './HomeTabs';
 import ProjectTabs from './ProjectTabs';
 import type { RootRoutes } from './routes';
+import DailyLogDetailScreen from '../screens/DailyLogs/DailyLogDetailScreen';
+import DailyLogEditorScreen from '../screens/DailyLogs/DailyLogEditorScreen';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
 import StorageScreen from '../screens/Settings/StorageScreen';
 import SyncScreen from '../screens/Sync/SyncScreen';
@@ -48,6 +50,8 @@ export default function RootNavigator(props: Props): ReactNode {
         <Stack.Screen name="WalkReport" component={WalkReportScreen} />
         <Stack.Screen name="ReportEditor" component={ReportEditorScreen} />
         <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+        <Stack.Screen name="DailyLogDetail" component={DailyLogDetailScreen} />
+        <Stack.Screen name="DailyLogEditor" component={DailyLogEditorScreen} />
         <Stack.Screen name="WikiArticle" component={WikiArticleScreen} />
       </Stack.Navigator>
     </NavigationContainer>

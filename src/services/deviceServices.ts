@@ -5,6 +5,7 @@ import { randomUUID } from 'expo-crypto';
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
 import { type Biometrics, biometrics } from './biometrics';
 import { type AudioPlayer, audioPlayer } from './audioPlayer';
+import DatePicker from './DatePicker';
 import { type FileStore, fileStore } from './fileStore';
 import { type Haptics, haptics } from './haptics';
 import HtmlView from './HtmlView';
@@ -27,6 +28,7 @@ export interface DeviceServices {
   appLifecycle: AppLifecycle;
   biometrics: Biometrics;
   audioPlayer: AudioPlayer;
+  DatePicker: typeof DatePicker;
   fileStore: FileStore;
   haptics: Haptics;
   HtmlView: typeof HtmlView;
@@ -51,6 +53,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     appLifecycle,
     biometrics,
     audioPlayer,
+    DatePicker,
     fileStore,
     haptics,
     HtmlView,

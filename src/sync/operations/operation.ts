@@ -1,4 +1,5 @@
 import type { QueueItem } from '../queueItem';
+import { dailyLogOperations } from './dailyLogOperations';
 import type { OperationDefinition } from './operationDefinition';
 import { rfiOperations } from './rfiOperations';
 import { taskOperations } from './taskOperations';
@@ -6,6 +7,7 @@ import { walkOperations } from './walkOperations';
 
 const DEFINITIONS = {
   ...rfiOperations,
+  ...dailyLogOperations,
   ...taskOperations,
   ...walkOperations,
 };

@@ -5,6 +5,7 @@ import { Text } from 'react-native';
 import { FakeAppLifecycle } from './FakeAppLifecycle';
 import { FakeBiometrics } from './FakeBiometrics';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeDatePicker } from './FakeDatePicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
@@ -24,6 +25,7 @@ export function createFakeServices(server: InMemoryServer) {
     appLifecycle: new FakeAppLifecycle(),
     biometrics: new FakeBiometrics(),
     audioPlayer: new FakeAudioPlayer(),
+    DatePicker: FakeDatePicker,
     fileStore: new FakeFileStore(),
     haptics: { playImpact: jest.fn(), playSuccess: jest.fn() },
     HtmlView: ({ html, label }) => <Text aria-label={label}>{html}</Text>,

@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
 import { authRoutes } from './authRoutes';
+import { dailyLogRoutes } from './dailyLogRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { projectRoutes } from './projectRoutes';
 import { rfiRoutes } from './rfiRoutes';
@@ -13,6 +14,7 @@ import type { ProjectData } from '../../domain/projectData';
 
 const ROUTES: RouteTable = {
   ...authRoutes,
+  ...dailyLogRoutes,
   ...mediaRoutes,
   ...projectRoutes,
   ...rfiRoutes,

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import CrewField from './components/CrewField';
+import FieldFrame from './components/FieldFrame';
+import MarkerUpdatesCard from './components/MarkerUpdatesCard';
+import WeatherField from './components/WeatherField';
+import type { DailyLogContent } from '../../api/generated/schema';
+import ActionButton from '../../components/ActionButton';
+import AppIcon from '../../components/AppIcon';
+import AppText from '../../components/AppText';
+import BottomBar from '../../components/BottomBar';
+import DraftChip from '../../components/DraftChip';
+import LabeledInput from '../../components/LabeledInput';
+import PhotoAttachments from '../../components/PhotoAttachments';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollContent from '../../components/ScrollContent';
+import withProject from '../../components/withProject';
+import { useServices, useWorkspace } from '../../context/AppContext';
+import { buildNewLog } from '../../domain/dailyLogs';
+import { formatDay, formatLocalDate } from '../../domain/dates';
+import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/limits';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import type { ProjectScreenProps } from '../../navigation/routes';
+import { spacing } from '../../theme/tokens';
+
+function DailyLogEditorScreen({
+  project,
+  params,
+}: ProjectScreenProps<'DailyLogEditor'>): ReactNode {
+  const navigation = useNavigation();
+  const { DatePicker, generateId } = useServices();
+  const { syncEngine, userId } = useWorkspace();
+  const log = project.dailyLogs.find(({ id }) => id === params.logId);
+  const { values, status, updateValues, deleteDraft } = useFormDraft<DailyLogContent>(
+    `daily-log/${params.logId ?? project.id}`,
+    log ?? buildNewLog(project.dailyLogs, userId, formatLocalDate(new Date())),
+  );
+  const { date, weather, crewCount, notes, photoKeys } = values;
+  const weatherError = getLengthError(weather, MAX_TITLE_LENGTH);
+  const notesError = getLengthError(notes, MAX_TEXT_LENGTH);
+  const disabledReason = (weatherError ?? notesError) && 'Shorten the marked text to save.';
+  const removalHint =
+    params.logId && !log ? 'Someone deleted this log. Saving adds it again.' : null;
+
+  const [saveLog, isSaving] = useAsyncAction(async () => {
+    const content = { date, weather: weather.trim(), crewCount, notes: notes.trim(), photoKeys };
+    await syncEngine.saveOperation({
+      type: log ? 'updateDailyLog' : 'createDailyLog',
+      projectId: project.id,
+      payload: { logId: log?.id ?? generateId(), content },
+    });
+    navigation.goBack();
+    await deleteDraft();
+  });
+
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Daily log" subtitle={project.name}>
+        <DraftChip status={status} />
+      </ScreenHeader>
+      <ScrollContent>
+        <View style={styles.fieldRow}>
+          <View style={styles.dateField}>
+            <FieldFrame label="Date" icon={<AppIcon name="calendar-outline" />}>
+              <DatePicker
+                label="Date"
+                value={date}
+                onChange={(value) => updateValues({ date: value })}
+              >
+                <AppText>{formatDay(date)}</AppText>
+              </DatePicker>
+            </FieldFrame>
+          </View>
+          <View style={styles.crewField}>
+            <CrewField value={crewCount} onChange={(value) => updateValues({ crewCount: value })} />
+          </View>
+        </View>
+        <WeatherField
+          value={weather}
+          error={weatherError}
+          onChange={(value) => updateValues({ weather: value })}
+        />
+        <MarkerUpdatesCard
+          events={project.markerEvents}
+          date={date}
+          notes={notes}
+          onChangeNotes={(value) => updateValues({ notes: value })}
+        />
+        <LabeledInput
+          label="Notes"
+          placeholder="Work done, delays, deliveries, inspections"
+          multiline
+          value={notes}
+          onChangeText={(value) => updateValues({ notes: value })}
+          error={notesError}
+        />
+        <PhotoAttachments
+          photoKeys={photoKeys}
+          onChange={(value) => updateValues({ photoKeys: value })}
+        />
+      </ScrollContent>
+      <BottomBar hint={disabledReason ?? removalHint}>
+        <ActionButton
+          label="Save"
+          isDisabled={disabledReason !== undefined}
+          isBusy={isSaving}
+          onPress={saveLog}
+        />
+      </BottomBar>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  fieldRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.medium },
+  // Wide enough for the iOS control, which cannot shrink.
+  dateField: { flexGrow: 1, minWidth: 184 },
+  crewField: { flexGrow: 1, flexBasis: 146 },
+});
+
+export default withProject(DailyLogEditorScreen);

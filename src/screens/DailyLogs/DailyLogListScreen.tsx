@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useMemo } from 'react';
+
+import LogRow from './components/LogRow';
+import EmptyState from '../../components/EmptyState';
+import FloatingButton from '../../components/FloatingButton';
+import GroupedList from '../../components/GroupedList';
+import ProjectHeader from '../../components/ProjectHeader';
+import ScreenFrame from '../../components/ScreenFrame';
+import withProject from '../../components/withProject';
+import { groupLogsByMonth } from '../../domain/dailyLogs';
+import type { ProjectScreenProps } from '../../navigation/routes';
+
+function DailyLogListScreen({ project }: ProjectScreenProps<'Logs'>): ReactNode {
+  const navigation = useNavigation();
+  const groups = useMemo(() => groupLogsByMonth(project.dailyLogs), [project.dailyLogs]);
+  return (
+    <ScreenFrame>
+      <ProjectHeader project={project} />
+      <GroupedList
+        groups={groups}
+        renderItem={(log) => <LogRow projectId={project.id} log={log} />}
+        emptyState={
+          <EmptyState
+            icon="clipboard-outline"
+            title="No daily logs yet"
+            message="Tap New log to record the crew, the weather and what got done today."
+          />
+        }
+      />
+      <FloatingButton
+        icon="add"
+        label="New log"
+        onPress={() => navigation.navigate('DailyLogEditor', { projectId: project.id })}
+      />
+    </ScreenFrame>
+  );
+}
+
+export default withProject(DailyLogListScreen);
