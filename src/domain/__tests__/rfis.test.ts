@@ -6,7 +6,18 @@ import { PENDING_SEQUENCE } from '../projectData';
 import { getAddressError } from '../recipients';
 import { buildRfiPosition } from '../rfiInputs';
 import { formatRfiAge } from '../rfiLabels';
+import { listNewestRfis } from '../rfiList';
 import { listThreadEntries } from '../rfiThread';
+
+test('RFIs are listed newest first, starting with the unnumbered ones', () => {
+  const rfis = [14, 9, PENDING_SEQUENCE, PENDING_SEQUENCE].map((number, index) =>
+    buildRfi({ id: `rfi-${index}`, number }),
+  );
+
+  const rfiIds = listNewestRfis(rfis, 'open').map(({ id }) => id);
+
+  expect(rfiIds).toEqual(['rfi-3', 'rfi-2', 'rfi-0', 'rfi-1']);
+});
 
 test('the thread is in server order with pending responses last', () => {
   const project = buildProject({

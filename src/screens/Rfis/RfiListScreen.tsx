@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import RfiCard from './components/RfiCard';
-import type { RfiRecord, RfiStatus } from '../../api/generated/schema';
+import type { RfiStatus } from '../../api/generated/schema';
 import EmptyState from '../../components/EmptyState';
 import FloatingButton from '../../components/FloatingButton';
 import ListToolbar from '../../components/ListToolbar';
@@ -12,6 +12,7 @@ import ScreenFrame from '../../components/ScreenFrame';
 import SegmentedControl from '../../components/SegmentedControl';
 import withProject from '../../components/withProject';
 import { RFI_STATUS_LABELS, RFI_STATUSES } from '../../domain/rfiLabels';
+import { listNewestRfis } from '../../domain/rfiList';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 const EMPTY_MESSAGES: Record<RfiStatus, string> = {
@@ -56,13 +57,6 @@ function RfiListScreen({ project }: ProjectScreenProps<'RFIs'>): ReactNode {
       />
     </ScreenFrame>
   );
-}
-
-function listNewestRfis(rfis: RfiRecord[], status: RfiStatus): RfiRecord[] {
-  return rfis
-    .filter((rfi) => rfi.status === status)
-    .sort((first, second) => first.number - second.number)
-    .reverse();
 }
 
 export default withProject(RfiListScreen);
