@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { HomeTabRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
+import ConversationListScreen from '../screens/Assistant/ConversationListScreen';
 import ProjectListScreen from '../screens/Projects/ProjectListScreen';
 import SettingsScreen from '../screens/Settings/SettingsScreen';
 import WikiListScreen from '../screens/Wiki/WikiListScreen';
@@ -14,6 +15,7 @@ export default function HomeTabs(): ReactNode {
   return (
     <Tabs.Navigator screenOptions={screenOptions}>
       <Tabs.Screen name="Projects" component={ProjectListScreen} />
+      <Tabs.Screen name="Assistant" component={ConversationListScreen} />
       <Tabs.Screen name="Wiki" component={WikiListScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

@@ -11,6 +11,9 @@ import type { ReactNode } from 'react';
 import HomeTabs from './HomeTabs';
 import ProjectTabs from './ProjectTabs';
 import type { RootRoutes } from './routes';
+import ChatScreen from '../screens/Assistant/ChatScreen';
+import CompanyMemoryScreen from '../screens/Assistant/CompanyMemoryScreen';
+import CalculatorsScreen from '../screens/Calculators/CalculatorsScreen';
 import DailyLogDetailScreen from '../screens/DailyLogs/DailyLogDetailScreen';
 import DailyLogEditorScreen from '../screens/DailyLogs/DailyLogEditorScreen';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
@@ -41,6 +44,9 @@ export default function RootNavigator(props: Props): ReactNode {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Project" component={ProjectTabs} />
+        <Stack.Screen name="Calculators" component={CalculatorsScreen} />
+        <Stack.Screen name="Chat" component={ChatScreen} />
+        <Stack.Screen name="CompanyMemory" component={CompanyMemoryScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />

@@ -35,6 +35,7 @@ export type RootRoutes = {
 
   Chat: { conversationId?: string };
   Calculators: undefined;
+  CompanyMemory: undefined;
 
   WikiArticle: { articleId: string };
 

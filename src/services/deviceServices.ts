@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
+import { type AssistantSocket, createAssistantSocket } from './assistantSocket';
 import { type Biometrics, biometrics } from './biometrics';
 import { type AudioPlayer, audioPlayer } from './audioPlayer';
 import DatePicker from './DatePicker';
@@ -26,6 +27,7 @@ export interface DeviceServices {
   httpAdapter: AxiosAdapter | 'xhr';
   generateId: () => string;
   appLifecycle: AppLifecycle;
+  assistantSocket: AssistantSocket;
   biometrics: Biometrics;
   audioPlayer: AudioPlayer;
   DatePicker: typeof DatePicker;
@@ -51,6 +53,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     httpAdapter: 'xhr',
     generateId: randomUUID,
     appLifecycle,
+    assistantSocket: createAssistantSocket(serverUrl),
     biometrics,
     audioPlayer,
     DatePicker,

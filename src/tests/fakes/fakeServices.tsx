@@ -10,6 +10,7 @@ import { FakeFileStore } from './FakeFileStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
 import { FakeKeyValueStorage, FakeSecureStorage } from './FakeStorage';
+import { ScriptedSocket } from './ScriptedSocket';
 import type { DeviceServices } from '../../services/deviceServices';
 import type { InMemoryServer } from '../server/InMemoryServer';
 
@@ -23,6 +24,7 @@ export function createFakeServices(server: InMemoryServer) {
     httpAdapter: server.handleRequest,
     generateId: randomUUID,
     appLifecycle: new FakeAppLifecycle(),
+    assistantSocket: new ScriptedSocket(server),
     biometrics: new FakeBiometrics(),
     audioPlayer: new FakeAudioPlayer(),
     DatePicker: FakeDatePicker,

@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 
+import { assistantRoutes } from './assistantRoutes';
 import { authRoutes } from './authRoutes';
 import { dailyLogRoutes } from './dailyLogRoutes';
 import { mediaRoutes } from './mediaRoutes';
@@ -9,10 +10,17 @@ import { findRoute, Refusal, type RouteTable } from './routeTable';
 import { taskRoutes } from './taskRoutes';
 import { walkRoutes } from './walkRoutes';
 import { wikiRoutes } from './wikiRoutes';
-import type { ErrorCode, UserProfile, WikiArticleRecord } from '../../api/generated/schema';
+import type {
+  ConversationDetail,
+  ErrorCode,
+  MemoryRecord,
+  UserProfile,
+  WikiArticleRecord,
+} from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
 
 const ROUTES: RouteTable = {
+  ...assistantRoutes,
   ...authRoutes,
   ...dailyLogRoutes,
   ...mediaRoutes,
@@ -30,6 +38,8 @@ export class InMemoryServer {
   failsReports = false;
   delayMs = 0;
   wikiArticles: WikiArticleRecord[] = [];
+  conversations: ConversationDetail[] = [];
+  companyMemory: MemoryRecord[] = [];
   /** Raise it to expire the access token. */
   tokenGeneration = 1;
   /** The requests that reached the server; `line` is like "POST /media". */

@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import MemorySheet from './components/MemorySheet';
+import type { MemoryRecord } from '../../api/generated/schema';
+import ActionButton from '../../components/ActionButton';
+import AppText from '../../components/AppText';
+import BottomBar from '../../components/BottomBar';
+import EmptyState from '../../components/EmptyState';
+import ErrorState from '../../components/ErrorState';
+import GroupedList from '../../components/GroupedList';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import SkeletonList from '../../components/SkeletonList';
+import { useCurrentUser } from '../../context/AppContext';
+import { formatRelativeDay } from '../../domain/dates';
+import { isSupervisor } from '../../domain/roles';
+import { joinDetails } from '../../domain/text';
+import { useCompanyMemory } from '../../query/useAssistant';
+import { spacing } from '../../theme/tokens';
+
+export default function CompanyMemoryScreen(): ReactNode {
+  const user = useCurrentUser();
+  const { data: memories, error, refetchData } = useCompanyMemory();
+  const [isAdding, setIsAdding] = useState(false);
+  const placeholder = error ? <ErrorState error={error} onRetry={refetchData} /> : <SkeletonList />;
+  return (
+    <ScreenFrame>
+      <ScreenHeader title="Standards and AHJ notes" subtitle="What the assistant remembers" />
+      {memories ? (
+        <GroupedList
+          groups={[
+            { title: 'Standards', items: memories.filter(({ kind }) => kind === 'standard') },
+            { title: 'AHJ notes', items: memories.filter(({ kind }) => kind === 'ahj_note') },
+          ]}
+          renderItem={renderMemory}
+          onRefresh={refetchData}
+          emptyState={
+            <EmptyState
+              icon="bookmark-outline"
+              title="Nothing saved yet"
+              message="A lead or PM can save how your company works and what local inspectors ask for."
+            />
+          }
+        />
+      ) : (
+        placeholder
+      )}
+      {isSupervisor(user) && (
+        <BottomBar>
+          <ActionButton
+            icon="add"
+            label="Add a standard or note"
+            onPress={() => setIsAdding(true)}
+          />
+        </BottomBar>
+      )}
+      {isAdding && <MemorySheet draftKey="memory/new" onClose={() => setIsAdding(false)} />}
+    </ScreenFrame>
+  );
+}
+
+function renderMemory({ text, authorName, createdAt }: MemoryRecord): ReactNode {
+  return (
+    <View style={styles.row}>
+      <AppText selectable>{text}</AppText>
+      <AppText variant="secondary">{joinDetails(authorName, formatRelativeDay(createdAt))}</AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingHorizontal: spacing.gutter, paddingVertical: spacing.medium },
+});

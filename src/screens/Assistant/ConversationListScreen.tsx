@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { isToday, parseISO } from 'date-fns';
+import { type ReactNode, useState } from 'react';
+
+import AssistantShortcuts from './components/AssistantShortcuts';
+import ConversationRow from './components/ConversationRow';
+import ConversationSheet from './components/ConversationSheet';
+import type { ConversationRecord } from '../../api/generated/schema';
+import EmptyState from '../../components/EmptyState';
+import ErrorState from '../../components/ErrorState';
+import FloatingButton from '../../components/FloatingButton';
+import GroupedList from '../../components/GroupedList';
+import HomeHeader from '../../components/HomeHeader';
+import ListToolbar from '../../components/ListToolbar';
+import NoMatchState from '../../components/NoMatchState';
+import ScreenFrame from '../../components/ScreenFrame';
+import SearchField from '../../components/SearchField';
+import SkeletonList from '../../components/SkeletonList';
+import { containsAllWords } from '../../domain/text';
+import { useAssistantAvailability, useConversationList } from '../../query/useAssistant';
+
+export default function ConversationListScreen(): ReactNode {
+  const navigation = useNavigation();
+  const availability = useAssistantAvailability();
+  const { data: conversations, error, refetchData } = useConversationList();
+  const [query, setQuery] = useState('');
+  const [editedConversation, setEditedConversation] = useState<ConversationRecord>();
+  const matches = conversations?.filter(({ title }) => containsAllWords(title, query)) ?? [];
+  const isSearching = query.trim() !== '';
+  const shortcuts = <AssistantShortcuts availability={availability} />;
+  const emptyState = isSearching ? (
+    <NoMatchState query={query} />
+  ) : (
+    <EmptyState
+      icon="sparkles-outline"
+      title="No conversations yet"
+      message="Ask about code, devices or panels. You can continue on the web, and only you can see it."
+    />
+  );
+  return (
+    <ScreenFrame>
+      <HomeHeader title="Assistant" />
+      <ListToolbar>
+        <SearchField placeholder="Search conversations" value={query} onChangeText={setQuery} />
+      </ListToolbar>
+      {conversations || error ? (
+        <GroupedList
+          groups={[
+            { title: 'Today', items: matches.filter(isFromToday) },
+            { title: 'Earlier', items: matches.filter((match) => !isFromToday(match)) },
+          ]}
+          renderItem={(conversation) => (
+            <ConversationRow conversation={conversation} onEdit={setEditedConversation} />
+          )}
+          header={isSearching ? undefined : shortcuts}
+          emptyState={
+            conversations ? emptyState : <ErrorState error={error} onRetry={refetchData} />
+          }
+          onRefresh={refetchData}
+        />
+      ) : (
+        <>
+          <ListToolbar>{shortcuts}</ListToolbar>
+          <SkeletonList />
+        </>
+      )}
+      {availability !== 'notConfigured' && (
+        <FloatingButton
+          icon="sparkles"
+          label="Ask a question"
+          onPress={() => navigation.navigate('Chat', {})}
+        />
+      )}
+      {editedConversation && (
+        <ConversationSheet
+          conversation={editedConversation}
+          onClose={() => setEditedConversation(undefined)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+function isFromToday(conversation: ConversationRecord): boolean {
+  return isToday(parseISO(conversation.updatedAt));
+}

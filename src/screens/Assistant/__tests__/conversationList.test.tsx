@@ -1,0 +1,78 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  emitEvents,
+  launchInChat,
+  launchInNewChat,
+  launchOnAssistantTab,
+  sendQuestion,
+} from '../../../tests/assistantInteractions';
+import { enterText, pressButton } from '../../../tests/interactions';
+
+test('a streamed conversation is readable after a restart without signal', async () => {
+  const phone = await launchInNewChat();
+  await sendQuestion('Strobe height?');
+  await emitEvents(phone, { name: 'answer', delta: '80 to 96 inches.' }, { name: 'done' });
+  await phone.setOnline(false);
+
+  await phone.restartApp();
+
+  await pressButton('Assistant');
+  await pressButton(/^Strobe height/);
+  expect(screen.getByText('80 to 96 inches.')).toBeOnTheScreen();
+});
+
+test('a conversation that was never opened loads when the signal returns', async () => {
+  const phone = await launchOnAssistantTab();
+  await phone.setOnline(false);
+  await pressButton(/^Module address 37/);
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
+
+  await phone.setOnline(true);
+
+  expect(screen.getByText('Turn on switches 1, 3 and 6.')).toBeOnTheScreen();
+});
+
+test('the list shows a new name', async () => {
+  await launchOnAssistantTab();
+  await pressButton('Rename or delete Module address 37');
+  await enterText('Name', ' Riser module ');
+
+  await pressButton('Rename');
+
+  expect(screen.getByRole('button', { name: /^Riser module,/ })).toBeOnTheScreen();
+});
+
+test('a failed rename keeps the typed name and shows the reason', async () => {
+  const phone = await launchOnAssistantTab();
+  await pressButton('Rename or delete Module address 37');
+  await enterText('Name', 'Riser module');
+  await phone.setOnline(false);
+
+  await pressButton('Rename');
+
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Riser module');
+  expect(screen.getByText('Can’t reach the server. Check your signal.')).toBeOnTheScreen();
+});
+
+test('deleting a conversation also deletes its offline copy', async () => {
+  const { services } = await launchInChat();
+  await pressButton('Back');
+  await pressButton('Rename or delete Module address 37');
+  await pressButton('Delete');
+
+  await pressButton('Delete');
+
+  expect(screen.getByText('No conversations yet')).toBeOnTheScreen();
+  expect([...services.fileStore.files.values()].join()).not.toContain('Turn on switches');
+});
+
+test('a conversation that was deleted on the web says so', async () => {
+  const { server } = await launchInChat();
+  await pressButton('Back');
+  server.conversations = [];
+
+  await pressButton(/^Module address 37/);
+
+  expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});

@@ -1,0 +1,15 @@
+import { getFailureMessage } from '../../api/errorMessages';
+import type { IconName } from '../../components/AppIcon';
+
+export const AVAILABILITY_NOTICES = {
+  offline: {
+    icon: 'cloud-offline',
+    title: "You're offline",
+    message: 'Questions need signal. The calculators and conversations you’ve opened work without.',
+  },
+  notConfigured: {
+    icon: 'construct',
+    title: getFailureMessage('assistant_not_configured'),
+    message: 'The calculators work without it.',
+  },
+} satisfies Record<string, { icon: IconName; title: string; message: string }>;

@@ -1,0 +1,100 @@
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import AvailabilityBar from './AvailabilityBar';
+import PlanPickerSheet from './PlanPickerSheet';
+import QuestionComposer from './QuestionComposer';
+import type { AssistantMode } from '../../../api/generated/schema';
+import AppIcon from '../../../components/AppIcon';
+import ListRow from '../../../components/ListRow';
+import ListToolbar from '../../../components/ListToolbar';
+import RowGroup from '../../../components/RowGroup';
+import SegmentedControl from '../../../components/SegmentedControl';
+import type { ProjectData } from '../../../domain/projectData';
+import { MAX_ASSISTANT_SHEET_COUNT } from '../../../domain/questionScope';
+import { sortSheets } from '../../../domain/sheets';
+import { useAssistantAvailability, useAssistantInvalidation } from '../../../query/useAssistant';
+import type { QuestionForm, QuestionRequest } from '../hooks/useQuestionForm';
+
+interface Props {
+  form: QuestionForm;
+  onAsk: (request: QuestionRequest) => Promise<void>;
+  /** Set while an answer streams. */
+  onStop?: () => Promise<void>;
+  children: ReactNode;
+}
+
+/** Puts the mode switch above a conversation and the question field below it. */
+export default function ChatLayout({ form, onAsk, onStop, children }: Props): ReactNode {
+  const { text, scope, project, updateForm } = form;
+  const availability = useAssistantAvailability();
+  const { invalidateConversationList } = useAssistantInvalidation();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  function changeMode(mode: AssistantMode): void {
+    Keyboard.dismiss();
+    updateForm({ mode });
+    setIsPickerOpen(mode === 'advanced' && !project);
+  }
+
+  async function sendQuestion(): Promise<void> {
+    Keyboard.dismiss();
+    if (scope.mode === 'advanced' && !project) {
+      setIsPickerOpen(true);
+      return;
+    }
+    await onAsk(form.prepareRequest());
+    await form.deleteDraft();
+    void invalidateConversationList();
+  }
+
+  return (
+    <>
+      <ListToolbar>
+        <SegmentedControl
+          label="Mode"
+          value={scope.mode}
+          onChange={changeMode}
+          options={[
+            { value: 'standard', label: 'Standard' },
+            { value: 'advanced', label: 'Advanced' },
+          ]}
+        />
+        {scope.mode === 'advanced' && (
+          <RowGroup>
+            <ListRow
+              title={project?.name ?? 'Pick a project'}
+              subtitle={describeSheets(project, scope.sheetIds)}
+              leading={<AppIcon name="map-outline" color="accentText" />}
+              hasChevron
+              onPress={() => setIsPickerOpen(true)}
+            />
+          </RowGroup>
+        )}
+      </ListToolbar>
+      {children}
+      {availability !== 'available' && <AvailabilityBar availability={availability} />}
+      <QuestionComposer
+        text={text}
+        canSend={availability === 'available'}
+        onChangeText={(nextText) => updateForm({ text: nextText })}
+        onSend={sendQuestion}
+        onStop={onStop}
+      />
+      {isPickerOpen && (
+        <PlanPickerSheet
+          project={project}
+          sheetIds={scope.sheetIds}
+          onChange={updateForm}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function describeSheets(project: ProjectData | undefined, sheetIds: string[]): string {
+  const sheets = sortSheets(project?.sheets.filter(({ id }) => sheetIds.includes(id)) ?? []);
+  const sheetNumbers = sheets.map(({ sheetNumber }) => sheetNumber).join(', ');
+  return sheetNumbers || `Pick up to ${MAX_ASSISTANT_SHEET_COUNT} sheets`;
+}

@@ -1,0 +1,116 @@
+import { type ReactNode, useState } from 'react';
+
+import ActionButton from '../../../components/ActionButton';
+import AppText from '../../../components/AppText';
+import BottomSheet from '../../../components/BottomSheet';
+import CheckCircle from '../../../components/CheckCircle';
+import FieldError from '../../../components/FieldError';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import SearchField from '../../../components/SearchField';
+import SectionLabel from '../../../components/SectionLabel';
+import TextButton from '../../../components/TextButton';
+import type { ProjectData } from '../../../domain/projectData';
+import {
+  MAX_ASSISTANT_SHEET_COUNT,
+  type QuestionScope,
+  toggleSheetId,
+} from '../../../domain/questionScope';
+import { sortSheets } from '../../../domain/sheets';
+import { containsAllWords } from '../../../domain/text';
+import { useProjectList } from '../../../query/useProjectList';
+
+interface Props {
+  project: ProjectData | undefined;
+  sheetIds: string[];
+  onChange: (fields: Partial<QuestionScope>) => void;
+  onClose: () => void;
+}
+
+const MIN_SEARCHABLE_SHEET_COUNT = 10;
+const LIMIT_MESSAGE = `The assistant reads up to ${MAX_ASSISTANT_SHEET_COUNT} sheets. Uncheck one first.`;
+
+/** Asks for a project, then for its sheets. */
+export default function PlanPickerSheet({
+  project,
+  sheetIds,
+  onChange,
+  onClose,
+}: Props): ReactNode {
+  const projects = useProjectList().data?.projects ?? [];
+  const [query, setQuery] = useState('');
+  const [isLimitShown, setIsLimitShown] = useState(false);
+
+  function changeProject(projectId: string | null): void {
+    setQuery('');
+    setIsLimitShown(false);
+    onChange({ projectId, sheetIds: [] });
+  }
+
+  function toggleSheet(sheetId: string): void {
+    const nextSheetIds = toggleSheetId(sheetIds, sheetId);
+    setIsLimitShown(nextSheetIds === sheetIds);
+    onChange({ sheetIds: nextSheetIds });
+  }
+
+  if (!project) {
+    return (
+      <BottomSheet title="Pick a project" onClose={onClose}>
+        {projects.length === 0 && <AppText>No projects assigned yet — ask your office.</AppText>}
+        <RowGroup>
+          {projects.map(({ id, name, siteCity }) => (
+            <ListRow
+              key={id}
+              title={name}
+              subtitle={siteCity}
+              hasChevron
+              onPress={() => changeProject(id)}
+            />
+          ))}
+        </RowGroup>
+      </BottomSheet>
+    );
+  }
+  const sheets = sortSheets(project.sheets).filter(({ sheetNumber, title }) =>
+    containsAllWords(`${sheetNumber} ${title}`, query),
+  );
+  const footer = (
+    <>
+      <FieldError message={isLimitShown ? LIMIT_MESSAGE : undefined} />
+      <ActionButton label="Done" onPress={onClose} />
+    </>
+  );
+  return (
+    <BottomSheet title="Pick plan sheets" onClose={onClose} footer={footer}>
+      <RowGroup>
+        <ListRow
+          title={project.name}
+          trailing={<TextButton label="Change" onPress={() => changeProject(null)} />}
+        />
+      </RowGroup>
+      {project.sheets.length >= MIN_SEARCHABLE_SHEET_COUNT && (
+        <SearchField placeholder="Search sheets" value={query} onChangeText={setQuery} />
+      )}
+      <SectionLabel title={`${sheetIds.length} of ${MAX_ASSISTANT_SHEET_COUNT} sheets picked`} />
+      {sheets.length === 0 && (
+        <AppText color="textSubtle">
+          {project.sheets.length === 0
+            ? 'This job has no plans yet. The assistant can still use its device list.'
+            : 'No sheet matches. Try fewer words.'}
+        </AppText>
+      )}
+      <RowGroup>
+        {sheets.map(({ id, sheetNumber, title }) => (
+          <ListRow
+            key={id}
+            title={sheetNumber}
+            subtitle={title}
+            leading={<CheckCircle isChecked={sheetIds.includes(id)} />}
+            isChecked={sheetIds.includes(id)}
+            onPress={() => toggleSheet(id)}
+          />
+        ))}
+      </RowGroup>
+    </BottomSheet>
+  );
+}

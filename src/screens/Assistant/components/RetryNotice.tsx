@@ -1,0 +1,31 @@
+import type { ComponentProps, ReactNode } from 'react';
+
+import ActionButton from '../../../components/ActionButton';
+import FieldError from '../../../components/FieldError';
+import NoticeCard from '../../../components/NoticeCard';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { useRequestAction } from '../hooks/useRequestAction';
+
+interface Props extends Omit<ComponentProps<typeof NoticeCard>, 'children'> {
+  onRetry: () => Promise<unknown>;
+}
+
+export default function RetryNotice({ onRetry, ...noticeProps }: Props): ReactNode {
+  const styles = useStyles();
+  const [retryRequest, isRetrying, retryError] = useRequestAction(onRetry);
+  return (
+    <NoticeCard {...noticeProps}>
+      <FieldError message={retryError} />
+      <ActionButton
+        label="Try again"
+        icon="refresh"
+        variant="secondary"
+        isBusy={isRetrying}
+        onPress={retryRequest}
+        style={styles.button}
+      />
+    </NoticeCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({ button: { backgroundColor: colors.surface } }));

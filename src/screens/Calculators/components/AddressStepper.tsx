@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { TextInput, View } from 'react-native';
+
+import AppText from '../../../components/AppText';
+import ContentCard from '../../../components/ContentCard';
+import FieldError from '../../../components/FieldError';
+import IconButton from '../../../components/IconButton';
+import { createThemedStyles } from '../../../theme/createThemedStyles';
+import { BUTTON_HEIGHT, HEADING_FONT, radius, spacing } from '../../../theme/tokens';
+
+interface Props {
+  text: string;
+  address: number;
+  maxAddress: number;
+  error: string | undefined;
+  onChangeText: (text: string) => void;
+}
+
+export default function AddressStepper({
+  text,
+  address,
+  maxAddress,
+  error,
+  onChangeText,
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <ContentCard style={styles.card}>
+      <AppText variant="label" style={styles.label}>
+        Address
+      </AppText>
+      <View style={styles.row}>
+        <IconButton
+          icon="remove"
+          label="Previous address"
+          isDisabled={address === 0}
+          onPress={() => onChangeText(String(address - 1))}
+          style={styles.button}
+        />
+        <TextInput
+          aria-label="Address"
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={1.2}
+          value={text}
+          onChangeText={onChangeText}
+          style={styles.input}
+        />
+        <IconButton
+          icon="add"
+          label="Next address"
+          isDisabled={address === maxAddress || error !== undefined}
+          onPress={() => onChangeText(String(address + 1))}
+          style={styles.button}
+        />
+      </View>
+      <FieldError message={error} />
+    </ContentCard>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  card: { gap: 0 },
+  label: { textAlign: 'center' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
+  button: {
+    width: BUTTON_HEIGHT,
+    height: BUTTON_HEIGHT,
+    borderRadius: radius.button,
+    backgroundColor: colors.surfaceInset,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    padding: 0,
+    borderRadius: radius.input,
+    color: colors.text,
+    fontFamily: HEADING_FONT,
+    fontSize: 64,
+    textAlign: 'center',
+  },
+}));
