@@ -59,6 +59,8 @@ export const browserFileStore: FileStore = {
     await Promise.all((await listPaths(path)).map(deleteFile));
   },
 
+  deleteTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+
   async getFreeByteCount() {
     const { quota = 0, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

@@ -6,7 +6,10 @@ import { createBrowserNetworkMonitor } from './browserNetworkMonitor';
 import { browserPermissions } from './browserPermissions';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
+import SampleCamera from './SampleCamera';
 import { takeSamplePhoto } from './samplePhotos';
+import { samplePositionTracker } from './samplePositionTracker';
+import { sampleRecorder } from './sampleRecorder';
 import { createDeviceServices, type DeviceServices } from '../../src/services/deviceServices';
 
 /** The real services, with a stand-in for each module that a browser lacks. */
@@ -15,6 +18,8 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
   return {
     ...deviceServices,
     biometrics: browserBiometrics,
+    audioRecorder: sampleRecorder,
+    CameraPreview: SampleCamera,
     DatePicker: BrowserDatePicker,
     fileStore: browserFileStore,
     HtmlView: BrowserHtmlView,
@@ -25,7 +30,9 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
     networkMonitor: createBrowserNetworkMonitor(serverUrl),
     permissions: browserPermissions,
     photoPicker: { ...deviceServices.photoPicker, takePhoto: async () => [takeSamplePhoto()] },
+    positionTracker: samplePositionTracker,
     secureStorage: browserSecureStorage,
+    wakeLock: { acquireLock: () => () => undefined },
     shareSheet: browserShareSheet,
   };
 }

@@ -18,5 +18,13 @@ const STATUS_CHIPS: Record<WalkStatus | 'sending', StatusChipProps> = {
 };
 
 export default function WalkStatusChip({ walk }: Props): ReactNode {
-  return <StatusChip {...STATUS_CHIPS[walk.sendStatus === 'sending' ? 'sending' : walk.status]} />;
+  return <StatusChip {...getChipProps(walk)} />;
+}
+
+export function getWalkStatusLabel(walk: Props['walk']): string {
+  return getChipProps(walk).label;
+}
+
+function getChipProps({ status, sendStatus }: Props['walk']): StatusChipProps {
+  return STATUS_CHIPS[sendStatus === 'sending' ? 'sending' : status];
 }

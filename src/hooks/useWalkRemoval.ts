@@ -3,6 +3,7 @@ import { useServices, useWorkspace } from '../context/AppContext';
 import type { ProjectData } from '../domain/projectData';
 import { listWalkMedia } from '../domain/walks';
 import { buildMediaPath } from '../storage/storagePaths';
+import { loadProjectView } from '../sync/workspace';
 
 interface WalkRemoval {
   removeMedia: (mediaId: string) => Promise<void>;
@@ -12,7 +13,8 @@ interface WalkRemoval {
 /** Both functions also cancel the uploads and delete this phone's files of what they remove. */
 export function useWalkRemoval(project: ProjectData, walkId: string): WalkRemoval {
   const { fileStore } = useServices();
-  const { syncEngine, userId } = useWorkspace();
+  const workspace = useWorkspace();
+  const { syncEngine, userId } = workspace;
   const projectId = project.id;
 
   async function discardFile(mediaId: string, kind: MediaKind): Promise<void> {
@@ -29,8 +31,9 @@ export function useWalkRemoval(project: ProjectData, walkId: string): WalkRemova
     },
 
     async deleteWalk() {
+      const walkMedia = listWalkMedia(await loadProjectView(workspace, projectId), walkId);
       await syncEngine.saveOperation({ type: 'deleteWalk', projectId, payload: { walkId } });
-      for (const { id, kind } of listWalkMedia(project, walkId)) {
+      for (const { id, kind } of walkMedia) {
         await discardFile(id, kind);
       }
     },

@@ -4,9 +4,10 @@ import type { ReactNode } from 'react';
 
 import type { ProjectTabRoutes, RootRoutes } from './routes';
 import { useTabOptions } from './tabOptions';
-import RfiListScreen from '../screens/Rfis/RfiListScreen';
 import DailyLogListScreen from '../screens/DailyLogs/DailyLogListScreen';
+import RfiListScreen from '../screens/Rfis/RfiListScreen';
 import TaskListScreen from '../screens/Tasks/TaskListScreen';
+import WalkListScreen from '../screens/Walks/WalkListScreen';
 
 type Props = NativeStackScreenProps<RootRoutes, 'Project'>;
 
@@ -17,6 +18,7 @@ export default function ProjectTabs({ route }: Props): ReactNode {
   const params = { projectId: route.params.projectId };
   return (
     <Tabs.Navigator backBehavior="none" screenOptions={screenOptions}>
+      <Tabs.Screen name="Walks" component={WalkListScreen} initialParams={params} />
       <Tabs.Screen name="RFIs" component={RfiListScreen} initialParams={params} />
       <Tabs.Screen name="Tasks" component={TaskListScreen} initialParams={params} />
       <Tabs.Screen name="Logs" component={DailyLogListScreen} initialParams={params} />

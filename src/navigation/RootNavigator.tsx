@@ -17,12 +17,13 @@ import CalculatorsScreen from '../screens/Calculators/CalculatorsScreen';
 import DailyLogDetailScreen from '../screens/DailyLogs/DailyLogDetailScreen';
 import DailyLogEditorScreen from '../screens/DailyLogs/DailyLogEditorScreen';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
-import StorageScreen from '../screens/Settings/StorageScreen';
-import SyncScreen from '../screens/Sync/SyncScreen';
 import NewRfiScreen from '../screens/Rfis/NewRfiScreen';
 import RfiDetailScreen from '../screens/Rfis/RfiDetailScreen';
 import RfiEmailScreen from '../screens/Rfis/RfiEmailScreen';
+import StorageScreen from '../screens/Settings/StorageScreen';
+import SyncScreen from '../screens/Sync/SyncScreen';
 import TaskDetailScreen from '../screens/Tasks/TaskDetailScreen';
+import WalkCaptureScreen from '../screens/WalkCapture/WalkCaptureScreen';
 import ReportEditorScreen from '../screens/WalkReport/ReportEditorScreen';
 import WalkReportScreen from '../screens/WalkReport/WalkReportScreen';
 import WikiArticleScreen from '../screens/Wiki/WikiArticleScreen';
@@ -44,6 +45,7 @@ export default function RootNavigator(props: Props): ReactNode {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeTabs} />
         <Stack.Screen name="Project" component={ProjectTabs} />
+        <Stack.Screen name="WalkCapture" component={WalkCaptureScreen} />
         <Stack.Screen name="Calculators" component={CalculatorsScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="CompanyMemory" component={CompanyMemoryScreen} />

@@ -6,6 +6,8 @@ import { type AppLifecycle, appLifecycle } from './appLifecycle';
 import { type AssistantSocket, createAssistantSocket } from './assistantSocket';
 import { type Biometrics, biometrics } from './biometrics';
 import { type AudioPlayer, audioPlayer } from './audioPlayer';
+import { type AudioRecorder, audioRecorder } from './audioRecorder';
+import CameraPreview from './CameraPreview';
 import DatePicker from './DatePicker';
 import { type FileStore, fileStore } from './fileStore';
 import { type Haptics, haptics } from './haptics';
@@ -16,9 +18,11 @@ import { createNetworkMonitor, type NetworkMonitor } from './networkMonitor';
 import { type Permissions, permissions } from './permissions';
 import { type PhotoPicker, photoPicker } from './photoPicker';
 import { type PhotoResizer, photoResizer } from './photoResizer';
+import { type PositionTracker, positionTracker } from './positionTracker';
 import { type SecureStorage, secureStorage } from './secureStorage';
 import { type ShareSheet, shareSheet } from './shareSheet';
 import { type SystemBrowser, systemBrowser } from './systemBrowser';
+import { type WakeLock, wakeLock } from './wakeLock';
 
 /** Everything that the app needs from outside JavaScript. An entry or a test passes it to App. */
 export interface DeviceServices {
@@ -29,6 +33,8 @@ export interface DeviceServices {
   appLifecycle: AppLifecycle;
   assistantSocket: AssistantSocket;
   biometrics: Biometrics;
+  audioRecorder: AudioRecorder;
+  CameraPreview: typeof CameraPreview;
   audioPlayer: AudioPlayer;
   DatePicker: typeof DatePicker;
   fileStore: FileStore;
@@ -40,9 +46,11 @@ export interface DeviceServices {
   permissions: Permissions;
   photoPicker: PhotoPicker;
   photoResizer: PhotoResizer;
+  positionTracker: PositionTracker;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
   systemBrowser: SystemBrowser;
+  wakeLock: WakeLock;
 }
 
 export function createDeviceServices(serverUrl: string): DeviceServices {
@@ -55,6 +63,8 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     appLifecycle,
     assistantSocket: createAssistantSocket(serverUrl),
     biometrics,
+    audioRecorder,
+    CameraPreview,
     audioPlayer,
     DatePicker,
     fileStore,
@@ -66,8 +76,10 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     permissions,
     photoPicker,
     photoResizer,
+    positionTracker,
     secureStorage,
     shareSheet,
     systemBrowser,
+    wakeLock,
   };
 }

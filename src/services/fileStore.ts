@@ -13,6 +13,8 @@ export interface FileStore {
   createFormPart(path: string, contentType: string): Promise<Blob | null>;
   deleteFile(path: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
+  /** Deletes a file that a device module produced. Never rejects: a leftover loses nothing. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   getFreeByteCount(): Promise<number>;
 }
 
@@ -59,6 +61,14 @@ export const fileStore: FileStore = {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) {
       directory.delete();
+    }
+  },
+
+  async deleteTemporaryFile(uri) {
+    try {
+      new File(uri).delete();
+    } catch {
+      // `importFile` has moved it, or the system has cleared its cache.
     }
   },
 

@@ -1,6 +1,7 @@
 import { FileCache } from './FileCache';
 import { createHttpClient, type HttpClient } from '../api/httpClient';
 import type { Authorizer } from '../api/interceptors/authorization';
+import type { ProjectData } from '../domain/projectData';
 import type { DeviceServices } from '../services/deviceServices';
 import { type DraftStore, loadDraftStore } from '../storage/draftStore';
 import { buildCacheDirectory, buildUserPath } from '../storage/storagePaths';
@@ -67,4 +68,16 @@ export async function openWorkspace(
     draftStore,
     selectProjectView: createProjectViewSelector(user),
   };
+}
+
+/** The current view of a project, for an action that has saved operations since the last render. */
+export async function loadProjectView(
+  { recordCache, selectProjectView, syncEngine }: Workspace,
+  projectId: string,
+): Promise<ProjectData> {
+  const project = await recordCache.getProjectQuery(projectId).loadData();
+  if (!project) {
+    throw new Error(`projectId=${projectId} is not on this phone`);
+  }
+  return selectProjectView(project, syncEngine.operations.store.getState().items);
 }

@@ -56,7 +56,12 @@ export const colorTokens: Record<ColorScheme, ColorTokens> = {
 };
 
 /** The same in both schemes: plans stay on white, and the camera and photos on black. */
-export const fixedColors = { white: '#FFFFFF', black: '#000000', scrim: 'rgba(0, 0, 0, 0.55)' };
+export const fixedColors = {
+  white: '#FFFFFF',
+  black: '#000000',
+  scrim: 'rgba(0, 0, 0, 0.55)',
+  cameraOverlay: 'rgba(0, 0, 0, 0.68)',
+};
 
 export const HEADING_FONT = 'BarlowSemiCondensed-SemiBold';
 

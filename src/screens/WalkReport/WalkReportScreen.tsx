@@ -10,7 +10,6 @@ import SentConfirmation from './components/SentConfirmation';
 import withWalk, { type WalkScreenProps } from './components/withWalk';
 import { useReportDelivery } from './hooks/useReportDelivery';
 import { useReportDraft } from './hooks/useReportDraft';
-import { useWalkPolling } from './hooks/useWalkPolling';
 import DeleteButton from '../../components/DeleteButton';
 import IconButton from '../../components/IconButton';
 import ScreenFrame from '../../components/ScreenFrame';
@@ -20,6 +19,7 @@ import { useCurrentUser } from '../../context/AppContext';
 import { canChangeReport, isReportReadOnly } from '../../domain/reportRules';
 import { canDeleteRecord } from '../../domain/roles';
 import { useWalkRemoval } from '../../hooks/useWalkRemoval';
+import { useWalkPolling } from '../../query/useWalkPolling';
 import { MIN_TARGET_SIZE } from '../../theme/tokens';
 
 function WalkReportScreen({ project, walk }: WalkScreenProps): ReactNode {

@@ -3,6 +3,7 @@ import type { FileStore } from '../../services/fileStore';
 
 export class FakeFileStore implements FileStore {
   readonly files = new Map<string, string | Uint8Array>();
+  readonly deletedTemporaryUris: string[] = [];
   failsWrites = false;
   freeByteCount = 20e9;
 
@@ -45,6 +46,10 @@ export class FakeFileStore implements FileStore {
 
   async deleteDirectory(path: string) {
     this.listPaths(path).forEach((filePath) => this.files.delete(filePath));
+  }
+
+  async deleteTemporaryFile(uri: string) {
+    this.deletedTemporaryUris.push(uri);
   }
 
   async getFreeByteCount() {

@@ -3,13 +3,17 @@ import { randomUUID } from 'node:crypto';
 import { Text } from 'react-native';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
-import { FakeBiometrics } from './FakeBiometrics';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
+import { FakeAudioRecorder } from './FakeAudioRecorder';
+import { FakeBiometrics } from './FakeBiometrics';
+import { createFakeCamera } from './fakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeFileStore } from './FakeFileStore';
 import { FakeNetworkMonitor } from './FakeNetworkMonitor';
 import { FakePermissions } from './FakePermissions';
+import { FakePositionTracker } from './FakePositionTracker';
 import { FakeKeyValueStorage, FakeSecureStorage } from './FakeStorage';
+import { FakeWakeLock } from './FakeWakeLock';
 import { ScriptedSocket } from './ScriptedSocket';
 import type { DeviceServices } from '../../services/deviceServices';
 import type { InMemoryServer } from '../server/InMemoryServer';
@@ -26,6 +30,8 @@ export function createFakeServices(server: InMemoryServer) {
     appLifecycle: new FakeAppLifecycle(),
     assistantSocket: new ScriptedSocket(server),
     biometrics: new FakeBiometrics(),
+    audioRecorder: new FakeAudioRecorder(),
+    CameraPreview: createFakeCamera(),
     audioPlayer: new FakeAudioPlayer(),
     DatePicker: FakeDatePicker,
     fileStore: new FakeFileStore(),
@@ -41,11 +47,13 @@ export function createFakeServices(server: InMemoryServer) {
       recoverPhotos: jest.fn(async (): Promise<string[]> => []),
     },
     photoResizer: { resizePhoto: async (sourceUri) => sourceUri },
+    positionTracker: new FakePositionTracker(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: { sharePdf: jest.fn(async () => undefined) },
     systemBrowser: {
       requestAuthorization: jest.fn(async () => GRANT),
       openLink: jest.fn(async () => undefined),
     },
+    wakeLock: new FakeWakeLock(),
   } satisfies DeviceServices;
 }

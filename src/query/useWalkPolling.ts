@@ -1,11 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
-import { getWalk } from '../../../api/endpoints/walks';
-import type { WalkRecord } from '../../../api/generated/schema';
-import { useWorkspace } from '../../../context/AppContext';
-import { isWalkProcessing } from '../../../domain/reportRules';
-import { useIsOnline } from '../../../hooks/useSyncState';
+import { getWalk } from '../api/endpoints/walks';
+import type { WalkRecord } from '../api/generated/schema';
+import { useWorkspace } from '../context/AppContext';
+import { isWalkProcessing } from '../domain/reportRules';
+import { useIsOnline } from '../hooks/useSyncState';
 
 const POLL_INTERVAL_MS = 3_000;
 

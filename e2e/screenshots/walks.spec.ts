@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { tagLocation, takePhotos } from '../support/walkSteps';
+
+function denyPermission(page: Page, name: string) {
+  return page.evaluate((value) => localStorage.setItem('preview.deniedPermissions', value), name);
+}
+
+function setFreeByteCount(page: Page, freeByteCount: number) {
+  return page.evaluate((quota) => {
+    navigator.storage.estimate = async () => ({ quota, usage: 0 });
+  }, freeByteCount);
+}
+
+test('walk list and capture', async ({ phone, page }) => {
+  test.slow();
+  await phone.signIn();
+  await phone.openProjectTab('Walks');
+  await phone.waitUntilSynced();
+  await captureScreen(page, 'walks');
+  await phone.setOnline(false);
+  await phone.pressButton('Start walk');
+  await tagLocation(phone, 'Level 2, north corridor');
+  await takePhotos(phone, 3);
+  await captureScreen(page, 'walk-capture');
+  await phone.pressButton(/^Location: /);
+  await captureScreen(page, 'walk-capture-location');
+  await phone.pressButton('Close');
+  await phone.pressButton('Review photo 3');
+  await captureScreen(page, 'walk-capture-photo');
+  await phone.pressButton('Close');
+  await phone.pressButton('Close camera');
+  await captureScreen(page, 'walk-capture-leave');
+  await phone.pressButton(/^Save for later/);
+  await expect(phone.getButton('Resume')).toBeVisible();
+  await captureScreen(page, 'walks-unfinished');
+  await phone.pressButton('Finish');
+  await expect(phone.getText('Uploading')).toBeVisible();
+  await captureScreen(page, 'walks-offline');
+});
+
+test('no walks, denied permissions and storage trouble', async ({ phone, page }) => {
+  test.slow();
+  await phone.signIn();
+  await phone.openProjectTab('Walks', 'Municipal Hangar 4');
+  await expect(phone.getText('No walks yet')).toBeVisible();
+  await captureScreen(page, 'walks-empty');
+
+  await denyPermission(page, 'microphone');
+  await phone.pressButton('Start walk');
+  await expect(phone.getButton('Open settings')).toBeVisible();
+  await captureScreen(page, 'walk-capture-microphone-denied');
+  await phone.pressButton('Close camera');
+  await denyPermission(page, 'camera');
+  await phone.pressButton('Start walk');
+  await expect(phone.getText('Camera access is off')).toBeVisible();
+  await captureScreen(page, 'walk-capture-camera-denied');
+  await phone.pressButton('Open settings');
+
+  await setFreeByteCount(page, 400e6);
+  await expect(phone.getText(/low on storage/)).toBeVisible();
+  await page.getByRole('switch', { name: 'Flashlight' }).click();
+  await tagLocation(phone, 'Mezzanine above the paint booth, between columns C4 and C5');
+  await captureScreen(page, 'walk-capture-storage-low');
+  await page.evaluate(() => {
+    Cache.prototype.put = () => Promise.reject(new Error('Simulated storage failure'));
+  });
+  await phone.pressButton('Take photo');
+  await expect(phone.getText(/not saved$/)).toBeVisible();
+  await captureScreen(page, 'walk-capture-not-saved');
+  await setFreeByteCount(page, 50e6);
+  await expect(phone.getText('This phone is full')).toBeVisible();
+  await phone.pressButton('Discard');
+  await phone.pressButton(/^Discard \d/);
+  await captureScreen(page, 'walk-capture-storage-full');
+});

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+
+import ActionButton from '../../../components/ActionButton';
+import AppIcon, { type IconName } from '../../../components/AppIcon';
+import BottomSheet from '../../../components/BottomSheet';
+import LabeledInput from '../../../components/LabeledInput';
+import ListRow from '../../../components/ListRow';
+import RowGroup from '../../../components/RowGroup';
+import SectionLabel from '../../../components/SectionLabel';
+import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
+import type { ProjectData } from '../../../domain/projectData';
+import { suggestLocationTags } from '../../../domain/walkCapture';
+import { useFormDraft } from '../../../hooks/useFormDraft';
+
+interface Props {
+  project: ProjectData;
+  locationTag: string;
+  onChange: (locationTag: string) => void;
+  onClose: () => void;
+}
+
+export default function LocationTagSheet({
+  project,
+  locationTag,
+  onChange,
+  onClose,
+}: Props): ReactNode {
+  const draft = useFormDraft(`walk-location/${project.id}`, { text: '' });
+  const typedTag = draft.values.text.trim();
+  const error = getLengthError(typedTag, MAX_TITLE_LENGTH);
+  const { recentTags, planTags } = suggestLocationTags(project, typedTag);
+
+  function selectTag(tag: string): void {
+    onChange(tag);
+    onClose();
+    void draft.deleteDraft();
+  }
+
+  function submitTypedTag(): void {
+    if (typedTag && !error) {
+      selectTag(typedTag);
+    }
+  }
+
+  function renderFooter(): ReactNode {
+    if (typedTag) {
+      return (
+        <ActionButton label="Use this location" isDisabled={!!error} onPress={submitTypedTag} />
+      );
+    }
+    return locationTag ? (
+      <ActionButton label="Clear location" variant="secondary" onPress={() => selectTag('')} />
+    ) : null;
+  }
+
+  function renderTags(title: string, icon: IconName, tags: string[]): ReactNode {
+    return (
+      tags.length > 0 && (
+        <>
+          <SectionLabel title={title} />
+          <RowGroup>
+            {tags.map((tag) => (
+              <ListRow
+                key={tag}
+                title={tag}
+                leading={<AppIcon name={icon} size={20} color="textSubtle" />}
+                trailing={tag === locationTag && <AppIcon name="checkmark" color="accentText" />}
+                onPress={() => selectTag(tag)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      )
+    );
+  }
+
+  return (
+    <BottomSheet title="Where are you?" onClose={onClose} footer={renderFooter()}>
+      <LabeledInput
+        label="Location of the next photos"
+        placeholder="Search, or type a new one"
+        returnKeyType="done"
+        value={draft.values.text}
+        error={error}
+        onChangeText={(text) => draft.updateValues({ text })}
+        onSubmitEditing={submitTypedTag}
+      />
+      {renderTags('Recent', 'time-outline', recentTags)}
+      {renderTags('On the plans', 'location-outline', planTags)}
+    </BottomSheet>
+  );
+}

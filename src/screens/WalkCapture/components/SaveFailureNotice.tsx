@@ -1,0 +1,54 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import ActionButton from '../../../components/ActionButton';
+import ButtonRow from '../../../components/ButtonRow';
+import ConfirmSheet from '../../../components/ConfirmSheet';
+import NoticeCard from '../../../components/NoticeCard';
+import { formatCount } from '../../../domain/text';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { spacing } from '../../../theme/tokens';
+import type { WalkMediaWriter } from '../session/WalkMediaWriter';
+
+interface Props {
+  writer: WalkMediaWriter;
+}
+
+export default function SaveFailureNotice({ writer }: Props): ReactNode {
+  const failedCount = useStore(writer.store, (state) => state.failedCount);
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [retrySave, isRetrying] = useAsyncAction(() => writer.flushMedia());
+  const itemCount = formatCount(failedCount, 'item');
+  return (
+    <>
+      {failedCount > 0 && (
+        <View role="alert" style={styles.notice}>
+          <NoticeCard title={`${itemCount} not saved`} message="This phone may be out of space.">
+            <ButtonRow>
+              <ActionButton
+                label="Discard"
+                variant="secondary"
+                onPress={() => setIsConfirming(true)}
+              />
+              <ActionButton label="Try again" isBusy={isRetrying} onPress={retrySave} />
+            </ButtonRow>
+          </NoticeCard>
+        </View>
+      )}
+      {isConfirming && (
+        <ConfirmSheet
+          title="Discard what is not saved?"
+          message="The rest of the walk stays as it is. This can’t be undone."
+          confirmLabel={`Discard ${itemCount}`}
+          onConfirm={() => writer.discardUnsavedMedia()}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: spacing.small },
+});
