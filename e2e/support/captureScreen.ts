@@ -3,8 +3,8 @@ import path from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from './paths';
 import { PHONE_VIEWPORT } from './playwrightConfig';
+import { ROOT_DIRECTORY } from '../../dev/topology/paths';
 
 const NARROW_VIEWPORT = { width: 320, height: 640 };
 const MAX_CAPTURE_COUNT = 5;

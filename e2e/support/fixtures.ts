@@ -1,7 +1,8 @@
 import { test as baseTest } from '@playwright/test';
 
-import { DevServer, SERVER_START_TIMEOUT_MS } from './DevServer';
+import { DevServer } from './DevServer';
 import { PreviewPhone } from './PreviewPhone';
+import { WAIT_TIMEOUT_MS } from '../../dev/topology/waitUntil';
 
 interface Phones {
   phone: PreviewPhone;
@@ -17,7 +18,7 @@ export const test = baseTest.extend<Phones, { server: DevServer }>({
       await provide(server);
       await server.stopServer();
     },
-    { scope: 'worker', timeout: SERVER_START_TIMEOUT_MS },
+    { scope: 'worker', timeout: WAIT_TIMEOUT_MS },
   ],
 
   baseURL: ({ server }, provide) => provide(server.url),

@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { defineConfig } from '@playwright/test';
 
-import { ROOT_DIRECTORY } from './paths';
+import { ROOT_DIRECTORY } from '../../dev/topology/paths';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
