@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import AppText from './AppText';
@@ -15,7 +16,9 @@ interface Props {
 /** Holds a screen's primary action, above the safe area and the keyboard. */
 export default function BottomBar({ hint, children }: Props): ReactNode {
   const styles = useStyles();
-  const paddingBottom = useBottomPadding();
+  const safePadding = useBottomPadding();
+  // A tab bar below already covers the safe area.
+  const paddingBottom = useContext(BottomTabBarHeightContext) ? spacing.medium : safePadding;
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {hint ? (

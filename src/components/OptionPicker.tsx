@@ -34,7 +34,7 @@ export default function OptionPicker({
       <View style={styles.control}>
         <View aria-hidden>{children}</View>
         <Picker
-          aria-label={label}
+          accessibilityLabel={label}
           prompt={label}
           selectedValue={value}
           onValueChange={(nextValue) => onChange(nextValue)}

@@ -24,7 +24,7 @@ interface Props {
   pin?: ReactNode;
 }
 
-const VARIANTS = { card: { height: 168, scale: 0.625 }, thumbnail: { height: 92, scale: 0.3125 } };
+const VARIANTS = { card: { height: 168, scale: 0.5 }, thumbnail: { height: 92, scale: 0.3125 } };
 
 /** A crop of the plan around a marker or an RFI. The card opens the plan there. */
 export default function PlanSnapshot({ project, target, variant = 'card', pin }: Props): ReactNode {

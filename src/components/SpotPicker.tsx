@@ -20,7 +20,8 @@ interface Props {
   title: string;
   confirmLabel: string;
   sheets: SheetRecord[];
-  /** Defaults to the whole of the first floor plan. */
+  /** Without a position, the whole of this sheet is shown. Defaults to the first floor plan. */
+  initialSheetId?: string;
   initialPosition?: SheetPosition & { scale?: number };
   /** The caller unmounts the picker. */
   onConfirm: (position: SheetPosition) => Promise<unknown> | void;
@@ -30,8 +31,8 @@ interface Props {
 
 /** Picks a point by moving the plan under a fixed pin. Render it in place of a screen's content. */
 export default function SpotPicker(props: Props): ReactNode {
-  const { title, sheets, initialPosition, onClose } = props;
-  const [sheetId, setSheetId] = useState(initialPosition?.sheetId);
+  const { title, sheets, initialSheetId, initialPosition, onClose } = props;
+  const [sheetId, setSheetId] = useState(initialPosition?.sheetId ?? initialSheetId);
   const sheet = selectSheet(sheets, sheetId);
   // Every way of going back closes the picker and keeps the screen.
   usePreventRemove(onClose !== undefined, () => onClose?.());

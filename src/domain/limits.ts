@@ -2,6 +2,7 @@
 
 export const MAX_TITLE_LENGTH = 200;
 export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_MARKER_EVENT_BATCH_SIZE = 500;
 export const MAX_ATTACHED_PHOTO_COUNT = 20;
 export const MAX_RECIPIENT_COUNT = 20;
 export const MAX_CREW_COUNT = 999;

@@ -1,8 +1,8 @@
 import { sortNaturally } from './naturalOrder';
 import type { SheetRecord } from '../api/generated/schema';
 
-/** Points a sheet pixel at which a 6 pt label is about 12 points high. */
-export const READING_SCALE = 0.75;
+/** Points a sheet pixel at which a 6 pt label is legible, with the rooms around it in view. */
+export const READING_SCALE = 0.5625;
 
 export function sortSheets(sheets: SheetRecord[]): SheetRecord[] {
   return sortNaturally(sheets, (sheet) => sheet.sheetNumber);

@@ -1,5 +1,5 @@
 import { listTilesInRegion, type SheetTile, type TiledRevision } from './sheetTiles';
-import type { Point, Size } from './zoom';
+import { calculateVisibleRegion, type Point, type Size } from './zoom';
 
 // The server's snapshot is 1000 x 600 sheet pixels, centered on the spot.
 const SERVER_SNAPSHOT_BOUNDS = { left: -500, top: -300, width: 1000, height: 600 };
@@ -15,11 +15,9 @@ export function listSnapshotImages(
   }
   const centerX = target.x * revision.width;
   const centerY = target.y * revision.height;
-  const tiles = listTilesInRegion(revision, {
-    left: centerX - crop.width / 2,
-    top: centerY - crop.height / 2,
-    right: centerX + crop.width / 2,
-    bottom: centerY + crop.height / 2,
-  });
+  const tiles = listTilesInRegion(
+    revision,
+    calculateVisibleRegion({ ...target, scale: 1 }, revision, crop),
+  );
   return tiles.map((tile) => ({ ...tile, left: tile.left - centerX, top: tile.top - centerY }));
 }

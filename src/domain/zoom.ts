@@ -29,6 +29,17 @@ export interface RenderWindow extends Region {
 const RENDER_STEP_POINTS = 80;
 const LEVELS_PER_DOUBLING = 2;
 
+export function calculateVisibleRegion(
+  { x, y, scale }: Viewpoint,
+  content: Size,
+  frame: Size,
+): Region {
+  'worklet';
+  const left = x * content.width - frame.width / 2 / scale;
+  const top = y * content.height - frame.height / 2 / scale;
+  return { left, top, right: left + frame.width / scale, bottom: top + frame.height / scale };
+}
+
 /** Changes only in steps, so that most frames of a gesture cause no render. */
 export function calculateRenderWindow(
   viewpoint: Viewpoint,
@@ -39,17 +50,11 @@ export function calculateRenderWindow(
   const level = Math.floor(Math.log2(viewpoint.scale) * LEVELS_PER_DOUBLING);
   const scale = 2 ** (level / LEVELS_PER_DOUBLING);
   const step = RENDER_STEP_POINTS / scale;
-  const centerX = Math.round((viewpoint.x * content.width) / step) * step;
-  const centerY = Math.round((viewpoint.y * content.height) / step) * step;
-  const halfWidth = frame.width / 2 / scale + step;
-  const halfHeight = frame.height / 2 / scale + step;
-  return {
-    scale,
-    left: centerX - halfWidth,
-    top: centerY - halfHeight,
-    right: centerX + halfWidth,
-    bottom: centerY + halfHeight,
-  };
+  const x = (Math.round((viewpoint.x * content.width) / step) * step) / content.width;
+  const y = (Math.round((viewpoint.y * content.height) / step) * step) / content.height;
+  const margins = 2 * RENDER_STEP_POINTS;
+  const paddedFrame = { width: frame.width + margins, height: frame.height + margins };
+  return { ...calculateVisibleRegion({ x, y, scale }, content, paddedFrame), scale };
 }
 
 /** The center fractions, along one axis, at which the content leaves no gap in the frame. */

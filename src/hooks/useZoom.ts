@@ -26,7 +26,7 @@ export interface Zoom {
   centerY: SharedValue<number>;
 }
 
-export const MAX_SCALE = 1.5;
+const MAX_SCALE = 1.5;
 
 export function useZoom({
   content: { width, height },
@@ -58,6 +58,11 @@ export function useZoom({
 export function getViewpoint({ centerX, centerY, magnification, fitScale }: Zoom): Viewpoint {
   'worklet';
   return { x: centerX.get(), y: centerY.get(), scale: magnification.get() * fitScale };
+}
+
+export function isNearMaxScale(zoom: Zoom): boolean {
+  'worklet';
+  return getViewpoint(zoom).scale > MAX_SCALE * 0.75;
 }
 
 export function getCenterRanges(

@@ -6,7 +6,7 @@ import {
   clampScale,
   getCenterRanges,
   getViewpoint,
-  MAX_SCALE,
+  isNearMaxScale,
   setViewpoint,
   type Zoom,
 } from './useZoom';
@@ -82,10 +82,9 @@ export function createZoomGesture(zoom: Zoom, onSwipe: SwipeHandler | undefined)
     .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
     .onEnd((tap) => {
       'worklet';
-      const isNearMaximum = getViewpoint(zoom).scale > MAX_SCALE * 0.75;
       setViewpoint(
         zoom,
-        isNearMaximum
+        isNearMaxScale(zoom)
           ? { x: 0.5, y: 0.5, scale: zoom.fitScale }
           : scaleViewpoint(zoom, tap, DOUBLE_TAP_FACTOR),
         'animated',

@@ -16,6 +16,8 @@ import CompanyMemoryScreen from '../screens/Assistant/CompanyMemoryScreen';
 import CalculatorsScreen from '../screens/Calculators/CalculatorsScreen';
 import DailyLogDetailScreen from '../screens/DailyLogs/DailyLogDetailScreen';
 import DailyLogEditorScreen from '../screens/DailyLogs/DailyLogEditorScreen';
+import MarkerDetailScreen from '../screens/Markers/MarkerDetailScreen';
+import PlanScreen from '../screens/Markers/PlanScreen';
 import PhotoViewerScreen from '../screens/PhotoViewer/PhotoViewerScreen';
 import NewRfiScreen from '../screens/Rfis/NewRfiScreen';
 import RfiDetailScreen from '../screens/Rfis/RfiDetailScreen';
@@ -49,6 +51,8 @@ export default function RootNavigator(props: Props): ReactNode {
         <Stack.Screen name="Calculators" component={CalculatorsScreen} />
         <Stack.Screen name="Chat" component={ChatScreen} />
         <Stack.Screen name="CompanyMemory" component={CompanyMemoryScreen} />
+        <Stack.Screen name="Plan" component={PlanScreen} />
+        <Stack.Screen name="MarkerDetail" component={MarkerDetailScreen} />
         <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
         <Stack.Screen name="Storage" component={StorageScreen} />
         <Stack.Screen name="Sync" component={SyncScreen} />

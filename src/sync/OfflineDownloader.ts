@@ -2,12 +2,18 @@ import type { FileCache } from './FileCache';
 import type { SyncStore } from './syncStore';
 import { buildMediaUrl } from '../api/endpoints/media';
 import type { SheetRecord } from '../api/generated/schema';
+import { isRefusal } from '../api/RequestError';
 import type { ProjectData } from '../domain/projectData';
 import { listSheetTiles } from '../domain/sheetTiles';
+
+const DOWNLOAD_CONCURRENCY = 3;
+// One failure may concern only its file; this many in a row mean no server or a full disk.
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
 /** Downloads the images that a project needs in order to open without signal. */
 export class OfflineDownloader {
   private readonly savedUrls = new Set<string>();
+  private consecutiveFailureCount = 0;
 
   constructor(
     private readonly fileCache: FileCache,
@@ -17,6 +23,7 @@ export class OfflineDownloader {
 
   /** `projects` is every project on this phone. A file that fails is tried again on the next call. */
   async downloadProjects(projects: ProjectData[]): Promise<void> {
+    this.consecutiveFailureCount = 0;
     for (const project of projects) {
       this.reportProgress(project);
     }
@@ -33,13 +40,37 @@ export class OfflineDownloader {
   }
 
   private async downloadFiles(urls: string[]): Promise<void> {
-    for (const url of urls.filter((candidate) => !this.savedUrls.has(candidate))) {
-      const lookup = this.canDownload()
-        ? this.fileCache.loadFileUri(url)
-        : this.fileCache.findFileUri(url);
-      if (await lookup.catch(() => null)) {
-        this.savedUrls.add(url);
+    // The workers share one iterator, so each URL goes to one of them.
+    const missingUrls = urls.filter((url) => !this.savedUrls.has(url)).values();
+    const runWorker = async (): Promise<void> => {
+      for (const url of missingUrls) {
+        if (await this.ensureFile(url).catch(() => null)) {
+          this.savedUrls.add(url);
+        }
       }
+    };
+    await Promise.all(Array.from({ length: DOWNLOAD_CONCURRENCY }, runWorker));
+  }
+
+  /** Without the server, the rest of a pass only counts the files that are already on the phone. */
+  private async ensureFile(url: string): Promise<string | null> {
+    const existingUri = await this.fileCache.findFileUri(url);
+    if (
+      existingUri ||
+      !this.canDownload() ||
+      this.consecutiveFailureCount >= MAX_CONSECUTIVE_FAILURE_COUNT
+    ) {
+      return existingUri;
+    }
+    try {
+      const uri = await this.fileCache.loadFileUri(url);
+      this.consecutiveFailureCount = 0;
+      return uri;
+    } catch (error) {
+      if (!isRefusal(error)) {
+        this.consecutiveFailureCount += 1;
+      }
+      return null;
     }
   }
 

@@ -12,14 +12,24 @@ export function rejectPortalPage(response: AxiosResponse): AxiosResponse {
 }
 
 export function throwRequestError(error: unknown): never {
-  if (!isAxiosError<Partial<ErrorBody> | undefined>(error)) {
+  if (!isAxiosError<Partial<ErrorBody> | ArrayBuffer | undefined>(error)) {
     throw error;
   }
-  const body = error.response?.data;
+  const data = error.response?.data;
+  const body = data instanceof ArrayBuffer ? decodeErrorBody(data) : data;
   if (body?.code && body.detail) {
     throw new RequestError(body.code, body.detail);
   }
   // Any other response comes from a proxy or a crash, and only its size limit is permanent.
   const code = error.response?.status === 413 ? 'body_too_large' : 'unreachable';
   throw new RequestError(code, error.message);
+}
+
+/** A download asks for bytes, so its error arrives as bytes too. */
+function decodeErrorBody(bytes: ArrayBuffer): Partial<ErrorBody> | undefined {
+  try {
+    return JSON.parse(new TextDecoder().decode(bytes));
+  } catch {
+    return undefined;
+  }
 }

@@ -1,5 +1,6 @@
 import type { QueueItem } from '../queueItem';
 import { dailyLogOperations } from './dailyLogOperations';
+import { markerOperations } from './markerOperations';
 import type { OperationDefinition } from './operationDefinition';
 import { rfiOperations } from './rfiOperations';
 import { taskOperations } from './taskOperations';
@@ -8,6 +9,7 @@ import { walkOperations } from './walkOperations';
 const DEFINITIONS = {
   ...rfiOperations,
   ...dailyLogOperations,
+  ...markerOperations,
   ...taskOperations,
   ...walkOperations,
 };

@@ -3,6 +3,7 @@ import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 
 import { assistantRoutes } from './assistantRoutes';
 import { authRoutes } from './authRoutes';
 import { dailyLogRoutes } from './dailyLogRoutes';
+import { markerRoutes } from './markerRoutes';
 import { mediaRoutes } from './mediaRoutes';
 import { projectRoutes } from './projectRoutes';
 import { rfiRoutes } from './rfiRoutes';
@@ -23,6 +24,7 @@ const ROUTES: RouteTable = {
   ...assistantRoutes,
   ...authRoutes,
   ...dailyLogRoutes,
+  ...markerRoutes,
   ...mediaRoutes,
   ...projectRoutes,
   ...rfiRoutes,

@@ -1,0 +1,77 @@
+import { expect } from '@playwright/test';
+
+import { captureScreen } from '../support/captureScreen';
+import { test } from '../support/fixtures';
+import { openMarker, openMarkerList, searchMarkers } from '../support/markerSteps';
+
+test('marker list', async ({ phone, page }) => {
+  await openMarkerList(phone);
+  await page
+    .getByRole('combobox', { name: 'Sheet' })
+    .selectOption('FA-102 · Level 2 fire alarm plan');
+  await page.getByRole('checkbox', { name: /^Wire run/ }).click();
+  await captureScreen(page, 'markers');
+  await searchMarkers(phone, 'boiler');
+  await captureScreen(page, 'markers-no-match');
+  await phone.pressButton('Show all markers');
+  await searchMarkers(phone, 'slc 2');
+  await phone.pressButton('Select');
+  await phone.pressButton('Select all');
+  await captureScreen(page, 'markers-selecting');
+  await phone.pressButton(/^Advance \d+ markers/);
+  await captureScreen(page, 'markers-mixed-phases');
+  await page.reload();
+  await phone.openProjectTab('Markers', 'Municipal Hangar 4');
+  await captureScreen(page, 'markers-empty');
+  await phone.pressButton('View plans');
+  await captureScreen(page, 'plan-empty');
+});
+
+test('plan', async ({ phone, page }) => {
+  await openMarkerList(phone);
+  await searchMarkers(phone, 'L2D004');
+  await phone.pressButton('Plan');
+  await expect(page.getByRole('img', { name: 'Plan FA-102' }).locator('img')).toBeVisible();
+  await captureScreen(page, 'plan');
+  await phone.pressButton('Back');
+  await openMarker(phone, 'L2D004');
+  await phone.pressButton('Open plan FA-102');
+  await captureScreen(page, 'plan-zoomed');
+  await phone.pressButton('Zoom out');
+  await phone.pressButton('Select');
+  await page.getByRole('checkbox', { name: /^L2D004/ }).click();
+  await page.getByRole('checkbox', { name: /^L2D003/ }).click();
+  await captureScreen(page, 'plan-selecting');
+  await phone.pressButton('Clear');
+  await phone.pressButton('Add device');
+  await captureScreen(page, 'plan-spot-picker');
+  await phone.pressButton('Add device here');
+  await phone.pressButton('Save device');
+  await captureScreen(page, 'plan-new-device-error');
+});
+
+test('marker detail', async ({ phone, page }) => {
+  await openMarkerList(phone);
+  await openMarker(phone, 'L2D004');
+  await expect(phone.getButton('Open photo 2 of 2').locator('img')).toBeVisible();
+  await captureScreen(page, 'marker-detail');
+  await phone.pressButton('Open photo 1 of 2');
+  await captureScreen(page, 'photo-viewer');
+  await phone.pressButton('Back');
+  await phone.pressButton('Note');
+  await captureScreen(page, 'marker-note');
+  await phone.pressButton('Close');
+  await phone.pressButton('Step back to Box set');
+  await phone.pressButton('Step back');
+  await captureScreen(page, 'marker-step-back-error');
+  await phone.pressButton('Close');
+  await phone.pressButton('Back');
+  await openMarker(phone, 'L1D001');
+  await captureScreen(page, 'marker-done');
+  await phone.pressButton('Back');
+  await openMarker(phone, 'L2D005');
+  await phone.setOnline(false);
+  await phone.pressButton('Advance phase');
+  await expect(phone.getButton('Undo')).toBeVisible();
+  await captureScreen(page, 'marker-waiting');
+});

@@ -1,0 +1,133 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import MarkerActions from './components/MarkerActions';
+import MarkerOverview from './components/MarkerOverview';
+import MarkerTimeline from './components/MarkerTimeline';
+import NoteSheet from './components/NoteSheet';
+import RollbackSheet from './components/RollbackSheet';
+import UndoBar from './components/UndoBar';
+import { useMarkerAdvance } from './hooks/useMarkerAdvance';
+import ActionButton from '../../components/ActionButton';
+import BottomBar from '../../components/BottomBar';
+import ButtonRow from '../../components/ButtonRow';
+import RemovedRecordScreen from '../../components/RemovedRecordScreen';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import ScrollContent from '../../components/ScrollContent';
+import SectionLabel from '../../components/SectionLabel';
+import SpotPicker from '../../components/SpotPicker';
+import SyncChip from '../../components/SyncChip';
+import withProject from '../../components/withProject';
+import { useWorkspace } from '../../context/AppContext';
+import { EMPTY_NOTE, listTimelineEvents } from '../../domain/markerEvents';
+import { isPlaced } from '../../domain/sheetPositions';
+import { joinDetails } from '../../domain/text';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useFormDraft } from '../../hooks/useFormDraft';
+import type { ProjectScreenProps, SheetPosition } from '../../navigation/routes';
+
+function MarkerDetailScreen({
+  project,
+  params: { projectId, markerId },
+}: ProjectScreenProps<'MarkerDetail'>): ReactNode {
+  const { syncEngine } = useWorkspace();
+  const noteDraft = useFormDraft(`marker-note/${markerId}`, EMPTY_NOTE);
+  const advance = useMarkerAdvance(projectId, noteDraft.updateValues);
+  const [openForm, setOpenForm] = useState<'note' | 'rollback' | 'position'>();
+  const marker = project.markers.find(({ id }) => id === markerId);
+  const events = useMemo(
+    () => listTimelineEvents(project.markerEvents, markerId),
+    [project.markerEvents, markerId],
+  );
+  const [advanceMarkers] = useAsyncAction(advance.advanceMarkers);
+
+  function closeForm(): void {
+    // A form's button lies over "Advance phase", which a double tap on it would otherwise press.
+    advance.tapGuard.recordTap();
+    setOpenForm(undefined);
+  }
+
+  async function savePosition(position: SheetPosition): Promise<void> {
+    await syncEngine.saveOperation({
+      type: 'setMarkerPosition',
+      projectId,
+      payload: { markerId, position },
+    });
+    closeForm();
+  }
+
+  if (!marker) {
+    return <RemovedRecordScreen title="Marker" />;
+  }
+  if (openForm === 'position') {
+    return (
+      <SpotPicker
+        title={marker.label}
+        confirmLabel="Put pin here"
+        sheets={project.sheets}
+        initialSheetId={marker.sheetId ?? undefined}
+        initialPosition={isPlaced(marker) ? marker : undefined}
+        onConfirm={savePosition}
+        onClose={closeForm}
+      />
+    );
+  }
+
+  const isDone = marker.phase === 'done';
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={marker.label} subtitle={joinDetails(marker.deviceType, marker.location)}>
+        <SyncChip />
+      </ScreenHeader>
+      <View style={styles.body}>
+        <ScrollContent>
+          <MarkerOverview project={project} marker={marker} />
+          <SectionLabel title="Timeline" />
+          <MarkerTimeline events={events} />
+          <MarkerActions
+            projectId={projectId}
+            marker={marker}
+            onMovePin={() => setOpenForm('position')}
+            onRollBack={() => setOpenForm('rollback')}
+          />
+        </ScrollContent>
+        <UndoBar advance={advance} />
+      </View>
+      <BottomBar hint={isDone ? 'Done and locked. Only a lead can step it back.' : null}>
+        <ButtonRow>
+          <ActionButton
+            label="Note"
+            icon="camera-outline"
+            variant="secondary"
+            onPress={() => setOpenForm('note')}
+          />
+          <ActionButton
+            label="Advance phase"
+            icon={isDone ? 'lock-closed' : 'arrow-forward'}
+            isDisabled={isDone}
+            onPress={() => advance.tapGuard.runUnlessRepeated(() => advanceMarkers([marker]))}
+          />
+        </ButtonRow>
+      </BottomBar>
+      {openForm === 'note' && (
+        <NoteSheet
+          projectId={projectId}
+          marker={marker}
+          draft={noteDraft}
+          advance={advance}
+          onClose={closeForm}
+        />
+      )}
+      {openForm === 'rollback' && (
+        <RollbackSheet projectId={projectId} marker={marker} onClose={closeForm} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default withProject(MarkerDetailScreen);
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+});

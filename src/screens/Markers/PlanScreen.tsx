@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import NewDeviceSheet from './components/NewDeviceSheet';
+import SheetView, { type SpotPurpose } from './components/SheetView';
+import { useMarkerAdvance } from './hooks/useMarkerAdvance';
+import { useMarkerSelection } from './hooks/useMarkerSelection';
+import NoPlansState from '../../components/NoPlansState';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScreenHeader from '../../components/ScreenHeader';
+import SpotPicker from '../../components/SpotPicker';
+import SyncChip from '../../components/SyncChip';
+import withProject from '../../components/withProject';
+import { READING_SCALE, selectSheet } from '../../domain/sheets';
+import type { ProjectScreenProps, SheetPosition } from '../../navigation/routes';
+
+const PICKER_TEXTS: Record<SpotPurpose, { title: string; confirmLabel: string }> = {
+  rfi: { title: 'Raise an RFI', confirmLabel: 'Raise RFI here' },
+  device: { title: 'Add a device', confirmLabel: 'Add device here' },
+};
+
+function PlanScreen({
+  project,
+  params: { focus, ...params },
+}: ProjectScreenProps<'Plan'>): ReactNode {
+  const navigation = useNavigation();
+  const selection = useMarkerSelection(project.id);
+  const advance = useMarkerAdvance(project.id);
+  const [sheetId, setSheetId] = useState(focus?.sheetId ?? params.sheetId);
+  // The plan and the picker replace each other, and each opens where the other was.
+  const [viewpoint, setViewpoint] = useState(focus && { ...focus, scale: READING_SCALE });
+  const [spotPurpose, setSpotPurpose] = useState<SpotPurpose>();
+  const [newDevicePosition, setNewDevicePosition] = useState<SheetPosition>();
+  const sheet = selectSheet(project.sheets, sheetId);
+
+  function confirmSpot(position: SheetPosition): void {
+    setSpotPurpose(undefined);
+    setSheetId(position.sheetId);
+    setViewpoint({ ...position, scale: READING_SCALE });
+    if (spotPurpose === 'rfi') {
+      navigation.navigate('NewRfi', { projectId: project.id, position });
+    } else {
+      setNewDevicePosition(position);
+    }
+  }
+
+  if (!sheet) {
+    return (
+      <ScreenFrame>
+        <ScreenHeader title="Plans" subtitle={project.name} />
+        <NoPlansState />
+      </ScreenFrame>
+    );
+  }
+  if (spotPurpose) {
+    return (
+      <SpotPicker
+        {...PICKER_TEXTS[spotPurpose]}
+        sheets={project.sheets}
+        initialPosition={viewpoint}
+        onConfirm={confirmSpot}
+        onClose={() => setSpotPurpose(undefined)}
+      />
+    );
+  }
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={sheet.sheetNumber} subtitle={sheet.title}>
+        <SyncChip />
+      </ScreenHeader>
+      <SheetView
+        key={sheet.id}
+        project={project}
+        sheet={sheet}
+        initialViewpoint={viewpoint?.sheetId === sheet.id ? viewpoint : undefined}
+        selection={selection}
+        advance={advance}
+        onSheetChange={setSheetId}
+        onPickSpot={(purpose, currentViewpoint) => {
+          setViewpoint({ ...currentViewpoint, sheetId: sheet.id });
+          setSpotPurpose(purpose);
+        }}
+      />
+      {newDevicePosition && (
+        <NewDeviceSheet
+          project={project}
+          position={newDevicePosition}
+          onClose={() => setNewDevicePosition(undefined)}
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+export default withProject(PlanScreen);

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import TextButton from '../../../components/TextButton';
+import { spacing } from '../../../theme/tokens';
+import type { MarkerSelection } from '../hooks/useMarkerSelection';
+
+interface Props {
+  selection: MarkerSelection;
+  selectAllLabel: string;
+  onSelectAll: () => void;
+  /** The filters. */
+  children: ReactNode;
+}
+
+/** Filters, followed by "Select", which a second tap in the same spot extends to everything. */
+export default function FilterRow({
+  selection,
+  selectAllLabel,
+  onSelectAll,
+  children,
+}: Props): ReactNode {
+  return (
+    <View style={styles.row}>
+      <View style={[styles.row, styles.filters]}>{children}</View>
+      {selection.selectedIds ? (
+        <TextButton label={selectAllLabel} onPress={onSelectAll} />
+      ) : (
+        <TextButton label="Select" onPress={() => selection.selectMarkers([])} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  filters: { flex: 1 },
+});

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import PhasePin from './PhasePin';
+import PhaseTrack from './PhaseTrack';
+import type { MarkerRecord } from '../../../api/generated/schema';
+import ListRow from '../../../components/ListRow';
+import NoticeCard from '../../../components/NoticeCard';
+import PlanSnapshot from '../../../components/PlanSnapshot';
+import RowGroup from '../../../components/RowGroup';
+import StatusChip from '../../../components/StatusChip';
+import type { ProjectData } from '../../../domain/projectData';
+import { formatRfiName } from '../../../domain/rfiLabels';
+import { isPlaced } from '../../../domain/sheetPositions';
+
+interface Props {
+  project: ProjectData;
+  marker: MarkerRecord;
+}
+
+/** Where a marker is, its phase, and the open RFIs that hold it up. */
+export default function MarkerOverview({ project, marker }: Props): ReactNode {
+  const navigation = useNavigation();
+  const openRfis = project.rfis.filter(
+    (rfi) => rfi.markerId === marker.id && rfi.status === 'open',
+  );
+  return (
+    <>
+      <PlanSnapshot
+        project={project}
+        target={marker}
+        pin={<PhasePin phase={marker.phase} isHighlighted />}
+      />
+      {!isPlaced(marker) && (
+        <NoticeCard
+          tone="neutral"
+          icon="map-outline"
+          title="Not on a plan yet"
+          message="A lead or your office can place it."
+        />
+      )}
+      <PhaseTrack phase={marker.phase} />
+      {openRfis.length > 0 && (
+        <RowGroup>
+          {openRfis.map((rfi) => (
+            <ListRow
+              key={rfi.id}
+              title={rfi.subject}
+              leading={<StatusChip label={formatRfiName(rfi)} tone="warning" icon="flag" />}
+              hasChevron
+              onPress={() =>
+                navigation.navigate('RfiDetail', { projectId: project.id, rfiId: rfi.id })
+              }
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import MarkerTarget, { type MarkerTargetProps } from './MarkerTarget';
+import AppIcon from '../../../components/AppIcon';
+import AppText from '../../../components/AppText';
+import GroupedRow from '../../../components/GroupedRow';
+import PhaseRing from '../../../components/PhaseRing';
+import StatusChip from '../../../components/StatusChip';
+import { joinDetails } from '../../../domain/text';
+import { spacing } from '../../../theme/tokens';
+
+interface Props extends MarkerTargetProps {
+  openRfiName?: string;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+function MarkerRow({ openRfiName, isFirst, isLast, ...targetProps }: Props): ReactNode {
+  const { marker, isSelected } = targetProps;
+  const details = joinDetails(marker.deviceType, marker.location);
+  return (
+    <GroupedRow isFirst={isFirst} isLast={isLast}>
+      <MarkerTarget {...targetProps} details={joinDetails(details, openRfiName)} style={styles.row}>
+        <PhaseRing phase={marker.phase} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong" numberOfLines={2}>
+            {marker.label}
+          </AppText>
+          {details !== '' && (
+            <AppText variant="secondary" numberOfLines={2}>
+              {details}
+            </AppText>
+          )}
+        </View>
+        {openRfiName && <StatusChip label={openRfiName} tone="warning" icon="flag" />}
+        {isSelected === undefined ? (
+          <AppIcon name="chevron-forward" size={18} color="textSubtle" />
+        ) : (
+          <AppIcon
+            name={isSelected ? 'checkbox' : 'square-outline'}
+            size={26}
+            color={isSelected ? 'accentText' : 'textSubtle'}
+          />
+        )}
+      </MarkerTarget>
+    </GroupedRow>
+  );
+}
+
+export default memo(MarkerRow);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.medium,
+    minHeight: 60,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.small,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { RfiRecord } from '../../../api/generated/schema';
+import AppIcon from '../../../components/AppIcon';
+import PlanAnchor from '../../../components/PlanAnchor';
+import TouchTarget from '../../../components/TouchTarget';
+import { formatRfiName } from '../../../domain/rfiLabels';
+import type { Placed } from '../../../domain/sheetPositions';
+import type { Zoom } from '../../../hooks/useZoom';
+import { colorTokens, radius, spacing } from '../../../theme/tokens';
+
+interface Props {
+  zoom: Zoom;
+  projectId: string;
+  rfi: Placed<RfiRecord>;
+}
+
+const STEM_HEIGHT = 16;
+
+/** A flag that stands above its spot, so that a marker at the same spot can still be tapped. */
+function RfiPin({ zoom, projectId, rfi }: Props): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <PlanAnchor zoom={zoom} point={rfi}>
+      <View style={styles.stem} />
+      <TouchTarget
+        label={`${formatRfiName(rfi)}, ${rfi.subject}`}
+        onPress={() => navigation.navigate('RfiDetail', { projectId, rfiId: rfi.id })}
+        style={styles.target}
+      >
+        <View style={styles.flag}>
+          <AppIcon name="flag" size={15} color="warning" />
+        </View>
+      </TouchTarget>
+    </PlanAnchor>
+  );
+}
+
+export default memo(RfiPin);
+
+const styles = StyleSheet.create({
+  stem: {
+    position: 'absolute',
+    bottom: '50%',
+    width: 2,
+    height: STEM_HEIGHT,
+    backgroundColor: colorTokens.light.warning,
+    pointerEvents: 'none',
+  },
+  target: {
+    position: 'absolute',
+    bottom: '50%',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginBottom: STEM_HEIGHT,
+  },
+  flag: {
+    padding: spacing.tight,
+    borderWidth: 2,
+    borderColor: colorTokens.light.warning,
+    borderRadius: radius.chip,
+    backgroundColor: colorTokens.light.warningFill,
+  },
+});

@@ -1,0 +1,96 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { type DoubleTapGuard, useDoubleTapGuard } from './useDoubleTapGuard';
+import { useMarkerEvents } from './useMarkerEvents';
+import type { MarkerEventInput, MarkerRecord } from '../../../api/generated/schema';
+import { useServices, useWorkspace } from '../../../context/AppContext';
+import { MAX_MARKER_EVENT_BATCH_SIZE } from '../../../domain/limits';
+import { formatAdvanceTarget, summarizeAdvance } from '../../../domain/markerAdvance';
+import { EMPTY_NOTE, type MarkerNote } from '../../../domain/markerEvents';
+import { getNextPhase } from '../../../domain/phases';
+import { showWarningNotice } from '../../../hooks/notices';
+
+export interface MarkerAdvance {
+  /** Moves each marker that is not done by one phase. If it rejects, none has moved. */
+  advanceMarkers: (markers: MarkerRecord[], note?: MarkerNote) => Promise<void>;
+  /** Describes the latest advance for as long as it can be undone. */
+  undoMessage: string | undefined;
+  undoAdvance: () => Promise<void>;
+  /** Each advance is recorded in it. */
+  tapGuard: DoubleTapGuard;
+}
+
+interface UndoableAdvance {
+  message: string;
+  operationIds: string[];
+  note: MarkerNote | undefined;
+}
+
+const UNDO_DELAY_MS = 5_000;
+
+/** `restoreNote` gets back the note of an advance that is undone. */
+export function useMarkerAdvance(
+  projectId: string,
+  restoreNote?: (note: MarkerNote) => void,
+): MarkerAdvance {
+  const { haptics } = useServices();
+  const { operations } = useWorkspace().syncEngine;
+  const { createEvent, saveEvents } = useMarkerEvents(projectId);
+  const [undoable, setUndoable] = useState<UndoableAdvance>();
+  const tapGuard = useDoubleTapGuard();
+
+  useEffect(() => {
+    const timer = undoable && setTimeout(() => setUndoable(undefined), UNDO_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [undoable]);
+
+  function undoOperations(operationIds: string[]): Promise<boolean[]> {
+    return Promise.all(operationIds.map((id) => operations.undoItem(id)));
+  }
+
+  async function saveInBatches(events: MarkerEventInput[]): Promise<string[]> {
+    const operationIds: string[] = [];
+    try {
+      for (let start = 0; start < events.length; start += MAX_MARKER_EVENT_BATCH_SIZE) {
+        const batch = events.slice(start, start + MAX_MARKER_EVENT_BATCH_SIZE);
+        operationIds.push(await saveEvents(batch, UNDO_DELAY_MS));
+      }
+    } catch (error) {
+      // A retry would otherwise advance the markers of the saved batches a second time.
+      await undoOperations(operationIds);
+      throw error;
+    }
+    return operationIds;
+  }
+
+  async function advanceMarkers(markers: MarkerRecord[], note?: MarkerNote): Promise<void> {
+    const events = markers.flatMap((marker) => {
+      const nextPhase = getNextPhase(marker.phase);
+      return nextPhase ? createEvent(marker, nextPhase, note ?? EMPTY_NOTE) : [];
+    });
+    const operationIds = await saveInBatches(events);
+    const message = `Advanced ${formatAdvanceTarget(summarizeAdvance(markers))}`;
+    tapGuard.recordTap();
+    setUndoable({ message, operationIds, note });
+    haptics.playSuccess();
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  async function undoAdvance(): Promise<void> {
+    const results = await undoOperations(undoable?.operationIds ?? []);
+    setUndoable(undefined);
+    if (results.includes(false)) {
+      showWarningNotice('Too late to undo', 'A lead can step a marker back.');
+    } else if (undoable?.note) {
+      restoreNote?.(undoable.note);
+    }
+  }
+
+  return {
+    advanceMarkers,
+    undoMessage: undoable?.message,
+    undoAdvance,
+    tapGuard,
+  };
+}
