@@ -52,8 +52,9 @@ export function mergeReports(
   choices: ReportChoices,
 ): ReportDocument {
   const getSource = (id: string): ReportDocument => (choices[id] === 'remote' ? remote : local);
-  const allSections = [...getSource(ORDER_PART_ID).sections, ...local.sections, ...remote.sections];
-  const sections = [...new Set(allSections.map(({ id }) => id))].flatMap((id) =>
+  const [primary, secondary] =
+    choices[ORDER_PART_ID] === 'remote' ? [remote, local] : [local, remote];
+  const sections = mergeSectionIds(primary.sections, secondary.sections).flatMap((id) =>
     getSource(id).sections.filter((section) => section.id === id),
   );
   return {
@@ -62,6 +63,19 @@ export function mergeReports(
     attentionItems: getSource('attentionItems').attentionItems,
     sections: includeEachPhotoOnce(sections, remote.sections),
   };
+}
+
+/** A section that only `secondary` has goes after the one that precedes it there. */
+function mergeSectionIds(primary: ReportSection[], secondary: ReportSection[]): string[] {
+  const ids = primary.map(({ id }) => id);
+  let insertionIndex = 0;
+  for (const { id } of secondary) {
+    if (!ids.includes(id)) {
+      ids.splice(insertionIndex, 0, id);
+    }
+    insertionIndex = ids.indexOf(id) + 1;
+  }
+  return ids;
 }
 
 function includeEachPhotoOnce(

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import CrewField from './components/CrewField';
@@ -11,6 +11,7 @@ import ActionButton from '../../components/ActionButton';
 import AppIcon from '../../components/AppIcon';
 import AppText from '../../components/AppText';
 import BottomBar from '../../components/BottomBar';
+import ConfirmSheet from '../../components/ConfirmSheet';
 import DraftChip from '../../components/DraftChip';
 import LabeledInput from '../../components/LabeledInput';
 import PhotoAttachments from '../../components/PhotoAttachments';
@@ -34,6 +35,7 @@ function DailyLogEditorScreen({
   const navigation = useNavigation();
   const { DatePicker, generateId } = useServices();
   const { syncEngine, userId } = useWorkspace();
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const log = project.dailyLogs.find(({ id }) => id === params.logId);
   const { values, status, updateValues, deleteDraft } = useFormDraft<DailyLogContent>(
     `daily-log/${params.logId ?? project.id}`,
@@ -102,6 +104,13 @@ function DailyLogEditorScreen({
           photoKeys={photoKeys}
           onChange={(value) => updateValues({ photoKeys: value })}
         />
+        {status && (
+          <ActionButton
+            label="Discard draft"
+            variant="secondary"
+            onPress={() => setIsDiscarding(true)}
+          />
+        )}
       </ScrollContent>
       <BottomBar hint={disabledReason ?? removalHint}>
         <ActionButton
@@ -111,6 +120,15 @@ function DailyLogEditorScreen({
           onPress={saveLog}
         />
       </BottomBar>
+      {isDiscarding && (
+        <ConfirmSheet
+          title="Discard this draft?"
+          message="What you have not saved is cleared."
+          confirmLabel="Discard"
+          onConfirm={deleteDraft}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import ConflictChooser from './components/ConflictChooser';
-import ReportForm from './components/ReportForm';
+import EditableReport from './components/EditableReport';
 import withWalk, { type WalkScreenProps } from './components/withWalk';
 import { useReportDraft } from './hooks/useReportDraft';
 import { getFailureMessage } from '../../api/errorMessages';
@@ -46,7 +46,7 @@ function ReportEditorScreen({ project, walk }: WalkScreenProps): ReactNode {
         />
       ) : (
         <>
-          <ReportForm
+          <EditableReport
             document={values.document}
             onChange={(document) => updateValues({ document })}
           />

@@ -45,7 +45,8 @@ function WalkReportScreen({ project, walk }: WalkScreenProps): ReactNode {
     <DeleteButton
       recordName="walk"
       message="Its report, photos and narration are removed for everyone. This can’t be undone."
-      onDelete={deleteWalk}
+      // A refused save would hold the deletion back in the queue.
+      onDelete={() => deleteWalk().then(draft.discardEdits)}
     />
   ) : null;
 

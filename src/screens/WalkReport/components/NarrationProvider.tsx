@@ -4,6 +4,7 @@ import { createContext, type ReactNode, useCallback, useRef, useState } from 're
 import { buildMediaUrl } from '../../../api/endpoints/media';
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { WalkMediaRecord } from '../../../api/generated/schema';
+import { getFailureCode } from '../../../api/RequestError';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { type NarrationClip, sumClipSeconds } from '../../../domain/narrationClips';
 import { showWarningNotice } from '../../../hooks/notices';
@@ -44,6 +45,14 @@ export default function NarrationProvider({ media, children }: Props): ReactNode
     return localUri ?? viewedFiles.loadFileUri(url, MEDIA_FORMATS.audio.extension);
   }
 
+  // One unreadable segment must not hide those after it, so only a network failure stops playback.
+  function reportFailure(error: unknown): void {
+    showWarningNotice('Couldn’t play the narration', getErrorMessage(error));
+    if (getFailureCode(error) === 'unreachable') {
+      stopPlayback();
+    }
+  }
+
   async function playClips(id: string, clips: NarrationClip[]): Promise<void> {
     stopPlayback();
     controllerRef.current = new AbortController();
@@ -57,8 +66,9 @@ export default function NarrationProvider({ media, children }: Props): ReactNode
         const uri = await loadAudioUri(mediaId);
         await audioPlayer.playClip({ uri, startSeconds, endSeconds, signal, onProgress });
       } catch (error) {
-        // One unreadable segment must not hide those after it.
-        showWarningNotice('Couldn’t play the narration', getErrorMessage(error));
+        if (!signal.aborted) {
+          reportFailure(error);
+        }
       }
       if (signal.aborted) {
         return;

@@ -2,11 +2,12 @@ import { useRef, useState } from 'react';
 
 import { listUnsentSaves } from './useReportDraft';
 import { downloadFile } from '../../../api/endpoints/media';
-import { buildReportPdfUrl, buildReportSendRequest } from '../../../api/endpoints/walks';
+import { buildReportPdfUrl, buildReportSendRequest, getWalk } from '../../../api/endpoints/walks';
 import type { WalkRecord } from '../../../api/generated/schema';
 import { sendOperationRequest } from '../../../api/operationRequest';
-import { RequestError } from '../../../api/RequestError';
+import { isRefusal, RequestError } from '../../../api/RequestError';
 import { useServices, useWorkspace } from '../../../context/AppContext';
+import { isReportReadOnly } from '../../../domain/reportRules';
 import { getWalkTitle } from '../../../domain/walks';
 import { showWarningNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
@@ -44,20 +45,25 @@ export function useReportDelivery(walk: WalkRecord): ReportDelivery {
     }
   }
 
+  // The request may have arrived although its response did not.
+  async function throwUnlessAccepted(error: unknown): Promise<void> {
+    if (isRefusal(error) || !isReportReadOnly(await getWalk(http, walk.id))) {
+      throw error;
+    }
+  }
+
   const [sendReport, isRequesting] = useAsyncAction(async () => {
     setHasRequestedSend(true);
     await flushEdits();
     operationIdRef.current ??= generateId();
     const request = buildReportSendRequest(walk.id, { reportVersion: walk.reportVersion });
     try {
-      await sendOperationRequest(http, operationIdRef.current, request);
-    } catch (error) {
-      // The server may have accepted the request, or may have a newer version to show.
-      void syncEngine.pullChanges();
-      throw error;
+      await sendOperationRequest(http, operationIdRef.current, request).catch(throwUnlessAccepted);
+      operationIdRef.current = undefined;
+    } finally {
+      // After a refusal too: the server may have a newer version to show.
+      await syncEngine.pullChanges();
     }
-    operationIdRef.current = undefined;
-    await syncEngine.pullChanges();
   }, 'Couldn’t send the report');
 
   const [shareReport, isSharing] = useAsyncAction(async () => {

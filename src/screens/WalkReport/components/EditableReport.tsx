@@ -23,7 +23,7 @@ interface Props {
 // Between the cursor and the keyboard: the Save bar and the formatting buttons.
 const KEYBOARD_OFFSET = 160;
 
-export default function ReportForm({ document, onChange }: Props): ReactNode {
+export default function EditableReport({ document, onChange }: Props): ReactNode {
   const { generateId } = useServices();
   const [openSectionId, setOpenSectionId] = useState<string>();
   const [openPhotoId, setOpenPhotoId] = useState<string>();

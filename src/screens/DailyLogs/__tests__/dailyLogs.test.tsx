@@ -1,0 +1,158 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { ProjectData } from '../../../domain/projectData';
+import { advanceTime, enterText, openProjectTab, pressButton } from '../../../tests/interactions';
+import { buildDailyLog } from '../../../tests/records/dailyLogs';
+import { buildMarkerEvent } from '../../../tests/records/markers';
+import { buildProject } from '../../../tests/records/projects';
+import { LEAD, TECH } from '../../../tests/records/users';
+import { launchSignedIn } from '../../../tests/TestPhone';
+
+async function openNewLog() {
+  await openProjectTab('Logs');
+  await pressButton('New log');
+}
+
+async function launchOnNewLog(fields: Partial<ProjectData> = {}) {
+  const phone = await launchSignedIn({ projects: [buildProject(fields)] });
+  await openNewLog();
+  return phone;
+}
+
+async function launchOnLog({ user = LEAD, authorId = LEAD.id } = {}) {
+  const projects = [buildProject({ dailyLogs: [buildDailyLog({ authorId })] })];
+  const phone = await launchSignedIn({ user, projects });
+  await openProjectTab('Logs');
+  await pressButton(/^Yesterday/);
+  return phone;
+}
+
+test('a new log starts from the local date and the last crew count', async () => {
+  const { server } = await launchOnNewLog({ dailyLogs: [buildDailyLog({ crewCount: 6 })] });
+
+  await pressButton('Save');
+
+  expect(server.project.dailyLogs[1]).toMatchObject({ date: '2027-01-08', crewCount: 6 });
+});
+
+test('a log saved offline is listed as waiting', async () => {
+  const phone = await launchOnNewLog();
+  await phone.setOnline(false);
+
+  await pressButton('Save');
+
+  expect(screen.getByRole('button', { name: /^Today.*Waiting$/ })).toBeOnTheScreen();
+});
+
+test('Save sends each field and uploads the photos', async () => {
+  const { server } = await launchOnNewLog();
+  await enterText('Date', '2027-01-05');
+  await pressButton('Increase crew');
+  await enterText('Weather', 'Hazy ');
+  await enterText('Notes', 'Lift was late.');
+  await pressButton('Take a photo');
+
+  await pressButton('Save');
+
+  const photoKeys = [server.project.mediaFiles[0].id];
+  expect(server.project.dailyLogs).toMatchObject([
+    { date: '2027-01-05', crewCount: 2, weather: 'Hazy', notes: 'Lift was late.', photoKeys },
+  ]);
+});
+
+test('a picked condition keeps the typed temperature', async () => {
+  await launchOnNewLog();
+  await enterText('Weather', 'Clear, 28°F');
+  await pressButton(/^Conditions/);
+  fireEvent(screen.getByLabelText('Conditions options'), 'valueChange', 'Light snow');
+
+  await pressButton('Choose');
+
+  expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Light snow, 28°F');
+});
+
+test('the day’s marker updates are added to the notes as a line', async () => {
+  const { server } = await launchOnNewLog({ markerEvents: [buildMarkerEvent()] });
+  await enterText('Notes', 'Lift was late.');
+  await pressButton('Add to notes');
+
+  await pressButton('Save');
+
+  expect(server.project.dailyLogs[0].notes).toBe('Lift was late.\nMarker updates: 1 box set.');
+});
+
+test('notes over the limit cannot be saved', async () => {
+  await launchOnNewLog();
+
+  await enterText('Notes', 'x'.repeat(10_001));
+
+  expect(screen.getByText('The limit is 10,000 characters. Remove 1.')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('unsaved notes and photos survive a restart', async () => {
+  const phone = await launchOnNewLog();
+  await enterText('Notes', 'Lift was late.');
+  await pressButton('Choose from library');
+
+  await phone.restartApp();
+
+  await openNewLog();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Lift was late.');
+  expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
+});
+
+test('Discard draft returns to the saved log', async () => {
+  await launchOnLog();
+  await pressButton('Edit log');
+  await enterText('Weather', 'Hazy');
+  await pressButton('Discard draft');
+
+  await pressButton('Discard');
+
+  expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Light snow, 28°F');
+});
+
+test('the author edits a log', async () => {
+  const { server } = await launchOnLog();
+  await pressButton('Edit log');
+  await enterText('Crew count', '12');
+
+  await pressButton('Save');
+
+  expect(server.project.dailyLogs).toEqual([buildDailyLog({ crewCount: 12 })]);
+});
+
+test('an edit to a log that a teammate deleted meanwhile is saved as a new log', async () => {
+  const { server } = await launchOnLog();
+  await pressButton('Edit log');
+  await enterText('Notes', 'Lift was late.');
+  server.project.dailyLogs = [];
+  await advanceTime(30_000);
+
+  await pressButton('Save');
+
+  expect(server.project.dailyLogs).toMatchObject([{ date: '2027-01-07', notes: 'Lift was late.' }]);
+});
+
+test('a lead deletes the log of a tech', async () => {
+  const { server } = await launchOnLog({ authorId: TECH.id });
+  await pressButton('Delete log');
+
+  await pressButton('Delete');
+
+  expect(server.project.dailyLogs).toEqual([]);
+  expect(screen.getByText('No daily logs yet')).toBeOnTheScreen();
+});
+
+test('a lead cannot edit the log of another', async () => {
+  await launchOnLog({ authorId: TECH.id });
+
+  expect(screen.queryByRole('button', { name: 'Edit log' })).toBeNull();
+});
+
+test('a tech cannot delete the log of another', async () => {
+  await launchOnLog({ user: TECH });
+
+  expect(screen.queryByRole('button', { name: 'Delete log' })).toBeNull();
+});
