@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { MessageRecord } from '../../src/api/generated/schema';
+import type { MessageRecord, ProjectChanges } from '../../src/api/generated/schema';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { type PreviewPhone, TECH_EMAIL } from '../support/PreviewPhone';
@@ -23,6 +23,18 @@ async function captureAnswer(phone: PreviewPhone, name: string, fields: Partial<
   await phone.page.unrouteAll({ behavior: 'wait' });
 }
 
+/** The sample plan set has too few sheets to reach the limit. */
+async function duplicateSheets(page: Page) {
+  await page.route('**/changes', async (route) => {
+    const json: ProjectChanges = await (await route.fetch()).json();
+    json.collections.sheets = json.collections.sheets.flatMap((sheet) => [
+      sheet,
+      { ...sheet, id: `${sheet.id}-copy`, sheetNumber: sheet.sheetNumber.replace('1', '2') },
+    ]);
+    await route.fulfill({ json });
+  });
+}
+
 function selectOption(page: Page, name: string) {
   return page.getByRole('radio', { name, exact: true }).click();
 }
@@ -40,13 +52,22 @@ test('chat', async ({ phone, page }) => {
   await phone.pressButton('Close');
   await phone.pressButton('New conversation');
   await captureScreen(page, 'chat-new');
+});
+
+test('advanced mode and offline', async ({ phone, page }) => {
+  await duplicateSheets(page);
+  await phone.signIn();
+  await phone.openTab('Assistant');
+  await phone.pressButton('Ask a question');
   await selectOption(page, 'Advanced');
   await captureScreen(page, 'chat-pick-project');
   await phone.pressButton(/^Cedar Ridge Medical/);
-  for (let index = 0; index < 6; index += 1) {
-    await page.getByRole('checkbox').nth(index).click();
+  for (const sheetNumber of ['101', '102', '103', '201', '202', '203']) {
+    await page.getByRole('checkbox', { name: sheetNumber }).click();
   }
   await captureScreen(page, 'chat-sheet-limit');
+  await page.getByRole('checkbox', { name: '201' }).click();
+  await page.getByRole('checkbox', { name: '202' }).click();
   await phone.pressButton('Done');
   await phone.pressButton(/^How many devices/);
   await phone.pressButton('Send');

@@ -62,7 +62,7 @@ export default function CompanyMemoryScreen(): ReactNode {
 
 function renderMemory({ text, authorName, createdAt }: MemoryRecord): ReactNode {
   return (
-    <View style={styles.row}>
+    <View accessible tabIndex={0} style={styles.row}>
       <AppText selectable>{text}</AppText>
       <AppText variant="secondary">{joinDetails(authorName, formatRelativeDay(createdAt))}</AppText>
     </View>

@@ -34,7 +34,7 @@ export default function ConversationListScreen(): ReactNode {
     <EmptyState
       icon="sparkles-outline"
       title="No conversations yet"
-      message="Ask about code, devices or panels. You can continue on the web, and only you can see it."
+      message="Questions you ask here or on the web show here. Only you can see them."
     />
   );
   return (

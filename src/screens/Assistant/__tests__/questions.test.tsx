@@ -81,6 +81,16 @@ test('a refused question stays in the field with the reason', async () => {
   expect(screen.getByText(/^That was a lot at once/)).toBeOnTheScreen();
 });
 
+test('editing a refused question removes the reason', async () => {
+  const { server } = await launchInChat();
+  server.refuseRoute(QUESTION_ROUTE, 429, 'rate_limited');
+  await sendQuestion('And 38?');
+
+  await enterText('Your question', 'And 39?');
+
+  expect(screen.queryByText(/^That was a lot at once/)).toBeNull();
+});
+
 test('sending again after a failure repeats the same request', async () => {
   const phone = await launchInNewChat();
   phone.server.refuseRoute(QUESTION_ROUTE, 503, 'service_unavailable');

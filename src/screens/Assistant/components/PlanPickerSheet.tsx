@@ -91,7 +91,7 @@ export default function PlanPickerSheet({
       {project.sheets.length >= MIN_SEARCHABLE_SHEET_COUNT && (
         <SearchField placeholder="Search sheets" value={query} onChangeText={setQuery} />
       )}
-      <SectionLabel title={`${sheetIds.length} of ${MAX_ASSISTANT_SHEET_COUNT} sheets picked`} />
+      <SectionLabel title={`${sheetIds.length} picked · up to ${MAX_ASSISTANT_SHEET_COUNT}`} />
       {sheets.length === 0 && (
         <AppText color="textSubtle">
           {project.sheets.length === 0

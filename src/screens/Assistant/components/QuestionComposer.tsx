@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import BottomBar from '../../../components/BottomBar';
@@ -29,7 +29,11 @@ export default function QuestionComposer({
 }: Props): ReactNode {
   const styles = useStyles();
   const colors = useColorTokens();
-  const [sendQuestion, isSending, sendError] = useRequestAction(onSend);
+  const [sentText, setSentText] = useState<string>();
+  const [sendQuestion, isSending, sendError] = useRequestAction(() => {
+    setSentText(text);
+    return onSend();
+  });
   const [stopAnswer] = useAsyncAction(async () => onStop?.(), 'Not stopped');
   const isBlank = text.trim() === '';
   const lengthError = getLengthError(text, MAX_TEXT_LENGTH);
@@ -53,7 +57,7 @@ export default function QuestionComposer({
   );
   return (
     <BottomBar>
-      {!isBlank && <FieldError message={lengthError ?? sendError} />}
+      <FieldError message={text === sentText ? sendError : lengthError} />
       <View style={styles.row}>
         <TextInput
           aria-label="Your question"
