@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
+import type { ComponentPropsWithRef, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../theme/tokens';
 
 /** The scrolling body of a detail screen or a form. */
-export default function ScrollContent(scrollViewProps: ScrollViewProps): ReactNode {
+export default function ScrollContent(
+  scrollViewProps: ComponentPropsWithRef<typeof ScrollView>,
+): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView

@@ -6,6 +6,7 @@ import ResponseSheet from './components/ResponseSheet';
 import RfiQuestion from './components/RfiQuestion';
 import RfiStatusControl from './components/RfiStatusControl';
 import RfiThread from './components/RfiThread';
+import { useScrollToOwnEntry } from './hooks/useScrollToOwnEntry';
 import ActionButton from '../../components/ActionButton';
 import BottomBar from '../../components/BottomBar';
 import ButtonRow from '../../components/ButtonRow';
@@ -22,6 +23,7 @@ function RfiDetailScreen({ project, params }: ProjectScreenProps<'RfiDetail'>): 
   const navigation = useNavigation();
   const canEmail = isSupervisor(useCurrentUser());
   const [isResponding, setIsResponding] = useState(false);
+  const scrollBindings = useScrollToOwnEntry(project, params.rfiId);
   const rfi = project.rfis.find(({ id }) => id === params.rfiId);
   if (!rfi) {
     return <RefusedRfiScreen />;
@@ -31,7 +33,7 @@ function RfiDetailScreen({ project, params }: ProjectScreenProps<'RfiDetail'>): 
       <ScreenHeader title={formatRfiName(rfi)} subtitle={project.name}>
         <RfiStatusControl projectId={project.id} rfi={rfi} />
       </ScreenHeader>
-      <ScrollContent>
+      <ScrollContent {...scrollBindings}>
         <RfiQuestion project={project} rfi={rfi} />
         <RfiThread project={project} rfiId={rfi.id} />
       </ScrollContent>

@@ -5,9 +5,11 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { RfiEmailPreview } from '../../../api/generated/schema';
 import ActionButton from '../../../components/ActionButton';
+import AppText from '../../../components/AppText';
 import ContentCard from '../../../components/ContentCard';
 import HtmlDocument from '../../../components/HtmlDocument';
 import NoticeCard from '../../../components/NoticeCard';
+import { spacing } from '../../../theme/tokens';
 
 interface Props {
   preview: UseQueryResult<RfiEmailPreview>;
@@ -33,7 +35,12 @@ export default function EmailPreview({ preview }: Props): ReactNode {
   return (
     <ContentCard style={[styles.frame, { height }]}>
       {preview.data ? (
-        <HtmlDocument label="Email preview" html={preview.data.html} />
+        <>
+          <AppText variant="secondary" numberOfLines={3} style={styles.subject}>
+            Subject: <AppText variant="secondaryStrong">{preview.data.subject}</AppText>
+          </AppText>
+          <HtmlDocument label="Email preview" html={preview.data.html} />
+        </>
       ) : (
         <ActivityIndicator aria-label="Loading the preview" style={styles.spinner} />
       )}
@@ -42,6 +49,7 @@ export default function EmailPreview({ preview }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { padding: 0 },
+  frame: { gap: 0, padding: 0 },
+  subject: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.medium },
   spinner: { height: '40%' },
 });

@@ -23,7 +23,7 @@ const TONES: Record<RfiStatus, Tone> = { open: 'warning', answered: 'success', c
 
 const DESCRIPTIONS: Record<RfiStatus, string> = {
   open: 'Still needs an answer',
-  answered: 'The crew can go ahead',
+  answered: 'The answer is in',
   closed: 'Nothing left to do',
 };
 

@@ -58,7 +58,9 @@ export function useRfiForm(project: ProjectData, params: RootRoutes['NewRfi']): 
       raisedAt: getCurrentTimestamp(),
     };
     await syncEngine.saveOperation({ type: 'createRfi', projectId, payload: { rfi } });
-    navigation.dispatch(StackActions.replace('RfiDetail', { projectId, rfiId: rfi.id }));
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('RfiDetail', { projectId, rfiId: rfi.id }));
+    }
     await draft.deleteDraft();
   });
 
