@@ -14,7 +14,8 @@ export const MILLION = 1_000_000n;
 const MAX_DECIMAL_COUNT = 6;
 const DECIMAL_PATTERN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const COMMA_GROUPED_PATTERN = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
-const POINT_GROUPED_PATTERN = /^[1-9]\d{0,2}\.\d{3}$/;
+// "1.250" and "1,2500" can be decimals or thousands.
+const AMBIGUOUS_PATTERN = /^[1-9]\d*[.,]\d{3,}$/;
 
 /**
  * Reads a positive number with a decimal point or comma. "1,250" is 1250 where `rule.maximum`
@@ -26,10 +27,10 @@ export function parseQuantity(text: string, rule: QuantityRule): ParsedQuantity 
   if (trimmedText === '') {
     return {};
   }
-  if (allowsThousands && POINT_GROUPED_PATTERN.test(trimmedText)) {
-    return { error: `Write ${trimmedText.replace('.', '')} without the point.` };
-  }
   const isGrouped = allowsThousands && COMMA_GROUPED_PATTERN.test(trimmedText);
+  if (allowsThousands && !isGrouped && AMBIGUOUS_PATTERN.test(trimmedText)) {
+    return { error: 'Use only digits, like 1250.' };
+  }
   const decimalText = isGrouped ? trimmedText.replaceAll(',', '') : trimmedText;
   if (!DECIMAL_PATTERN.test(decimalText)) {
     return { error: 'Enter a number above 0.' };

@@ -32,7 +32,7 @@ test.each(['abc', '-1', '0', '.', '1e2', '0x10', '1.2.3', '1,2,3', '1 2', '101',
   },
 );
 
-test.each(['1.250', '1.250,5', '1,250,000', '9'.repeat(400)])(
+test.each(['1.250', '1,2500', '1.250,5', '1,250,000', '9'.repeat(400)])(
   'length %# gives an error and no value',
   (text) => {
     expect(parseQuantity(text, RUN_LENGTH_RULE)).toEqual({ error: expect.any(String) });
