@@ -1,5 +1,5 @@
-import type { SheetRecord } from '../api/generated/schema';
 import type { Region } from './zoom';
+import type { SheetRecord } from '../api/generated/schema';
 
 export type TiledRevision = Pick<SheetRecord, 'revisionId' | 'width' | 'height' | 'tileSize'>;
 

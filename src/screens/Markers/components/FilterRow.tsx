@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import TextButton from '../../../components/TextButton';
 import { spacing } from '../../../theme/tokens';
@@ -22,7 +22,14 @@ export default function FilterRow({
 }: Props): ReactNode {
   return (
     <View style={styles.row}>
-      <View style={[styles.row, styles.filters]}>{children}</View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.row}
+      >
+        {children}
+      </ScrollView>
       {selection.selectedIds ? (
         <TextButton label={selectAllLabel} onPress={onSelectAll} />
       ) : (
@@ -34,5 +41,4 @@ export default function FilterRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
-  filters: { flex: 1 },
 });

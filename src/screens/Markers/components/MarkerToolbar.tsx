@@ -85,7 +85,6 @@ export default function MarkerToolbar({
               label={notStartedLabel}
               aria-checked={filter.phase === null}
               onPress={() => togglePhase(null)}
-              style={styles.pill}
             >
               <FilterPill label={notStartedLabel} isActive={filter.phase === null} />
             </TouchTarget>
@@ -100,7 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   controls: { gap: spacing.small, marginTop: spacing.tight },
   searchRow: { flexDirection: 'row', gap: spacing.small },
   search: { flex: 1 },
-  pill: { flexShrink: 1 },
   planButton: {
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: spacing.medium,
