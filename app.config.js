@@ -35,7 +35,7 @@ module.exports = {
   },
   plugins: [
     withLargerAsyncStorage,
-    ['expo-audio', { microphonePermission }],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: false }],
     ['expo-build-properties', { android: { usesCleartextTraffic: false } }],
     ['expo-camera', { cameraPermission, microphonePermission }],
     [

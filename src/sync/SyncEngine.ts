@@ -101,6 +101,13 @@ export class SyncEngine {
     });
   }
 
+  /** Cancels the upload of media that the user removed, and deletes its file. */
+  async discardMedia({ id, kind }: Pick<MediaReference, 'id' | 'kind'>): Promise<void> {
+    const { services, userId } = this.dependencies;
+    await this.uploads.discardItem(id);
+    await services.fileStore.deleteFile(buildMediaPath(userId, id, kind));
+  }
+
   private async enqueueUpload(projectId: string, media: MediaReference): Promise<void> {
     const { services, userId, recordCache } = this.dependencies;
     const project = await recordCache.getProjectQuery(projectId).loadData();

@@ -58,7 +58,7 @@ function WalkCaptureScreen({ project, params }: ProjectScreenProps<'WalkCapture'
   // The user's own Finish or Discard closes the walk too.
   const shownReason = isExiting && failureReason === 'walkClosed' ? null : failureReason;
 
-  // A route that is restored, as after the biometric lock, then resumes this walk.
+  // Once a new walk is stored it is treated like a resumed one, so that its removal is noticed.
   const isWalkStored = isInProgress(session.walkId);
   useEffect(() => {
     if (isWalkStored) {

@@ -125,6 +125,17 @@ describe.each(['fileStore', 'keyValueStorage'] as const)('when a write to %s fai
     expect(server.project.mediaFiles).toHaveLength(1);
   });
 
+  test('Discard drops the photo and its file', async () => {
+    const { server, services } = await takeUnsavedPhoto();
+    services[name].failsWrites = false;
+    await pressButton('Discard');
+
+    await pressButton('Discard 1 item');
+
+    expect(screen.queryByText('1 item not saved')).toBeNull();
+    expect(services.fileStore.listPaths(`users/${server.user.id}/media`)).toEqual([]);
+  });
+
   test('Finish keeps the walk open and recording', async () => {
     await takeUnsavedPhoto();
 

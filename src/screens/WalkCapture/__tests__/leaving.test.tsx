@@ -30,6 +30,29 @@ test('Finish waits for a photo in flight and the last segment', async () => {
   ]);
 });
 
+test('a file that the server reports missing at Finish is uploaded again', async () => {
+  const { server } = await launchSignedIn();
+  await startWalk();
+  await takePhotos(1);
+  const [lostFile] = server.project.mediaFiles.splice(0);
+
+  await pressButton('Finish');
+
+  expect(server.project.mediaFiles).toContainEqual(lostFile);
+});
+
+test('capture stops when a teammate deletes the walk', async () => {
+  const { server, services } = await launchSignedIn();
+  await startWalk();
+  await takePhotos(1);
+
+  server.project.walks = [];
+  await advanceTime(30_000);
+
+  expect(screen.getByText('This walk is closed')).toBeOnTheScreen();
+  expect(services.audioRecorder.isOpen).toBe(false);
+});
+
 test('Finish without content says what is missing', async () => {
   await launchSignedIn();
   await startWalk();

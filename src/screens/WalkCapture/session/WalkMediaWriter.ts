@@ -63,7 +63,12 @@ export class WalkMediaWriter {
 
   discardUnsavedMedia(): Promise<void> {
     return this.runExclusively(async () => {
-      await Promise.all(this.store.getState().unsavedMedia.map((item) => this.releaseItem(item)));
+      const { syncEngine } = this.dependencies.workspace;
+      for (const item of this.store.getState().unsavedMedia) {
+        // Storage may still be failing, which must not keep the user on the screen.
+        await syncEngine.discardMedia(item.media).catch(() => undefined);
+        await this.releaseItem(item);
+      }
       this.store.setState({ failedCount: 0 });
     });
   }
