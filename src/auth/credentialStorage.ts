@@ -24,9 +24,11 @@ export function createCredentialStorage({
   // Without it, a refresh that is being stored could outlast a sign-out.
   const runExclusively = createMutex();
 
+  // Either deletion alone ends the session, so a failure of one must not skip the other.
   async function deleteSession(): Promise<void> {
-    await secureStorage.deleteSecret(TOKENS_KEY);
-    await keyValueStorage.deleteValues([PROFILE_KEY]);
+    await secureStorage
+      .deleteSecret(TOKENS_KEY)
+      .finally(() => keyValueStorage.deleteValues([PROFILE_KEY]));
   }
 
   return {

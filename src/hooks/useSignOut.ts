@@ -1,6 +1,5 @@
 import { useAppContext } from '../context/AppContext';
-import { buildCacheDirectory } from '../storage/storagePaths';
-import { deleteUploadedFiles } from '../sync/storageUsage';
+import { deleteCachedFiles } from '../sync/storageUsage';
 
 /** The function clears the tokens and whatever the server can supply again. Unsent work stays. */
 export function useSignOut(): () => Promise<void> {
@@ -8,11 +7,8 @@ export function useSignOut(): () => Promise<void> {
   return async () => {
     const { user, signOut } = sessionStore.getState();
     await signOut();
-    if (workspace) {
-      await deleteUploadedFiles(services.fileStore, workspace);
-    }
     if (user) {
-      await services.fileStore.deleteDirectory(buildCacheDirectory(user.id));
+      await deleteCachedFiles(services.fileStore, user.id, workspace);
     }
   };
 }

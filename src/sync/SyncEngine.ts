@@ -1,16 +1,18 @@
 import { coalesceCalls } from './coalesceCalls';
 import type { FileCache } from './FileCache';
 import { OfflineDownloader } from './OfflineDownloader';
-import { getDefinition, type Operation } from './operations/operation';
-import { type MediaReference, WALK_MEDIA_TITLES } from './operations/operationDefinition';
+import type { Operation } from './operations/operation';
+import type { MediaReference } from './operations/operationDefinition';
 import { pullProjects } from './projectPull';
+import type { QueueItem } from './queueItem';
 import type { QueueStore } from './queueStore';
 import type { RecordCache } from './RecordCache';
 import { SendQueue } from './SendQueue';
 import { createSyncStore } from './syncStore';
 import { createOperationTransport, createUploadTransport, type MediaUpload } from './transports';
+import { UploadScheduler } from './UploadScheduler';
 import type { HttpClient } from '../api/httpClient';
-import type { ProjectData } from '../domain/projectData';
+import { installResponseGuard } from '../api/interceptors/responseGuard';
 import type { DeviceServices } from '../services/deviceServices';
 import { createMutex } from '../storage/mutex';
 import { buildMediaPath } from '../storage/storagePaths';
@@ -37,6 +39,7 @@ export class SyncEngine {
   readonly store = createSyncStore();
   readonly operations: SendQueue<Operation>;
   readonly uploads: SendQueue<MediaUpload>;
+  readonly uploadScheduler: UploadScheduler;
   /** Never rejects; a failure is kept in the store's `pullError`. */
   readonly pullChanges = coalesceCalls(() => this.runPull());
 
@@ -53,6 +56,14 @@ export class SyncEngine {
     const uploadTransport = createUploadTransport(http, services.fileStore, userId, this.store);
     this.operations = new SendQueue(operationStore, createOperationTransport(http), environment);
     this.uploads = new SendQueue(uploadStore, uploadTransport, environment);
+    this.uploadScheduler = new UploadScheduler(
+      this.uploads,
+      recordCache,
+      services.fileStore,
+      userId,
+    );
+    // After a stop another workspace may own the same storage, which a late response would overwrite.
+    installResponseGuard(http, () => this.isRunning);
 
     const downloader = new OfflineDownloader(offlineFiles, this.store, canSend);
     this.downloadOfflineFiles = coalesceCalls(async () =>
@@ -92,9 +103,7 @@ export class SyncEngine {
   saveOperation(operation: Operation, undoDelayMs = 0): Promise<string> {
     return this.runSaveExclusively(async () => {
       // Uploads go first: a crash in between leaves a spare file, never a record without its photo.
-      for (const media of getDefinition(operation).listMedia?.(operation.payload) ?? []) {
-        await this.enqueueUpload(operation.projectId, media);
-      }
+      await this.uploadScheduler.enqueueOperationMedia(operation);
       const operationId = this.dependencies.services.generateId();
       await this.operations.enqueueItem(operationId, operation, undoDelayMs);
       return operationId;
@@ -104,20 +113,9 @@ export class SyncEngine {
   /** Cancels the upload of media that the user removed, and deletes its file. */
   async discardMedia({ id, kind }: Pick<MediaReference, 'id' | 'kind'>): Promise<void> {
     const { services, userId } = this.dependencies;
-    await this.uploads.discardItem(id);
+    // The file goes first, so that a concurrent pull cannot queue it again.
     await services.fileStore.deleteFile(buildMediaPath(userId, id, kind));
-  }
-
-  private async enqueueUpload(projectId: string, media: MediaReference): Promise<void> {
-    const { services, userId, recordCache } = this.dependencies;
-    const project = await recordCache.getProjectQuery(projectId).loadData();
-    const isOnServer = project?.mediaFiles.some(({ id }) => id === media.id);
-    const byteCount = await services.fileStore.getFileSize(
-      buildMediaPath(userId, media.id, media.kind),
-    );
-    if (!isOnServer && byteCount !== null) {
-      await this.uploads.enqueueItem(media.id, { ...media, projectId, byteCount });
-    }
+    await this.uploads.discardItem(id);
   }
 
   private setOnline(isOnline: boolean): void {
@@ -135,7 +133,7 @@ export class SyncEngine {
     }
     const { http, recordCache, operationStore, uploadStore } = this.dependencies;
     // Only what was confirmed before the pull began is certain to be part of it.
-    const queuesBeforePull = [operationStore.getState(), uploadStore.getState()];
+    const [operations, uploads] = [operationStore.getState(), uploadStore.getState()];
     try {
       const errorsByProjectId = await pullProjects(http, recordCache);
       this.store.setState({
@@ -143,25 +141,23 @@ export class SyncEngine {
         pullError: [...errorsByProjectId.values()][0] ?? null,
       });
       this.setOnline(true);
-      for (const { items, removeItems } of queuesBeforePull) {
-        const pulledItems = items.filter(
-          (item) => item.status === 'confirmed' && !errorsByProjectId.has(item.content.projectId),
-        );
-        await removeItems(pulledItems.map((item) => item.id));
-      }
+      await uploads.removeItems(listPulledIds(uploads.items, errorsByProjectId));
       for (const project of await recordCache.loadProjects()) {
-        await this.enqueueMissingWalkMedia(project);
+        await this.uploadScheduler.enqueueMissingMedia(project, operationStore.getState().items);
       }
+      await operations.removeItems(listPulledIds(operations.items, errorsByProjectId));
       void this.downloadOfflineFiles();
     } catch (pullError) {
       this.store.setState({ pullError });
     }
   }
+}
 
-  private async enqueueMissingWalkMedia(project: ProjectData): Promise<void> {
-    const missingIds = new Set(project.walks.flatMap((walk) => walk.missingMediaIds));
-    for (const { id, kind } of project.walkMedia.filter((media) => missingIds.has(media.id))) {
-      await this.enqueueUpload(project.id, { id, kind, title: WALK_MEDIA_TITLES[kind] });
-    }
-  }
+function listPulledIds(
+  items: QueueItem<{ projectId: string }>[],
+  errorsByProjectId: Map<string, unknown>,
+): string[] {
+  return items
+    .filter((item) => item.status === 'confirmed' && !errorsByProjectId.has(item.content.projectId))
+    .map((item) => item.id);
 }

@@ -40,6 +40,18 @@ export async function deleteUploadedFiles(
   await fileStore.deleteDirectory(workspace.viewedFiles.directory);
 }
 
+/** Deletes all that the server can supply again. An inactive company has no `workspace`. */
+export async function deleteCachedFiles(
+  fileStore: FileStore,
+  userId: string,
+  workspace: Workspace | undefined,
+): Promise<void> {
+  if (workspace) {
+    await deleteUploadedFiles(fileStore, workspace);
+  }
+  await fileStore.deleteDirectory(buildCacheDirectory(userId));
+}
+
 // A file counts as uploaded only once a pull has listed it.
 async function listUploadedMediaPaths({ recordCache, userId }: Workspace): Promise<string[]> {
   const mediaFiles = (await recordCache.loadProjects()).flatMap((project) => project.mediaFiles);

@@ -30,10 +30,16 @@ test('a request has a timeout of 20 s', async () => {
   expect((await http.get('/projects')).config.timeout).toBe(20_000);
 });
 
-test('an HTML page with status 200 counts as unreachable', async () => {
+test.each([
+  ['text/html', '<h1>Guest Wi-Fi</h1>'],
+  ['text/plain', new ArrayBuffer(2)],
+  ['application/json', '{"truncated'],
+  ['application/json', ''],
+])('status 200 with %s and the body %p counts as unreachable', async (contentType, data) => {
   const http = createClient(async (config) => ({
     status: 200,
-    headers: { 'content-type': 'text/html' },
+    headers: { 'content-type': contentType },
+    data,
     config,
   }));
 

@@ -1,3 +1,5 @@
+import type { AxiosResponse } from 'axios';
+
 import type {
   AuthorizationCodeGrant,
   RefreshTokenGrant,
@@ -5,6 +7,7 @@ import type {
   UserProfile,
 } from '../generated/schema';
 import type { HttpClient } from '../httpClient';
+import { RequestError } from '../RequestError';
 
 export const AUTHORIZATION_PATH = '/auth/authorize';
 
@@ -12,14 +15,14 @@ export async function exchangeAuthorizationCode(
   http: HttpClient,
   grant: AuthorizationCodeGrant,
 ): Promise<TokenPair> {
-  return (await http.post<TokenPair>('/auth/token', grant)).data;
+  return requireField(await http.post<TokenPair>('/auth/token', grant), 'refreshToken');
 }
 
 export async function rotateRefreshToken(
   http: HttpClient,
   grant: RefreshTokenGrant,
 ): Promise<TokenPair> {
-  return (await http.post<TokenPair>('/auth/refresh', grant)).data;
+  return requireField(await http.post<TokenPair>('/auth/refresh', grant), 'refreshToken');
 }
 
 export async function revokeSession(http: HttpClient, grant: RefreshTokenGrant): Promise<void> {
@@ -29,5 +32,16 @@ export async function revokeSession(http: HttpClient, grant: RefreshTokenGrant):
 /** `accessToken` is for a client that has no session yet. */
 export async function getCurrentUser(http: HttpClient, accessToken?: string): Promise<UserProfile> {
   const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-  return (await http.get<UserProfile>('/me', { headers })).data;
+  return requireField(await http.get<UserProfile>('/me', { headers }), 'company');
+}
+
+// These bodies replace the stored session, which a proxy's own JSON must never do.
+function requireField<Body>(
+  { data, config }: AxiosResponse<Body>,
+  name: keyof Body & string,
+): Body {
+  if (!data?.[name]) {
+    throw new RequestError('unreachable', `Response of url=${config.url} has no ${name}`);
+  }
+  return data;
 }

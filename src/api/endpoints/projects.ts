@@ -1,8 +1,13 @@
 import type { ProjectChanges, ProjectSummary } from '../generated/schema';
 import type { HttpClient } from '../httpClient';
+import { RequestError } from '../RequestError';
 
 export async function listProjects(http: HttpClient): Promise<ProjectSummary[]> {
-  return (await http.get<ProjectSummary[]>('/projects')).data;
+  const { data } = await http.get<ProjectSummary[]>('/projects');
+  if (!Array.isArray(data)) {
+    throw new RequestError('unreachable', 'Response of url=/projects is not an array');
+  }
+  return data;
 }
 
 export async function getProjectChanges(

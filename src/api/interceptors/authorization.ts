@@ -30,15 +30,8 @@ export function installAuthorization(http: AxiosInstance, authorizer: Authorizer
     return response;
   }
 
-  http.interceptors.request.use(addAuthorizationHeader);
-  http.interceptors.response.use(requireSession, async (error: unknown) => {
-    if (!isAxiosError<ErrorBody | undefined>(error) || !error.config) {
-      throw error;
-    }
-    if (error.response?.data?.code === 'company_inactive') {
-      authorizer.onCompanyInactive();
-    }
-    if (error.response?.status !== 401) {
+  async function repeatAfterRefresh(error: unknown): Promise<AxiosResponse> {
+    if (!isAxiosError(error) || !error.config || error.response?.status !== 401) {
       throw error;
     }
     // Another request may have refreshed the token while this one was in flight.
@@ -47,5 +40,17 @@ export function installAuthorization(http: AxiosInstance, authorizer: Authorizer
     }
     // The default instance has no interceptors, so a second 401 is final.
     return axios.request(addAuthorizationHeader(error.config));
-  });
+  }
+
+  function reportInactiveCompany(error: unknown): never {
+    const body = isAxiosError<ErrorBody | undefined>(error) ? error.response?.data : undefined;
+    if (body?.code === 'company_inactive') {
+      authorizer.onCompanyInactive();
+    }
+    throw error;
+  }
+
+  http.interceptors.request.use(addAuthorizationHeader);
+  http.interceptors.response.use(null, repeatAfterRefresh);
+  http.interceptors.response.use(requireSession, reportInactiveCompany);
 }

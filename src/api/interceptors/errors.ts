@@ -3,10 +3,12 @@ import { type AxiosResponse, isAxiosError } from 'axios';
 import type { ErrorBody } from '../generated/schema';
 import { RequestError } from '../RequestError';
 
-/** A Wi-Fi login page answers any request with 200. The API never answers with HTML. */
+/** A Wi-Fi login page answers any request with 200. The API never answers with text. */
 export function rejectPortalPage(response: AxiosResponse): AxiosResponse {
-  if (String(response.headers['content-type']).startsWith('text/html')) {
-    throw new RequestError('unreachable', `url=${response.config.url} answered with HTML`);
+  // axios returns an empty or malformed JSON body as a string.
+  const isUnparsed = typeof response.data === 'string' && response.status !== 204;
+  if (isUnparsed || String(response.headers['content-type']).startsWith('text/')) {
+    throw new RequestError('unreachable', `url=${response.config.url} answered with text`);
   }
   return response;
 }

@@ -66,3 +66,38 @@ test('tokens that survived an uninstall are discarded', async () => {
   expect(sessionStore.getState().status).toBe('signedOut');
   expect(services.secureStorage.secrets.size).toBe(0);
 });
+
+test("a proxy's JSON in place of new tokens leaves the stored ones unchanged", async () => {
+  const { server, services, workspace } = await openTestWorkspace();
+  const storedSecrets = new Map(services.secureStorage.secrets);
+  server.tokenGeneration += 1;
+  server.routes['POST /auth/refresh'] = () => ({ captive: true });
+
+  await workspace.syncEngine.syncNow();
+
+  expect(services.secureStorage.secrets).toEqual(storedSecrets);
+});
+
+test('a request that was repeated after a refresh fails if the user has signed out', async () => {
+  const { server, sessionStore, workspace } = await openTestWorkspace();
+  server.tokenGeneration += 1;
+  server.routes['GET /projects'] = async () => {
+    await sessionStore.getState().signOut();
+    return [];
+  };
+
+  await expect(listProjects(workspace.http)).rejects.toMatchObject({
+    code: 'refresh_token_rejected',
+  });
+});
+
+test('a sign-out lasts although the keychain fails to delete the tokens', async () => {
+  const { services, sessionStore } = await openTestWorkspace();
+  services.secureStorage.failsWrites = true;
+  await Promise.allSettled([sessionStore.getState().signOut()]);
+  services.secureStorage.failsWrites = false;
+
+  await sessionStore.getState().restoreSession();
+
+  expect(sessionStore.getState().status).toBe('signedOut');
+});

@@ -91,3 +91,26 @@ test('a project that is no longer assigned is deleted from the phone', async () 
 
   expect(await workspace.recordCache.getProjectQuery('project-1').loadData()).toBeNull();
 });
+
+test("a proxy's JSON is not stored as the project list", async () => {
+  const { server, workspace } = await openTestWorkspace();
+  server.projects = [];
+  await workspace.syncEngine.syncNow();
+  server.routes['GET /projects'] = () => ({ captive: true });
+
+  await workspace.syncEngine.syncNow();
+
+  expect(await workspace.recordCache.loadProjects()).toEqual([]);
+});
+
+test('a response that arrives after a stop writes nothing', async () => {
+  const { server, services, workspace } = await openTestWorkspace();
+  server.delayMs = 10_000;
+  await completeTask(workspace);
+  workspace.syncEngine.stopSync();
+  const storedValues = new Map(services.keyValueStorage.values);
+
+  await jest.advanceTimersByTimeAsync(10_000);
+
+  expect(services.keyValueStorage.values).toEqual(storedValues);
+});

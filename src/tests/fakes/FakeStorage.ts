@@ -29,14 +29,25 @@ export class FakeKeyValueStorage implements KeyValueStorage {
 
 export class FakeSecureStorage implements SecureStorage {
   readonly secrets = new Map<string, string>();
+  failsWrites = false;
 
   readSecret = async (key: string) => this.secrets.get(key) ?? null;
-  writeSecret = async (key: string, value: string) => void this.secrets.set(key, value);
-  deleteSecret = async (key: string) => void this.secrets.delete(key);
+
+  writeSecret = async (key: string, value: string) => {
+    throwIfFailing(this.failsWrites);
+    this.secrets.set(key, value);
+  };
+
+  deleteSecret = async (key: string) => {
+    throwIfFailing(this.failsWrites);
+    this.secrets.delete(key);
+  };
 }
+
+export class SimulatedStorageError extends Error {}
 
 export function throwIfFailing(isFailing: boolean) {
   if (isFailing) {
-    throw new Error('Simulated storage failure');
+    throw new SimulatedStorageError('Simulated storage failure');
   }
 }

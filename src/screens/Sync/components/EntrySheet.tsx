@@ -22,11 +22,14 @@ interface Props {
 
 /** Shows the content of work that could not be sent, and lets the user discard it. */
 export default function EntrySheet({ entry, onClose }: Props): ReactNode {
-  const queue = useWorkspace().syncEngine[entry.queueName];
+  const { syncEngine } = useWorkspace();
   const { title, text, origin, photoIds } = useEntrySummary(entry);
   const [isConfirming, setIsConfirming] = useState(false);
   const [discardEntry, isDiscarding] = useAsyncAction(
-    () => queue.discardItem(entry.id),
+    () =>
+      entry.queueName === 'uploads'
+        ? syncEngine.discardMedia(entry.content)
+        : syncEngine.operations.discardItem(entry.id),
     'Not discarded',
   );
 
