@@ -98,7 +98,7 @@ test('answer states and editing', async ({ phone, page }) => {
   await phone.pressButton('Delete');
   await captureScreen(page, 'assistant-delete');
   await phone.pressButton('Cancel');
-  await phone.pressButton(/^Standards and AHJ notes/);
+  await phone.pressButton(/^Company memory/);
   await expect(phone.getText('AHJ notes')).toBeVisible();
   await captureScreen(page, 'assistant-memory');
 });

@@ -26,7 +26,7 @@ export default function CompanyMemoryScreen(): ReactNode {
   const placeholder = error ? <ErrorState error={error} onRetry={refetchData} /> : <SkeletonList />;
   return (
     <ScreenFrame>
-      <ScreenHeader title="Standards and AHJ notes" subtitle="What the assistant remembers" />
+      <ScreenHeader title="Company memory" subtitle="What the assistant remembers" />
       {memories ? (
         <GroupedList
           groups={[

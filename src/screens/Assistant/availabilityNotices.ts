@@ -5,7 +5,7 @@ export const AVAILABILITY_NOTICES = {
   offline: {
     icon: 'cloud-offline',
     title: "You're offline",
-    message: 'Questions need signal. The calculators and conversations you’ve opened work without.',
+    message: 'Calculators and conversations you’ve opened still work.',
   },
   notConfigured: {
     icon: 'construct',

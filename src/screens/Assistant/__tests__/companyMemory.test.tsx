@@ -40,7 +40,7 @@ test('a standard of only whitespace is rejected', async () => {
 
 test('the list shows a standard after it is saved', async () => {
   await launchOnAssistantTab();
-  await pressButton(/^Standards and AHJ notes/);
+  await pressButton(/^Company memory/);
   await pressButton('Add a standard or note');
   await enterText('What to remember', 'Wire every SLC as Class A.');
 

@@ -33,14 +33,14 @@ export default function AssistantShortcuts({ availability }: Props): ReactNode {
       <RowGroup>
         <ListRow
           title="Calculators"
-          subtitle="Battery, voltage drop, DIP switch"
+          subtitle="Battery, voltage drop, DIP"
           leading={renderIcon('calculator-outline')}
           hasChevron
           onPress={() => navigation.navigate('Calculators')}
         />
         <ListRow
-          title="Standards and AHJ notes"
-          subtitle="What the assistant remembers"
+          title="Company memory"
+          subtitle="Standards and AHJ notes"
           leading={renderIcon('bookmark-outline')}
           hasChevron
           onPress={() => navigation.navigate('CompanyMemory')}

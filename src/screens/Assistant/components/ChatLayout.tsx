@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import AvailabilityBar from './AvailabilityBar';
 import PlanPickerSheet from './PlanPickerSheet';
@@ -30,6 +31,8 @@ export default function ChatLayout({ form, onAsk, onStop, children }: Props): Re
   const availability = useAssistantAvailability();
   const { invalidateConversationList } = useAssistantInvalidation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  // A small phone has no room for both the project row and the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   function changeMode(mode: AssistantMode): void {
     Keyboard.dismiss();
@@ -60,7 +63,7 @@ export default function ChatLayout({ form, onAsk, onStop, children }: Props): Re
             { value: 'advanced', label: 'Advanced' },
           ]}
         />
-        {scope.mode === 'advanced' && (
+        {scope.mode === 'advanced' && !isKeyboardVisible && (
           <RowGroup>
             <ListRow
               title={project?.name ?? 'Pick a project'}
