@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../../../tests/interactions';
+import { advanceTime, pressButton, pressControl } from '../../../tests/interactions';
+import { buildMarker } from '../../../tests/records/markers';
 import { TECH } from '../../../tests/records/users';
 import {
   buildReport,
@@ -94,6 +95,15 @@ test('a report of 200 photos mounts only those near the screen', async () => {
   await launchOnReport({ walk: buildWalk({ report: buildReport(photoIds) }) });
 
   expect(screen.getAllByLabelText(/^Open photo \d+ of 200/).length).toBeLessThan(60);
+});
+
+test('a device label in the text opens its marker', async () => {
+  const walk = buildWalk({ report: { ...buildReport(), summary: 'Cable for L2D004 is coiled.' } });
+  await launchOnReport({ walk, project: { markers: [buildMarker()] } });
+
+  await pressControl('link', 'L2D004');
+
+  expect(screen.getByRole('heading', { name: 'L2D004' })).toBeOnTheScreen();
 });
 
 test('Share PDF hands the share sheet a file named after the report', async () => {
