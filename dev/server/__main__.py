@@ -43,7 +43,12 @@ def create_dev_app(settings: Settings, preview_url: str) -> FastAPI:
 @click.option("--data-directory", type=Path, default=DEFAULT_DATA_DIRECTORY)
 @click.option("--temporary-database", is_flag=True, help="Use a new database; drop it on exit.")
 def run_dev_server(
-    port: int, lan: bool, preview_url: str, preview_directory: Path | None, data_directory: Path, temporary_database: bool
+    port: int,
+    lan: bool,
+    preview_url: str,
+    preview_directory: Path | None,
+    data_directory: Path,
+    temporary_database: bool,
 ) -> None:
     # SIGTERM raises KeyboardInterrupt too, so that the exit stack runs.
     signal.signal(signal.SIGTERM, signal.default_int_handler)

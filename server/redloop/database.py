@@ -5,13 +5,16 @@ from alembic.config import Config
 from sqlalchemy import Engine, create_engine, make_url
 
 CONNECT_TIMEOUT_SECONDS = 5
+POOL_SIZE = 10
+# Keeps connections available to other transactions while DatabaseSession holds POOL_SIZE of them.
+POOL_OVERFLOW = 5
 
 
 def create_database_engine(database_url: str) -> Engine:
     return create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
-        pool_size=10,
-        max_overflow=5,
+        pool_size=POOL_SIZE,
+        max_overflow=POOL_OVERFLOW,
         pool_pre_ping=True,
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},

@@ -2,15 +2,15 @@
 
 from collections.abc import Iterator
 from typing import Annotated
-from uuid import UUID
 
-from fastapi import Depends, Header, Request
+from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
 from redloop.access import Actor, create_phone_actor, require_active_company
 from redloop.auth.sessions import authenticate_token
 from redloop.auth.tokens import TokenAudience
+from redloop.database import POOL_SIZE
 from redloop.errors import ErrorCode, ServiceError
 from redloop.models.accounts import User
 from redloop.runtime import Runtime
@@ -30,7 +30,11 @@ def open_session(runtime: CurrentRuntime) -> Iterator[Session]:
 
 
 # With the default scope the commit would run after the response, hiding a failure behind a 200.
-DatabaseSession = Annotated[Session, Depends(open_session, scope="function")]
+# A request keeps its connection while it waits for a thread. Without `max_concurrency`, all threads
+# could be waiting for a connection at that moment, which is a deadlock.
+DatabaseSession = Annotated[
+    Session, Depends(open_session, scope="function", max_concurrency=POOL_SIZE)
+]
 
 BearerCredentials = Annotated[
     HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))
@@ -53,8 +57,6 @@ async def get_actor(user: AuthenticatedUser) -> Actor:
 
 
 CurrentActor = Annotated[Actor, Depends(get_actor)]
-
-OperationId = Annotated[UUID, Header(alias="Idempotency-Key")]
 
 
 async def get_client_address(request: Request) -> str:

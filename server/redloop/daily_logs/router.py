@@ -4,42 +4,26 @@ from fastapi import APIRouter
 
 from redloop.daily_logs import service
 from redloop.daily_logs.schemas import DailyLogContent, DailyLogInput
-from redloop.dependencies import CurrentActor, DatabaseSession, OperationId
-from redloop.sync.idempotency import OperationReceipt, claim_operation
+from redloop.sync.idempotency import OperationReceipt
+from redloop.sync.operations import CurrentOperation
 
 router = APIRouter(tags=["dailyLogs"])
 
 
 @router.post("/projects/{project_id}/daily-logs")
 def create_daily_log(
-    project_id: UUID,
-    log: DailyLogInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    project_id: UUID, log: DailyLogInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.create_daily_log(session, actor, project_id, log)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.create_daily_log, project_id, log)
 
 
 @router.put("/daily-logs/{log_id}")
 def update_daily_log(
-    log_id: UUID,
-    content: DailyLogContent,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    log_id: UUID, content: DailyLogContent, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.update_daily_log(session, actor, log_id, content)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.update_daily_log, log_id, content)
 
 
 @router.delete("/daily-logs/{log_id}")
-def delete_daily_log(
-    log_id: UUID, operation_id: OperationId, session: DatabaseSession, actor: CurrentActor
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.delete_daily_log(session, actor, log_id)
-    return OperationReceipt(operation_id=operation_id)
+def delete_daily_log(log_id: UUID, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(service.delete_daily_log, log_id)

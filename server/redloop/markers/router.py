@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from redloop.dependencies import CurrentActor, DatabaseSession, OperationId
+from redloop.dependencies import DatabaseSession
 from redloop.markers import events, service
 from redloop.markers.schemas import (
     MarkerEventBatch,
@@ -10,46 +10,31 @@ from redloop.markers.schemas import (
     MarkerInput,
     MarkerPositionInput,
 )
-from redloop.sync.idempotency import OperationReceipt, claim_operation
+from redloop.sync.idempotency import OperationReceipt
+from redloop.sync.operations import CurrentOperation
 
 router = APIRouter(tags=["markers"])
 
 
 @router.post("/projects/{project_id}/marker-events")
 def record_marker_events(
-    project_id: UUID,
-    batch: MarkerEventBatch,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    project_id: UUID, batch: MarkerEventBatch, operation: CurrentOperation, session: DatabaseSession
 ) -> MarkerEventBatchReceipt:
-    if claim_operation(session, actor, operation_id):
-        events.record_marker_events(session, actor, project_id, batch.events)
-    results = events.list_event_results(session, actor, [event.id for event in batch.events])
-    return MarkerEventBatchReceipt(operation_id=operation_id, results=results)
+    operation.commit_change(events.record_marker_events, project_id, batch.events)
+    event_ids = [event.id for event in batch.events]
+    results = events.list_event_results(session, operation.actor, event_ids)
+    return MarkerEventBatchReceipt(operation_id=operation.id, results=results)
 
 
 @router.post("/projects/{project_id}/markers")
 def add_marker(
-    project_id: UUID,
-    marker: MarkerInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    project_id: UUID, marker: MarkerInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.add_marker(session, actor, project_id, marker)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.add_marker, project_id, marker)
 
 
 @router.put("/markers/{marker_id}/position")
 def set_marker_position(
-    marker_id: UUID,
-    position: MarkerPositionInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    marker_id: UUID, position: MarkerPositionInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.set_marker_position(session, actor, marker_id, position)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.set_marker_position, marker_id, position)

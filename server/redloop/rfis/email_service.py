@@ -40,8 +40,8 @@ def build_email_preview(runtime: Runtime, actor: Actor, rfi_id: UUID) -> RfiEmai
 
 def queue_email(
     session: Session,
-    runtime: Runtime,
     actor: Actor,
+    runtime: Runtime,
     rfi_id: UUID,
     email_id: UUID,
     request: RfiEmailInput,

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
-from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession, OperationId
+from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession
 from redloop.media.responses import IMMUTABLE_FILE_HEADERS
 from redloop.rfis import email_service, service
 from redloop.rfis.schemas import (
@@ -14,57 +14,34 @@ from redloop.rfis.schemas import (
     RfiStatusInput,
 )
 from redloop.rfis.snapshots import load_rfi_snapshot
-from redloop.sync.idempotency import OperationReceipt, claim_operation
+from redloop.sync.idempotency import OperationReceipt
+from redloop.sync.operations import CurrentOperation
 
 router = APIRouter(tags=["rfis"])
 
 
 @router.post("/projects/{project_id}/rfis")
-def create_rfi(
-    project_id: UUID,
-    rfi: RfiInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.create_rfi(session, actor, project_id, rfi)
-    return OperationReceipt(operation_id=operation_id)
+def create_rfi(project_id: UUID, rfi: RfiInput, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(service.create_rfi, project_id, rfi)
 
 
 @router.put("/rfis/{rfi_id}/status")
 def set_rfi_status(
-    rfi_id: UUID,
-    change: RfiStatusInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    rfi_id: UUID, change: RfiStatusInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.set_rfi_status(session, actor, rfi_id, change.status)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.set_rfi_status, rfi_id, change.status)
 
 
 @router.post("/rfis/{rfi_id}/responses")
 def add_rfi_response(
-    rfi_id: UUID,
-    response: RfiResponseInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    rfi_id: UUID, response: RfiResponseInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.add_rfi_response(session, actor, rfi_id, response)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.add_rfi_response, rfi_id, response)
 
 
 @router.delete("/rfi-responses/{response_id}")
-def delete_rfi_response(
-    response_id: UUID, operation_id: OperationId, session: DatabaseSession, actor: CurrentActor
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.delete_rfi_response(session, actor, response_id)
-    return OperationReceipt(operation_id=operation_id)
+def delete_rfi_response(response_id: UUID, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(service.delete_rfi_response, response_id)
 
 
 @router.get("/rfis/{rfi_id}/snapshot", response_class=Response)
@@ -86,14 +63,10 @@ def get_rfi_email_preview(
 
 @router.post("/rfis/{rfi_id}/email")
 def send_rfi_email(
-    rfi_id: UUID,
-    email: RfiEmailInput,
-    operation_id: OperationId,
-    runtime: CurrentRuntime,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    rfi_id: UUID, email: RfiEmailInput, operation: CurrentOperation, session: DatabaseSession
 ) -> RfiEmailRecord:
     """The email's id is the Idempotency-Key. A replay returns its current status."""
-    if claim_operation(session, actor, operation_id):
-        email_service.queue_email(session, runtime, actor, rfi_id, operation_id, email)
-    return email_service.load_email_record(session, actor, operation_id)
+    operation.commit_change(
+        email_service.queue_email, operation.runtime, rfi_id, operation.id, email
+    )
+    return email_service.load_email_record(session, operation.actor, operation.id)

@@ -4,9 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Response
 
 from redloop.access import load_project_record
-from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession, OperationId
+from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession
 from redloop.models.walks import SiteWalk
-from redloop.sync.idempotency import OperationReceipt, claim_operation
+from redloop.sync.idempotency import OperationReceipt
+from redloop.sync.operations import CurrentOperation
 from redloop.walks import reports, sending, service
 from redloop.walks.rendering.pdf import export_report_pdf
 from redloop.walks.rendering.view import load_report_view
@@ -27,16 +28,8 @@ class PdfResponse(Response):
 
 
 @router.post("/projects/{project_id}/walks")
-def create_walk(
-    project_id: UUID,
-    walk: WalkInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.create_walk(session, actor, project_id, walk)
-    return OperationReceipt(operation_id=operation_id)
+def create_walk(project_id: UUID, walk: WalkInput, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(service.create_walk, project_id, walk)
 
 
 @router.get("/walks/{walk_id}")
@@ -47,88 +40,51 @@ def get_walk(
 
 
 @router.delete("/walks/{walk_id}")
-def delete_walk(
-    walk_id: UUID, operation_id: OperationId, session: DatabaseSession, actor: CurrentActor
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.delete_walk(session, actor, walk_id)
-    return OperationReceipt(operation_id=operation_id)
+def delete_walk(walk_id: UUID, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(service.delete_walk, walk_id)
 
 
 @router.post("/walks/{walk_id}/media")
 def add_walk_media(
-    walk_id: UUID,
-    media: WalkMediaInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    walk_id: UUID, media: WalkMediaInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.add_walk_media(session, actor, walk_id, media)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.add_walk_media, walk_id, media)
 
 
 @router.delete("/walks/{walk_id}/media/{media_id}")
 def remove_walk_media(
-    walk_id: UUID,
-    media_id: UUID,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    walk_id: UUID, media_id: UUID, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.remove_walk_media(session, actor, walk_id, media_id)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.remove_walk_media, walk_id, media_id)
 
 
 @router.post("/walks/{walk_id}/finish")
 def finish_walk(
-    walk_id: UUID,
-    finish: WalkFinishInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    walk_id: UUID, finish: WalkFinishInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        service.finish_walk(session, actor, walk_id, finish)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(service.finish_walk, walk_id, finish)
 
 
 @router.post("/walks/{walk_id}/report")
-def request_report_draft(
-    walk_id: UUID, operation_id: OperationId, session: DatabaseSession, actor: CurrentActor
-) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        reports.request_report_draft(session, actor, walk_id)
-    return OperationReceipt(operation_id=operation_id)
+def request_report_draft(walk_id: UUID, operation: CurrentOperation) -> OperationReceipt:
+    return operation.commit_change(reports.request_report_draft, walk_id)
 
 
 @router.put("/walks/{walk_id}/report")
 def save_report(
-    walk_id: UUID,
-    edit: ReportSaveInput,
-    operation_id: OperationId,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    walk_id: UUID, edit: ReportSaveInput, operation: CurrentOperation
 ) -> OperationReceipt:
-    if claim_operation(session, actor, operation_id):
-        reports.save_report(session, actor, walk_id, edit)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(reports.save_report, walk_id, edit)
 
 
 @router.post("/walks/{walk_id}/send")
 def send_report(
-    walk_id: UUID,
-    send: ReportSendInput,
-    operation_id: OperationId,
-    runtime: CurrentRuntime,
-    session: DatabaseSession,
-    actor: CurrentActor,
+    walk_id: UUID, send: ReportSendInput, operation: CurrentOperation
 ) -> OperationReceipt:
     """Queue the email. The walk's `status` and `sendStatus` give the result."""
-    if claim_operation(session, actor, operation_id):
-        sending.queue_report_email(session, runtime, actor, walk_id, send.report_version)
-    return OperationReceipt(operation_id=operation_id)
+    return operation.commit_change(
+        sending.queue_report_email, operation.runtime, walk_id, send.report_version
+    )
 
 
 @router.get("/walks/{walk_id}/report.pdf", response_class=PdfResponse)

@@ -25,7 +25,7 @@ REPORT_EMAIL_JOB_KIND = "walk_report_email"
 
 
 def queue_report_email(
-    session: Session, runtime: Runtime, actor: Actor, walk_id: UUID, report_version: int
+    session: Session, actor: Actor, runtime: Runtime, walk_id: UUID, report_version: int
 ) -> None:
     walk = load_record_for_write(session, actor, SiteWalk, walk_id)
     require_role(actor, SUPERVISOR_ROLES)
