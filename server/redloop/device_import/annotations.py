@@ -5,7 +5,7 @@ import ctypes
 import pypdfium2.raw as pdfium_c
 from pypdfium2 import PdfPage
 
-from redloop.device_import.text_lines import TextLine
+from redloop.plans.text_lines import TextLine
 
 # AutoCAD draws its SHX fonts as strokes, and attaches the text as an annotation with this title.
 SHX_TITLE = "AutoCAD SHX Text"

@@ -6,7 +6,7 @@ from collections.abc import Iterable, Iterator
 from typing import NamedTuple
 
 from redloop.device_import.labels import build_label_key, normalize_spelling
-from redloop.device_import.text_lines import RUN_SEPARATOR
+from redloop.plans.text_lines import RUN_SEPARATOR
 
 # A label starts and ends at a token boundary, so "SD-1" never matches inside "SD-10" or "SD-1.2".
 TOKEN = re.compile(rf"(?:[^\s,;()\[\]*/{RUN_SEPARATOR}]|(?<=\d),(?=\d{{3}}\b))+|[,;()\[\]*/]")

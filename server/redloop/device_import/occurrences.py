@@ -9,8 +9,8 @@ from pypdfium2 import PdfPage, PdfPosConv
 from redloop.device_import.annotations import read_annotation_lines
 from redloop.device_import.label_index import LabelIndex, LabelMatch
 from redloop.device_import.text_blocks import WORD, find_block_lines
-from redloop.device_import.text_lines import build_text_lines
-from redloop.device_import.text_runs import read_text_runs
+from redloop.plans.text_lines import build_text_lines
+from redloop.plans.text_runs import read_text_runs
 
 # FPDF_PageToDevice returns whole pixels, so the page is mapped to a bitmap of this size.
 DEVICE_SIZE = 100_000

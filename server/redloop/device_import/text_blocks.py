@@ -8,7 +8,7 @@ from collections import defaultdict
 from collections.abc import Collection, Iterator
 from typing import NamedTuple
 
-from redloop.device_import.text_lines import TextLine
+from redloop.plans.text_lines import TextLine
 
 BLOCK_HEADING = re.compile(
     r"(?!see |refer |per )(\S+ ){0,4}(legend|symbols|(key)?notes|schedule|list|abbreviations):?"

@@ -4,14 +4,14 @@ from math import hypot
 
 import pypdfium2 as pdfium
 
-from redloop.plans.text_lines import TextLine
+from redloop.plans.upright_lines import UprightLine
 
 MAX_CAPTION_DISTANCE_POINTS = 100
 # A fraction of the page.
 PROMINENCE_HALVING_DISTANCE = 0.25
 
 
-def is_after_caption(caption: TextLine, line: TextLine) -> bool:
+def is_after_caption(caption: UprightLine, line: UprightLine) -> bool:
     """Return whether `line` is close below `caption`, or close to its right."""
     return (
         line.quarter_turns == caption.quarter_turns
@@ -21,7 +21,7 @@ def is_after_caption(caption: TextLine, line: TextLine) -> bool:
     )
 
 
-def is_above_caption(caption: TextLine, line: TextLine) -> bool:
+def is_above_caption(caption: UprightLine, line: UprightLine) -> bool:
     return (
         line.quarter_turns == caption.quarter_turns
         and 0 < caption.baseline - line.baseline <= line.font_size + caption.font_size
@@ -30,19 +30,19 @@ def is_above_caption(caption: TextLine, line: TextLine) -> bool:
     )
 
 
-def measure_gap(caption: TextLine, line: TextLine) -> float:
+def measure_gap(caption: UprightLine, line: UprightLine) -> float:
     return hypot(max(0, line.left - caption.right), line.baseline - caption.baseline)
 
 
-def measure_prominence(page: pdfium.PdfPage, line: TextLine) -> float:
+def measure_prominence(page: pdfium.PdfPage, line: UprightLine) -> float:
     return line.font_size / (PROMINENCE_HALVING_DISTANCE + measure_corner_distance(page, line))
 
 
-def measure_corner_distance(page: pdfium.PdfPage, line: TextLine) -> float:
+def measure_corner_distance(page: pdfium.PdfPage, line: UprightLine) -> float:
     return hypot(*measure_corner_offset(page, line))
 
 
-def measure_corner_offset(page: pdfium.PdfPage, line: TextLine) -> tuple[float, float]:
+def measure_corner_offset(page: pdfium.PdfPage, line: UprightLine) -> tuple[float, float]:
     """Return the page fractions between `line` and the right and bottom edges.
 
     A drawing may be saved sideways, and a title may run up the right edge, so this takes the

@@ -16,7 +16,7 @@ from redloop.plans.text_geometry import (
     measure_gap,
     measure_prominence,
 )
-from redloop.plans.text_lines import TextLine, read_text_lines
+from redloop.plans.upright_lines import UprightLine, read_upright_lines
 
 NUMBER_CAPTION = re.compile(r"(SHEET|DRAWING|DWG|SHT)\b\.? ?(NUMBER|NUM|NO|#)?[.: ]*", re.I)
 TITLE_CAPTION = re.compile(
@@ -70,7 +70,7 @@ def read_title_block(page: pdfium.PdfPage) -> TitleBlock:
     """Call this inside `open_pdf`."""
     lines = [
         line
-        for line in read_text_lines(page)
+        for line in read_upright_lines(page)
         if min(measure_corner_offset(page, line)) <= MAX_EDGE_DISTANCE
     ]
     number_line = _find_number_line(page, lines)
@@ -89,11 +89,11 @@ def classify_sheet(title: str) -> SheetKind:
     return SheetKind.FLOOR_PLAN
 
 
-def _find_number_line(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine | None:
+def _find_number_line(page: pdfium.PdfPage, lines: list[UprightLine]) -> UprightLine | None:
     """Prefer large type, a caption and the bottom right corner."""
     captions = [line for line in lines if NUMBER_CAPTION.fullmatch(line.text)]
 
-    def calculate_score(line: TextLine) -> float:
+    def calculate_score(line: UprightLine) -> float:
         has_caption = NUMBER_CAPTION.match(line.text) or any(
             is_after_caption(caption, line) for caption in captions
         )
@@ -118,7 +118,7 @@ def _parse_sheet_number(text: str) -> str:
     return re.sub(" ?[-–] ?", "-", text) if SHEET_NUMBER.fullmatch(text) else ""
 
 
-def _find_captioned_title(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine | None:
+def _find_captioned_title(page: pdfium.PdfPage, lines: list[UprightLine]) -> UprightLine | None:
     captions = (line for line in lines if TITLE_CAPTION.match(line.text))
     # The sheet index on a cover has the same caption, further from the corner.
     caption = min(captions, key=partial(measure_corner_distance, page), default=None)
@@ -139,17 +139,17 @@ def _find_captioned_title(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLi
     )
 
 
-def _find_title_by_words(page: pdfium.PdfPage, lines: list[TextLine]) -> TextLine | None:
+def _find_title_by_words(page: pdfium.PdfPage, lines: list[UprightLine]) -> UprightLine | None:
     candidates = (line for line in lines if _is_title_text(line) and _has_title_words(line))
     return max(candidates, key=partial(measure_prominence, page), default=None)
 
 
-def _has_title_words(line: TextLine) -> bool:
+def _has_title_words(line: UprightLine) -> bool:
     patterns = (FLOOR_PLAN_WORDS, LEVEL_WORDS, OTHER_SHEET_WORDS)
     return any(pattern.search(line.text) for pattern in patterns)
 
 
-def _join_title_lines(title_line: TextLine, lines: list[TextLine]) -> str:
+def _join_title_lines(title_line: UprightLine, lines: list[UprightLine]) -> str:
     """Extend `title_line` with the lines of the same style directly above and below it."""
     column = [
         line
@@ -175,9 +175,9 @@ def _is_caption(text: str) -> bool:
     )
 
 
-def _is_title_text(line: TextLine) -> bool:
+def _is_title_text(line: UprightLine) -> bool:
     has_word = re.search(r"[^\W\d]{3}", line.text) is not None
-    is_note = re.search(r"^\d+\. |\b(SEE|REFER)\b", line.text, re.I) is not None
+    is_note = re.search(r"^\d+\. |^NOTES?:|\b(SEE|REFER)\b", line.text, re.I) is not None
     return has_word and not is_note and not _is_caption(line.text)
 
 
