@@ -3,6 +3,7 @@
 import re
 from base64 import b64encode
 from collections.abc import Mapping, Sequence
+from email.header import Header
 from email.headerregistry import Address
 from email.message import EmailMessage, MIMEPart
 from email.policy import SMTP
@@ -32,7 +33,6 @@ def build_message(
     headers: dict[str, object] = {
         "From": sender,
         "To": ", ".join(recipients),
-        "Subject": _sanitize_header_text(content.subject),
         "Date": get_current_time(),
         "Message-ID": make_msgid(domain=sender.domain),
     }
@@ -83,9 +83,10 @@ def _assemble_message(
         "logo_size": calculate_display_size(logo_png, *MAX_LOGO_SIZE) if logo_png else None,
         "image_urls": {key: f"cid:{content_id}" for key, content_id in content_ids.items()},
     }
-    message = EmailMessage(policy=SMTP)
+    message = EmailMessage(policy=SMTP.clone(refold_source="none"))
     for name, value in headers.items():
         message[name] = value
+    message.set_raw("Subject", _encode_subject(content.subject))
     text = render_template(f"{content.template_name}.txt", **context)
     html = render_template(f"{content.template_name}.html", **context)
     message.set_content(text, cte="quoted-printable")
@@ -119,6 +120,11 @@ def _build_address(address: NamedAddress) -> Address:
     display_name = _sanitize_header_text(re.sub(r'[\\"(),:;<>@\[\]]', " ", address.name))
     username, _, domain = address.email.rpartition("@")
     return Address(display_name, username, domain)
+
+
+def _encode_subject(subject: str) -> str:
+    """The folding of EmailMessage can drop or add a space between two encoded words."""
+    return Header(_sanitize_header_text(subject), header_name="Subject").encode()
 
 
 def _sanitize_header_text(text: str) -> str:

@@ -18,6 +18,18 @@ from tests.samples import SAMPLES_DIRECTORY
 
 BRANDING = CompanyBranding("Northline Fire", None, "License FA-2041", "America/Boise")
 CONTENT = EmailContent(BRANDING, "Walk report", "emails/layout", context={})
+SUBJECT_WORDS = [
+    "RFI",
+    "3:",
+    "Détecteur",
+    "à",
+    "135°F",
+    "près",
+    "de",
+    "l’escalier,",
+    "24″",
+    "a" * 30,
+]
 
 
 def build_message_bytes(settings, **content_values):
@@ -94,12 +106,12 @@ def test_user_text_changes_no_header_name_or_address(base_settings, text):
     ]
 
 
-def test_long_non_ascii_subject_arrives_unchanged(settings):
-    subject = (
-        "RFI 3: Détecteur à 135°F près de l’escalier, côté est, sous la gaine de 24″ (Hôpital)"
-    )
+@given(words=st.lists(st.sampled_from(SUBJECT_WORDS), min_size=1, max_size=40))
+@example(words=SUBJECT_WORDS)
+def test_subject_arrives_unchanged(base_settings, words):
+    subject = " ".join(words)
 
-    assert parse_message(build_message_bytes(settings, subject=subject))["Subject"] == subject
+    assert parse_message(build_message_bytes(base_settings, subject=subject))["Subject"] == subject
 
 
 def test_company_without_a_logo_is_named_in_text(settings):

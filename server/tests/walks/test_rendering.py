@@ -13,13 +13,17 @@ def extract_text(pdf):
     return "\n".join(page.get_textpage().get_text_bounded() for page in pdf)
 
 
-def test_html_renders_markdown_and_escapes_markup(ready_walk):
-    ready_walk.save_section(heading="<i>Stair</i>", text="**Done** <script>x</script>")
+def test_html_renders_markdown(ready_walk):
+    ready_walk.save_section(text="**Done**")
 
-    html = ready_walk.get_record()["reportHtml"]
+    assert "<strong>Done</strong>" in ready_walk.get_record()["reportHtml"]
 
-    assert "&lt;i&gt;Stair&lt;/i&gt;" in html
-    assert "<strong>Done</strong> &lt;script&gt;" in html
+
+@pytest.mark.parametrize("field_name", ["heading", "text"])
+def test_html_escapes_markup(ready_walk, field_name):
+    ready_walk.save_section(**{field_name: "<script>x</script>"})
+
+    assert "&lt;script&gt;x&lt;/script&gt;" in ready_walk.get_record()["reportHtml"]
 
 
 def test_html_shows_times_in_the_time_zone_of_the_company(ready_walk):
@@ -34,11 +38,8 @@ def test_pdf_holds_the_logo_and_each_photo(ready_walk, company, update_row):
     assert len(list(page.get_objects(filter=[pypdfium2.raw.FPDF_PAGEOBJ_IMAGE]))) == 3
 
 
-def test_pdf_without_a_logo_names_the_company_and_shows_its_footer(ready_walk, company):
-    text = extract_text(download_pdf(ready_walk))
-
-    assert company.name in text
-    assert company.email_footer in text
+def test_pdf_without_a_logo_names_the_company(ready_walk, company):
+    assert company.name in extract_text(download_pdf(ready_walk))
 
 
 @pytest.mark.parametrize(
@@ -71,6 +72,26 @@ def test_pdf_splits_an_attention_item_that_is_longer_than_a_page(ready_walk):
     ready_walk.save_report(attentionItems=["Firestop\n" * 100])
 
     assert extract_text(download_pdf(ready_walk)).count("Firestop") == 100
+
+
+def test_each_pdf_page_has_report_text_and_the_footer(ready_walk, company):
+    ready_walk.save_report(
+        summary="Firestop\n" * 100,
+        sections=[ready_walk.get_sections()[0] | {"heading": "Firestop"}],
+    )
+
+    page_texts = [extract_text([page]) for page in download_pdf(ready_walk)]
+
+    assert len(page_texts) > 1
+    assert all("Firestop" in text and company.email_footer in text for text in page_texts)
+
+
+def test_pdf_fits_a_footer_that_is_longer_than_a_page(ready_walk, company, update_row):
+    update_row(company, email_footer="License\n" * 100)
+
+    [page] = download_pdf(ready_walk)
+
+    assert extract_text([page]).count("License") == 100
 
 
 def test_walk_without_a_report_has_no_pdf(walk, tech_client):

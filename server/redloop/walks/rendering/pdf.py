@@ -1,6 +1,7 @@
 """Lays out a report as a branded PDF."""
 
 from collections.abc import Mapping, Sequence
+from functools import partial
 from io import BytesIO
 
 from reportlab import rl_config
@@ -13,6 +14,7 @@ from reportlab.platypus import (
     Flowable,
     Frame,
     HRFlowable,
+    KeepInFrame,
     PageTemplate,
     Table,
 )
@@ -26,10 +28,14 @@ from redloop.walks.schemas import ReportPhoto, ReportSection
 
 PAGE_WIDTH, PAGE_HEIGHT = LETTER
 MARGIN = 54
-VERTICAL_MARGIN = 30
+TOP_MARGIN = 30
 CONTENT_WIDTH = int(PAGE_WIDTH) - 2 * MARGIN
-CONTENT_HEIGHT = PAGE_HEIGHT - 2 * VERTICAL_MARGIN
-PAGE_NUMBER_BASELINE = 22
+FOOTER_MARGIN = 20
+FOOTER_GAP = 4
+# The remaining width is for the page number.
+FOOTER_WIDTH = CONTENT_WIDTH - 60
+MAX_FOOTER_HEIGHT = 96
+PAGE_NUMBER_BASELINE = FOOTER_MARGIN + 3
 PHOTO_GAP = 12
 PHOTO_WIDTH = (CONTENT_WIDTH - PHOTO_GAP) // 2
 MAX_PHOTO_HEIGHT = 220
@@ -76,18 +82,17 @@ def render_report_pdf(view: ReportView, jpegs: Mapping[str, bytes]) -> bytes:
         flowables.append(_build_attention_box(view.document.attention_items))
     for section in view.document.sections:
         flowables += _build_section(section, jpegs)
-    flowables += [
-        HRFlowable(width="100%", color=styles.BORDER_COLOR, spaceBefore=10, spaceAfter=8),
-        convert_plain_text(view.branding.footer or view.branding.name, styles.SECONDARY),
-    ]
-    frame = Frame(
-        MARGIN, VERTICAL_MARGIN, CONTENT_WIDTH, CONTENT_HEIGHT, leftPadding=0, rightPadding=0
-    )
+
+    footer = _build_footer(view)
+    _, footer_height = footer.wrapOn(Canvas(BytesIO()), FOOTER_WIDTH, MAX_FOOTER_HEIGHT)
+    bottom = FOOTER_MARGIN + footer_height + FOOTER_GAP
+    height = PAGE_HEIGHT - TOP_MARGIN - bottom
+    frame = Frame(MARGIN, bottom, CONTENT_WIDTH, height, leftPadding=0, rightPadding=0)
     output = BytesIO()
     BaseDocTemplate(
         output,
         pagesize=LETTER,
-        pageTemplates=[PageTemplate(frames=[frame], onPage=_draw_page_number)],
+        pageTemplates=[PageTemplate(frames=[frame], onPage=partial(_draw_footer, footer))],
         title=view.document.title,
         author=view.branding.name,
     ).build(flowables)
@@ -160,7 +165,13 @@ def _build_photo_row(photos: Sequence[ReportPhoto], jpegs: Mapping[str, bytes]) 
     )
 
 
-def _draw_page_number(canvas: Canvas, _template: BaseDocTemplate) -> None:
+def _build_footer(view: ReportView) -> Flowable:
+    paragraph = convert_plain_text(view.branding.footer or view.branding.name, styles.SECONDARY)
+    return KeepInFrame(FOOTER_WIDTH, MAX_FOOTER_HEIGHT, [paragraph], mode="shrink")
+
+
+def _draw_footer(footer: Flowable, canvas: Canvas, _template: BaseDocTemplate) -> None:
+    footer.drawOn(canvas, MARGIN, FOOTER_MARGIN)
     canvas.setFont(styles.SECONDARY.fontName, styles.SECONDARY.fontSize)
     canvas.setFillColor(styles.SUBTLE_TEXT_COLOR)
     canvas.drawRightString(
