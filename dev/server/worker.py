@@ -1,4 +1,4 @@
-"""Runs Celery's worker and the scheduler's one task inside the dev server's process."""
+"""Runs Celery's worker and job recovery inside the dev server's process."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager

@@ -13,11 +13,11 @@ from redloop.models.accounts import User, UserRole
 from redloop.models.base import CompanyEntity, Entity, ProjectEntity
 from redloop.models.media import MediaFile
 from redloop.models.projects import Project, ProjectAssignment
-from redloop.versioning import begin_project_write
+from redloop.versioning import ProjectEntityT, begin_project_write, lock_record
 
 EntityT = TypeVar("EntityT", bound=Entity)
 CompanyEntityT = TypeVar("CompanyEntityT", bound=CompanyEntity)
-ProjectEntityT = TypeVar("ProjectEntityT", bound=ProjectEntity)
+
 
 SUPERVISOR_ROLES = (UserRole.LEAD, UserRole.PM, UserRole.ADMIN)
 MANAGER_ROLES = (UserRole.PM, UserRole.ADMIN)
@@ -77,6 +77,14 @@ def load_company_record(
     return record
 
 
+def load_company_record_for_write(
+    session: Session, actor: Actor, model: type[CompanyEntityT], record_id: UUID
+) -> CompanyEntityT:
+    """Load a record and lock its row until the transaction ends."""
+    session.get(model, record_id, with_for_update=True, populate_existing=True)
+    return load_company_record(session, actor, model, record_id)
+
+
 def load_project(session: Session, actor: Actor, project_id: UUID) -> Project:
     project = load_company_record(session, actor, Project, project_id)
     is_admin = actor.role is UserRole.ADMIN
@@ -117,10 +125,7 @@ def load_record_for_delete(
     """Like `load_record_for_write`, but accept a tombstone: a second delete succeeds."""
     record = _load_record(session, model, record_id)
     load_project(session, actor, record.project_id)
-    begin_project_write(session, record.project_id)
-    session.flush()
-    session.refresh(record)
-    return record
+    return lock_record(session, model, record_id)
 
 
 def load_referenced_record(

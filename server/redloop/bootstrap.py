@@ -11,6 +11,7 @@ from redloop.plans import tasks as plan_tasks
 from redloop.rfis import tasks as rfi_tasks
 from redloop.runtime import Runtime
 from redloop.settings import Settings
+from redloop.sync import tasks as sync_tasks
 from redloop.versioning import register_version_stamping
 from redloop.walks import tasks as walk_tasks
 
@@ -19,6 +20,7 @@ JOB_HANDLERS = (
     | device_import_tasks.JOB_HANDLERS
     | plan_tasks.JOB_HANDLERS
     | rfi_tasks.JOB_HANDLERS
+    | sync_tasks.JOB_HANDLERS
     | walk_tasks.JOB_HANDLERS
 )
 

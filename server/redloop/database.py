@@ -3,7 +3,10 @@
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
+DATABASE_UNAVAILABLE_ERRORS = (OperationalError, PoolTimeoutError)
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_SIZE = 10
 # Keeps connections available to other transactions while DatabaseSession holds POOL_SIZE of them.

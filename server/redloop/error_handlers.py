@@ -4,10 +4,11 @@ import structlog
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
 
+from redloop.database import DATABASE_UNAVAILABLE_ERRORS
 from redloop.errors import ErrorCode, ServiceError
 from redloop.html_responses import is_page_path, render_error_page
 from redloop.limits import MEGABYTE
@@ -42,7 +43,8 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ServiceError)(handle_service_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
-    app.exception_handler(OperationalError)(handle_database_error)
+    for error_class in DATABASE_UNAVAILABLE_ERRORS:
+        app.exception_handler(error_class)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)
 
 
@@ -67,7 +69,7 @@ async def handle_http_error(request: Request, error: HTTPException) -> Response:
     return response
 
 
-async def handle_database_error(request: Request, error: OperationalError) -> Response:
+async def handle_database_error(request: Request, error: SQLAlchemyError) -> Response:
     logger.error("database_unavailable", exc_info=error)
     return _build_refusal(request, ErrorCode.SERVICE_UNAVAILABLE, "the database is unavailable")
 

@@ -3,15 +3,16 @@
 from collections.abc import AsyncIterator, Iterator, Mapping
 from contextlib import contextmanager
 from dataclasses import dataclass, field
-from typing import Annotated, TypeVar
+from typing import Annotated, BinaryIO, TypeVar
 
 from fastapi import Depends, Request
 from pydantic import BaseModel, ValidationError
 from pydantic_core import ErrorDetails
-from starlette.datastructures import FormData
+from starlette.datastructures import FormData, UploadFile
 
 from redloop.errors import ErrorCode, ServiceError
 from redloop.html_responses import get_error_message
+from redloop.wire import sanitize_title
 
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
@@ -50,6 +51,17 @@ class HtmlForm:
             if isinstance(value, str) and value.strip()
         }
         return model.model_validate(values | fixed_values, by_alias=False, by_name=True)
+
+    def require_files(self, field_name: str, missing_message: str) -> list[tuple[str, BinaryIO]]:
+        """Return the name and the content of each file that was chosen in `field_name`."""
+        files = [
+            (sanitize_title(part.filename), part.file)
+            for part in self.values.getlist(field_name)
+            if isinstance(part, UploadFile) and part.filename
+        ]
+        if not files:
+            raise FormRejectedError(missing_message, field_name)
+        return files
 
     @contextmanager
     def capture_errors(self, messages: Mapping[ErrorCode, str] | None = None) -> Iterator[None]:

@@ -3,6 +3,8 @@
 MEGABYTE = 1024 * 1024
 
 MAX_JSON_BODY_BYTES = 1 * MEGABYTE
+# The allowance for the part headers and text fields that accompany one file.
+MULTIPART_OVERHEAD_BYTES = 16 * 1024
 MAX_TITLE_LENGTH = 200
 MAX_TEXT_LENGTH = 10_000
 MAX_ARTICLE_LENGTH = 100_000

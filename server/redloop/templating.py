@@ -6,8 +6,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescap
 
 def format_local_time(timestamp: datetime, time_zone: str) -> str:
     """Format as "Jan 8, 2027, 8:05 AM MST"."""
-    local = timestamp.astimezone(ZoneInfo(time_zone))
-    return f"{local:%b} {local.day}, {local.year}, {local.hour % 12 or 12}:{local:%M %p %Z}"
+    return f"{timestamp.astimezone(ZoneInfo(time_zone)):%b %-d, %Y, %-I:%M %p %Z}"
 
 
 template_environment = Environment(

@@ -4,6 +4,7 @@ The counter's row lock serializes a project's writers, so versions commit in ord
 never skips a row. Never hold that lock across an upload, an SMTP call or a model call.
 """
 
+from typing import TypeVar
 from uuid import UUID
 
 from sqlalchemy import event, update
@@ -11,6 +12,8 @@ from sqlalchemy.orm import Session, SessionTransaction, sessionmaker
 
 from redloop.models.base import ProjectEntity
 from redloop.models.projects import Project
+
+ProjectEntityT = TypeVar("ProjectEntityT", bound=ProjectEntity)
 
 WRITE_VERSIONS_KEY = "write_versions"
 
@@ -29,6 +32,15 @@ def begin_project_write(session: Session, project_id: UUID) -> int:
             .returning(Project.version)
         ).scalar_one()
     return write_versions[project_id]
+
+
+def lock_record(session: Session, model: type[ProjectEntityT], record_id: UUID) -> ProjectEntityT:
+    """Load a record in the state that it has under its project's lock. This checks no access."""
+    record = session.get_one(model, record_id)
+    begin_project_write(session, record.project_id)
+    session.flush()
+    session.refresh(record)
+    return record
 
 
 def register_version_stamping(session_factory: sessionmaker[Session]) -> None:

@@ -19,6 +19,11 @@ def remove_unstorable_characters(text: str) -> str:
     return UNSTORABLE_CHARACTERS.sub("", text)
 
 
+def sanitize_title(text: str) -> str:
+    """Truncate a name that the user did not type, and so cannot be asked to shorten."""
+    return remove_unstorable_characters(text)[:MAX_TITLE_LENGTH]
+
+
 def sanitize_string(value: object) -> object:
     return remove_unstorable_characters(value).strip() if isinstance(value, str) else value
 

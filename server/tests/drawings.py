@@ -12,7 +12,7 @@ FONT_NAME = "Helvetica"
 FONT_SIZE = 6
 
 
-def approximate(x, y):
+def approximate_position(x, y):
     return pytest.approx((x, y), abs=0.002)
 
 

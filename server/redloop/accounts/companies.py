@@ -47,8 +47,8 @@ def update_company(session: Session, actor: Actor, details: CompanyInput) -> Non
 
 
 def set_company_logo(session: Session, actor: Actor, content: bytes | None) -> None:
-    company = load_company_for_write(session, actor)
-    company.logo_png = None if content is None else _convert_to_logo_png(content)
+    logo_png = None if content is None else _convert_to_logo_png(content)
+    load_company_for_write(session, actor).logo_png = logo_png
 
 
 def _convert_to_logo_png(content: bytes) -> bytes:

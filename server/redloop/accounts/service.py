@@ -12,10 +12,12 @@ from redloop.accounts.companies import load_company_for_write
 from redloop.accounts.password_links import revoke_credentials, revoke_password_links
 from redloop.accounts.schemas import AccountInput
 from redloop.errors import ErrorCode, ServiceError
+from redloop.jobs.service import enqueue_job
 from redloop.models.accounts import User, UserRole
 from redloop.projects.management import unset_project_manager
 from redloop.rate_limits import RateLimit, count_attempt
 from redloop.runtime import Runtime
+from redloop.sync.tasks import USER_RENAME_JOB_KIND
 
 INVITATION_LIMIT = RateLimit("company_invitation", 100, timedelta(minutes=15))
 
@@ -58,6 +60,8 @@ def update_user(session: Session, actor: Actor, user_id: UUID, details: AccountI
     if details.email != user.email:
         # A link that went to a mistyped address must stop working.
         revoke_password_links(session, user.id)
+    if details.name != user.name:
+        enqueue_job(session, USER_RENAME_JOB_KIND, user.id)
     _store_details(session, user, details)
 
 

@@ -1,5 +1,3 @@
-from uuid import UUID
-
 from sqlalchemy.orm import Session
 
 from redloop.accounts import password_links
@@ -22,10 +20,6 @@ def send_password_link(runtime: Runtime, claim: JobClaim) -> None:
         pass
 
 
-def ignore_failure(_session: Session, _user_id: UUID, _error: Exception) -> None:
-    """The office reads the status of the job itself, so the user row records nothing."""
-
-
 def _build_link_email(session: Session, settings: Settings, user: User) -> EmailContent:
     branding = load_branding(session, user.company_id)
     subject = f"Join {branding.name} on Redloop" if user.is_invited else "Reset your password"
@@ -38,7 +32,5 @@ def _build_link_email(session: Session, settings: Settings, user: User) -> Email
 
 
 JOB_HANDLERS = {
-    password_links.LINK_EMAIL_JOB_KIND: JobHandler(
-        send_password_link, ignore_failure, is_idempotent=False
-    )
+    password_links.LINK_EMAIL_JOB_KIND: JobHandler(send_password_link, is_idempotent=False)
 }

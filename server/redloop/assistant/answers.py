@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, update
+from sqlalchemy import ColumnElement, func, update
 from sqlalchemy.orm import Session
 
 from redloop.access import Actor
@@ -29,12 +29,10 @@ def load_answer(
     session: Session, actor: Actor, conversation_id: UUID, answer_id: UUID
 ) -> ConversationMessage:
     load_conversation(session, actor, conversation_id)
-    answer = session.scalar(
-        select(ConversationMessage).filter_by(
-            id=answer_id, conversation_id=conversation_id, role=MessageRole.ASSISTANT
-        )
-    )
-    if answer is None:
+    answer = session.get(ConversationMessage, answer_id)
+    if answer:
+        load_conversation(session, actor, answer.conversation_id)
+    if not answer or answer.conversation_id != conversation_id or answer.role is MessageRole.USER:
         detail = f"conversation_id={conversation_id} has no answer with id={answer_id}"
         raise ServiceError(ErrorCode.NOT_FOUND, detail)
     return answer

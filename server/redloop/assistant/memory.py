@@ -6,7 +6,13 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from redloop.access import SUPERVISOR_ROLES, Actor, load_company_record, require_role
+from redloop.access import (
+    SUPERVISOR_ROLES,
+    Actor,
+    load_company_record,
+    load_company_record_for_write,
+    require_role,
+)
 from redloop.assistant.schemas import MemoryInput
 from redloop.models.assistant import CompanyMemory
 
@@ -28,7 +34,7 @@ def add_memory(session: Session, actor: Actor, memory: MemoryInput) -> CompanyMe
 
 def load_memory_for_write(session: Session, actor: Actor, memory_id: UUID) -> CompanyMemory:
     require_role(actor, SUPERVISOR_ROLES)
-    return load_company_record(session, actor, CompanyMemory, memory_id)
+    return load_company_record_for_write(session, actor, CompanyMemory, memory_id)
 
 
 def update_memory(session: Session, actor: Actor, memory: MemoryInput) -> None:

@@ -6,7 +6,7 @@ from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
-from redloop.access import Actor, load_company_record, require_author
+from redloop.access import Actor, load_company_record, load_company_record_for_write, require_author
 from redloop.assistant.schemas import ConversationDetail, ConversationRecord, MessageRecord
 from redloop.models.assistant import Conversation, ConversationMessage
 
@@ -36,8 +36,9 @@ def load_conversation(session: Session, actor: Actor, conversation_id: UUID) -> 
 def load_conversation_for_write(
     session: Session, actor: Actor, conversation_id: UUID
 ) -> Conversation:
-    session.get(Conversation, conversation_id, with_for_update=True, populate_existing=True)
-    return load_conversation(session, actor, conversation_id)
+    conversation = load_company_record_for_write(session, actor, Conversation, conversation_id)
+    require_author(actor, conversation.user_id)
+    return conversation
 
 
 def read_conversation(session: Session, actor: Actor, conversation_id: UUID) -> ConversationDetail:

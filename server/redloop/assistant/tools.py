@@ -20,10 +20,9 @@ from redloop.assistant.tool_definitions import (
     ToolArguments,
 )
 from redloop.integrations.protocols import FunctionCall, IntegrationError, PageReader, WebSearch
-from redloop.limits import MAX_TITLE_LENGTH
 from redloop.models.assistant import WebSearchStatus
 from redloop.runtime import Runtime
-from redloop.wire import remove_unstorable_characters
+from redloop.wire import sanitize_title
 
 MAX_SNIPPET_LENGTH = 400
 
@@ -92,7 +91,7 @@ class ToolExecutor:
         self._buffer.record_web_search(WebSearchStatus.SUCCEEDED)
         entries = []
         for result in results:
-            title = remove_unstorable_characters(result.title)[:MAX_TITLE_LENGTH]
+            title = sanitize_title(result.title)
             source = AnswerSource(title=title, url=result.url)
             self._search_results_by_url.setdefault(result.url, source)
             entries.append(f"{title}\n{result.url}\n{result.snippet[:MAX_SNIPPET_LENGTH]}")

@@ -13,9 +13,9 @@ from openpyxl.utils import get_column_letter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from redloop.device_import.labels import build_label_sort_key
 from redloop.device_import.spreadsheet import FORMULA_PREFIXES
 from redloop.models.markers import Marker, MarkerEvent, Phase
+from redloop.natural_order import build_natural_sort_key
 from redloop.plans.service import list_sheets
 
 PHASES = list(Phase)
@@ -45,7 +45,7 @@ def export_device_list(session: Session, project_id: UUID, time_zone: ZoneInfo) 
             marker.circuit,
             *_list_progress_values(marker, advances),
         ]
-        for marker in sorted(markers, key=lambda marker: build_label_sort_key(marker.label))
+        for marker in sorted(markers, key=lambda marker: build_natural_sort_key(marker.label))
     ]
     return _build_workbook(rows)
 

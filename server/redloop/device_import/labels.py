@@ -22,8 +22,3 @@ def normalize_spelling(text: str) -> str:
 
 def build_label_key(label: str) -> str:
     return OPTIONAL_SPACE.sub("", normalize_spelling(label))
-
-
-def build_label_sort_key(label: str) -> tuple[str, str]:
-    """Order N2-01 before N10-01."""
-    return re.sub(r"\d+", lambda number: number[0].zfill(10), label.casefold()), label

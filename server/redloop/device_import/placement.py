@@ -59,7 +59,8 @@ def locate_devices(
     devices: Sequence[ListedDevice], floor_plans: Sequence[FloorPlanPage]
 ) -> list[DevicePlacement]:
     """Return one placement per device, in the order of `devices`."""
-    candidates_by_key = _collect_candidates(LabelIndex(d.label for d in devices), floor_plans)
+    label_index = LabelIndex(device.label for device in devices)
+    candidates_by_key = _collect_candidates(label_index, floor_plans)
     plan_indexes_by_sheet = defaultdict(list)
     for plan_index, floor_plan in enumerate(floor_plans):
         if sheet_key := normalize_sheet_number(floor_plan.sheet_number):

@@ -1,7 +1,7 @@
 """Works out what saving an import does. The review page shows it, and saving stores it."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import StrEnum, auto
 from typing import NamedTuple
 from uuid import UUID, uuid4
@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from redloop.device_import.device_list import ListedDevice
 from redloop.device_import.labels import build_label_key
-from redloop.device_import.placement import DevicePlacement, PlacementOutcome
+from redloop.device_import.placement import DevicePlacement, PlacementOutcome, PlanPosition
 from redloop.device_import.schemas import DEVICES_ADAPTER, PLACEMENTS_ADAPTER
 from redloop.models.device_imports import DeviceImport
 from redloop.models.markers import Marker
@@ -61,9 +61,10 @@ class ReviewRow:
 
 def build_review_rows(session: Session, device_import: DeviceImport) -> list[ReviewRow]:
     devices = DEVICES_ADAPTER.validate_python(device_import.devices)
-    placements = PLACEMENTS_ADAPTER.validate_python(device_import.placements)
     stored_markers = _match_stored_markers(session, device_import.project_id, devices)
     sheets_by_number = map_sheets_by_number(session, device_import.project_id)
+    placements = _list_placements(device_import, {sheet.id for sheet in sheets_by_number.values()})
+
     rows = []
     for device, placement, stored in zip(devices, placements, stored_markers, strict=True):
         updated = _merge_details(stored or MarkerValues(uuid4(), device.label), device)
@@ -88,6 +89,22 @@ def list_scanned_sheet_numbers(session: Session, device_import: DeviceImport) ->
         .where(PlanSheet.id.in_(device_import.sheet_ids), SheetRevision.text == "")
         .order_by(PlanSheet.sheet_number)
     ).all()
+
+
+def _list_placements(device_import: DeviceImport, sheet_ids: set[UUID]) -> list[DevicePlacement]:
+    """Omit the positions on a sheet that was removed after the search."""
+
+    def is_on_current_sheet(position: PlanPosition) -> bool:
+        return device_import.sheet_ids[position.plan_index] in sheet_ids
+
+    placements = []
+    for placement in PLACEMENTS_ADAPTER.validate_python(device_import.placements):
+        candidates = list(filter(is_on_current_sheet, placement.candidates))
+        if candidates or (placement.position and is_on_current_sheet(placement.position)):
+            placements.append(replace(placement, candidates=candidates))
+        else:
+            placements.append(DevicePlacement(PlacementOutcome.NOT_FOUND))
+    return placements
 
 
 def _merge_details(stored: MarkerValues, device: ListedDevice) -> MarkerValues:

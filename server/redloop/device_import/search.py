@@ -7,8 +7,8 @@ from pydantic import BaseModel
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
-from redloop.device_import.labels import build_label_sort_key
 from redloop.models.markers import Marker, Phase
+from redloop.natural_order import build_natural_sort_key
 from redloop.wire import ShortText
 
 
@@ -32,13 +32,13 @@ def search_marker_ids(session: Session, project_id: UUID, criteria: DeviceFilter
         statement = statement.where(Marker.sheet_id == criteria.sheet_id)
     if criteria.is_placed is not None:
         statement = statement.where(Marker.x.is_not(None) == criteria.is_placed)
-    rows = sorted(session.execute(statement), key=lambda row: build_label_sort_key(row.label))
+    rows = sorted(session.execute(statement), key=lambda row: build_natural_sort_key(row.label))
     return [row.id for row in rows]
 
 
 def load_markers(session: Session, marker_ids: list[UUID]) -> list[Marker]:
     markers = session.scalars(select(Marker).where(Marker.id.in_(marker_ids)))
-    return sorted(markers, key=lambda marker: build_label_sort_key(marker.label))
+    return sorted(markers, key=lambda marker: build_natural_sort_key(marker.label))
 
 
 def find_next_unplaced_id(session: Session, marker: Marker) -> UUID | None:

@@ -13,13 +13,11 @@ from redloop.device_import.review import MarkerValues, build_review_rows
 from redloop.device_import.schemas import DEVICES_ADAPTER
 from redloop.errors import ErrorCode, ServiceError
 from redloop.jobs.service import enqueue_job
-from redloop.limits import MAX_TITLE_LENGTH
 from redloop.models.device_imports import DeviceImport, DeviceImportStatus
 from redloop.models.markers import Marker
-from redloop.versioning import begin_project_write
-from redloop.wire import remove_unstorable_characters
+from redloop.versioning import begin_project_write, lock_record
 
-LOCATE_DEVICES_JOB = "locate_devices"
+LOCATE_JOB_KIND = "locate_devices"
 
 
 def start_device_import(
@@ -30,12 +28,12 @@ def start_device_import(
     device_import = DeviceImport(
         id=uuid4(),
         project_id=project_id,
-        file_name=remove_unstorable_characters(file_name)[:MAX_TITLE_LENGTH],
+        file_name=file_name,
         devices=DEVICES_ADAPTER.dump_python(read_device_list(content), mode="json"),
     )
     begin_project_write(session, project_id)
     session.add(device_import)
-    enqueue_job(session, LOCATE_DEVICES_JOB, device_import.id)
+    enqueue_job(session, LOCATE_JOB_KIND, device_import.id)
     return device_import.id
 
 
@@ -49,9 +47,8 @@ def load_device_import(
 
 def save_device_import(session: Session, actor: Actor, project_id: UUID, import_id: UUID) -> None:
     """Add and update markers by label. Saving a second time changes nothing."""
-    device_import = load_device_import(session, actor, project_id, import_id)
-    begin_project_write(session, project_id)
-    session.refresh(device_import)
+    load_device_import(session, actor, project_id, import_id)
+    device_import = lock_record(session, DeviceImport, import_id)
     if device_import.status is DeviceImportStatus.SAVED:
         return
     if device_import.status is not DeviceImportStatus.READY:

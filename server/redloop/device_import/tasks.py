@@ -5,14 +5,14 @@ from sqlalchemy.orm import Session
 
 from redloop.device_import.placement import FloorPlanPage, locate_devices
 from redloop.device_import.schemas import DEVICES_ADAPTER, PLACEMENTS_ADAPTER
-from redloop.device_import.service import LOCATE_DEVICES_JOB
+from redloop.device_import.service import LOCATE_JOB_KIND
 from redloop.jobs.service import JobClaim, JobHandler, complete_job
 from redloop.models.device_imports import DeviceImport, DeviceImportStatus
 from redloop.models.plans import PlanSheet, SheetKind, SheetRevision
 from redloop.plans.storage import get_source_path
 from redloop.runtime import Runtime
 from redloop.settings import Settings
-from redloop.versioning import begin_project_write
+from redloop.versioning import lock_record
 
 
 def locate_imported_devices(runtime: Runtime, claim: JobClaim) -> None:
@@ -22,20 +22,14 @@ def locate_imported_devices(runtime: Runtime, claim: JobClaim) -> None:
         floor_plans = _map_floor_plans(session, runtime.settings, device_import.project_id)
     placements = locate_devices(devices, list(floor_plans.values()))
     with complete_job(runtime, claim) as session:
-        device_import = _load_import_for_write(session, claim.subject_id)
+        device_import = lock_record(session, DeviceImport, claim.subject_id)
         device_import.placements = PLACEMENTS_ADAPTER.dump_python(placements, mode="json")
         device_import.sheet_ids = list(floor_plans)
         device_import.status = DeviceImportStatus.READY
 
 
 def record_import_failure(session: Session, import_id: UUID, _error: Exception) -> None:
-    _load_import_for_write(session, import_id).status = DeviceImportStatus.FAILED
-
-
-def _load_import_for_write(session: Session, import_id: UUID) -> DeviceImport:
-    device_import = session.get_one(DeviceImport, import_id)
-    begin_project_write(session, device_import.project_id)
-    return device_import
+    lock_record(session, DeviceImport, import_id).status = DeviceImportStatus.FAILED
 
 
 def _map_floor_plans(
@@ -57,4 +51,4 @@ def _map_floor_plans(
     }
 
 
-JOB_HANDLERS = {LOCATE_DEVICES_JOB: JobHandler(locate_imported_devices, record_import_failure)}
+JOB_HANDLERS = {LOCATE_JOB_KIND: JobHandler(locate_imported_devices, record_import_failure)}

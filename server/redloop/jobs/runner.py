@@ -8,9 +8,9 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import func, select
-from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
+from redloop.database import DATABASE_UNAVAILABLE_ERRORS
 from redloop.jobs import service
 from redloop.jobs.service import JobClaim, JobHandler, LeaseExpiredError, StaleClaimError
 from redloop.models.jobs import Job, JobStatus
@@ -73,7 +73,7 @@ def _maintain_lease(runtime: Runtime, claim: JobClaim) -> Iterator[None]:
     def renew_until_finished() -> None:
         while not finished.wait(runtime.settings.job_lease_seconds / RENEWALS_PER_LEASE):
             with (
-                suppress(StaleClaimError, OperationalError),
+                suppress(StaleClaimError, *DATABASE_UNAVAILABLE_ERRORS),
                 runtime.session_factory.begin() as session,
             ):
                 service.renew_lease(session, claim)

@@ -34,8 +34,8 @@ class JobClaim:
 class JobHandler:
     # Does the slow work outside any transaction, then writes the result in `complete_job`.
     run: Callable[[Runtime, JobClaim], None]
-    # Marks the subject as failed, given its id and the cause.
-    record_failure: Callable[[Session, UUID, Exception], None]
+    # Marks the subject as failed, given its id and the cause. None if it has no such state.
+    record_failure: Callable[[Session, UUID, Exception], None] | None = None
     # False when running twice does harm, as with email.
     is_idempotent: bool = True
 
@@ -89,7 +89,8 @@ def renew_lease(session: Session, claim: JobClaim) -> None:
 def fail_job(session: Session, job: Job, handler: JobHandler, error: Exception) -> None:
     job.status = JobStatus.FAILED
     job.error_detail = ascii(error)
-    handler.record_failure(session, job.subject_id, error)
+    if handler.record_failure:
+        handler.record_failure(session, job.subject_id, error)
 
 
 def _update_claimed_job(claim: JobClaim) -> Update:

@@ -9,13 +9,15 @@ from kombu.exceptions import OperationalError
 from sqlalchemy import event
 from sqlalchemy.orm import Session
 
-from redloop.jobs import runner
+from redloop.jobs import pruning, runner
 from redloop.jobs.service import UNPUBLISHED_JOB_IDS_KEY, JobHandler
 from redloop.runtime import Runtime
 from redloop.settings import Settings
 
 RUN_TASK_NAME = "redloop.run_job"
 RECOVERY_TASK_NAME = "redloop.recover_expired_jobs"
+PRUNING_TASK_NAME = "redloop.prune_expired_rows"
+PRUNING_INTERVAL_SECONDS = 60 * 60
 BROKER_TIMEOUT_SECONDS = 2
 
 logger = structlog.get_logger()
@@ -33,12 +35,14 @@ def create_celery(settings: Settings) -> Celery:
         broker_transport_options={
             "max_retries": 0,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
+            "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },
         beat_schedule={
             RECOVERY_TASK_NAME: {
                 "task": RECOVERY_TASK_NAME,
                 "schedule": settings.job_lease_seconds / 2,
-            }
+            },
+            PRUNING_TASK_NAME: {"task": PRUNING_TASK_NAME, "schedule": PRUNING_INTERVAL_SECONDS},
         },
     )
     return celery
@@ -52,6 +56,10 @@ def register_job_tasks(runtime: Runtime, handlers: Mapping[str, JobHandler]) -> 
     @runtime.celery.task(name=RECOVERY_TASK_NAME, shared=False)
     def recover_expired_jobs() -> None:
         runner.recover_expired_jobs(runtime, handlers)
+
+    @runtime.celery.task(name=PRUNING_TASK_NAME, shared=False)
+    def prune_expired_rows() -> None:
+        pruning.prune_expired_rows(runtime)
 
     @event.listens_for(runtime.session_factory, "after_commit")
     def publish_committed_jobs(session: Session) -> None:

@@ -10,6 +10,7 @@ from redloop.errors import ErrorCode, ServiceError
 from redloop.limits import MAX_PHOTO_PIXEL_COUNT
 
 PHOTO_FORMATS = ("JPEG", "PNG", "WEBP", "HEIF")
+IMAGE_DECODING_ERRORS = (OSError, SyntaxError, ValueError, EOFError, RuntimeError)
 MAX_DISPLAY_EDGE = 2048
 # Under half of a 12-megapixel photo's edge, so libjpeg's half-scale output needs no resampling.
 MIN_DISPLAY_EDGE = 1600
@@ -34,7 +35,7 @@ def decode_photo(content: bytes) -> tuple[Image.Image, str]:
         return _decode_display_image(image), content_type
     except Image.DecompressionBombError as error:
         raise _build_pixel_limit_error() from error
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+    except IMAGE_DECODING_ERRORS as error:
         detail = "file is not a complete JPEG, PNG, WebP or HEIC image"
         raise ServiceError(ErrorCode.MEDIA_INVALID, detail) from error
 

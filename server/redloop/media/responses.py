@@ -1,3 +1,5 @@
+from pathlib import Path
+from urllib.parse import quote
 from uuid import UUID
 
 from fastapi.responses import FileResponse
@@ -20,8 +22,18 @@ def build_media_response(
 ) -> FileResponse:
     """Authorize `actor` and serve the file, with support for range requests."""
     media_file = load_project_record(session, actor, MediaFile, media_id)
-    path = get_media_path(settings, media_file, variant)
-    if not path.is_file():
-        raise ServiceError(ErrorCode.NOT_FOUND, f"media_id={media_id} has no variant={variant}")
     content_type = media_file.content_type if variant is MediaVariant.ORIGINAL else "image/jpeg"
+    return build_file_response(get_media_path(settings, media_file, variant), content_type)
+
+
+def build_file_response(path: Path, content_type: str) -> FileResponse:
+    if not path.is_file():
+        raise ServiceError(ErrorCode.NOT_FOUND, f"file_name={path.name} does not exist")
     return FileResponse(path, media_type=content_type, headers=IMMUTABLE_FILE_HEADERS)
+
+
+def build_download_headers(file_name: str) -> dict[str, str]:
+    return {
+        "Content-Disposition": f"attachment; filename*=UTF-8''{quote(file_name, safe='')}",
+        "Cache-Control": "private, no-store",
+    }

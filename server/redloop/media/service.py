@@ -1,5 +1,5 @@
 import asyncio
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from hashlib import sha256
 from pathlib import Path
 from uuid import UUID
@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 
 from redloop.access import Actor, load_project, load_project_for_write
 from redloop.errors import ErrorCode, ServiceError
-from redloop.limits import MAX_MEDIA_BYTES
 from redloop.media.audio import detect_audio_content_type
 from redloop.media.photos import render_photo_variants
 from redloop.media.schemas import MediaUploadFields
@@ -43,31 +42,33 @@ async def write_media_files(
     return media_file
 
 
-def find_photo_paths(
-    session: Session,
-    settings: Settings,
-    project_id: UUID,
-    media_ids: Collection[UUID],
-    variant: MediaVariant = MediaVariant.DISPLAY,
-) -> dict[UUID, Path]:
-    """Return the path of each of `media_ids` that has arrived as a photo of `project_id`."""
-    photos = session.scalars(
+def list_uploaded_photos(
+    session: Session, project_id: UUID, media_ids: Collection[UUID | None]
+) -> Sequence[MediaFile]:
+    return session.scalars(
         select(MediaFile).where(
             MediaFile.id.in_(media_ids),
             MediaFile.project_id == project_id,
             MediaFile.kind == MediaKind.PHOTO,
             ~MediaFile.is_deleted,
         )
-    )
-    return {photo.id: get_media_path(settings, photo, variant) for photo in photos}
+    ).all()
+
+
+def find_photo_paths(
+    session: Session,
+    settings: Settings,
+    project_id: UUID,
+    media_ids: Collection[UUID],
+) -> dict[UUID, Path]:
+    """Return the display image of each of `media_ids` that is a photo of `project_id`."""
+    photos = list_uploaded_photos(session, project_id, media_ids)
+    return {photo.id: get_media_path(settings, photo, MediaVariant.DISPLAY) for photo in photos}
 
 
 def _authorize_upload(
     runtime: Runtime, actor: Actor, fields: MediaUploadFields, content: bytes
 ) -> None:
-    if len(content) > MAX_MEDIA_BYTES:
-        detail = f"byte_size={len(content)} exceeds MAX_MEDIA_BYTES={MAX_MEDIA_BYTES}"
-        raise ServiceError(ErrorCode.BODY_TOO_LARGE, detail)
     with runtime.session_factory() as session:
         load_project(session, actor, fields.project_id)
         stored_file = session.get(MediaFile, fields.id)

@@ -45,7 +45,7 @@ async def write_file_atomically(path: Path, content: bytes) -> None:
     finally:
         with suppress(FileNotFoundError):
             await aiofiles.os.remove(temporary_path)
-    await asyncio.to_thread(_fsync_directory, path.parent)
+    await asyncio.to_thread(fsync_directory, path.parent)
 
 
 def write_file_atomically_sync(path: Path, content: bytes) -> None:
@@ -57,10 +57,10 @@ async def _create_directory(directory: Path) -> None:
     if not await aiofiles.os.path.isdir(directory):
         await _create_directory(directory.parent)
         await aiofiles.os.makedirs(directory, exist_ok=True)
-        await asyncio.to_thread(_fsync_directory, directory.parent)
+        await asyncio.to_thread(fsync_directory, directory.parent)
 
 
-def _fsync_directory(directory: Path) -> None:
+def fsync_directory(directory: Path) -> None:
     descriptor = os.open(directory, os.O_RDONLY)
     try:
         os.fsync(descriptor)

@@ -1,11 +1,11 @@
-from fastapi import APIRouter, Response, UploadFile
+from fastapi import APIRouter, Depends, Response
 
-from redloop.access import ADMIN_ROLES, require_role
 from redloop.accounts import companies
 from redloop.accounts.schemas import CompanyInput, list_time_zones
 from redloop.errors import ErrorCode
-from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT
+from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT, MULTIPART_OVERHEAD_BYTES
 from redloop.office.cookies import redirect_with_notice
+from redloop.office.guards import require_admin
 from redloop.office.page import CurrentPage
 
 COMPANY_URL = "/office/company"
@@ -14,12 +14,11 @@ LOGO_ERROR_MESSAGES = {
     ErrorCode.LIMIT_EXCEEDED: f"That image is over {MAX_PHOTO_PIXEL_COUNT // 10**6} megapixels.",
 }
 
-router = APIRouter(prefix="/company")
+router = APIRouter(prefix="/company", dependencies=[Depends(require_admin)])
 
 
 @router.get("")
 def show_company(page: CurrentPage) -> Response:
-    require_role(page.actor, ADMIN_ROLES)
     time_zones = [(name, name.replace("_", " ")) for name in list_time_zones()]
     return page.render_template("office/company.html", time_zones=time_zones)
 
@@ -32,10 +31,11 @@ def update_company(page: CurrentPage) -> Response:
     return show_company(page)
 
 
-@router.post("/logo", max_body_size=MAX_MEDIA_BYTES)
-def upload_logo(logo: UploadFile, page: CurrentPage) -> Response:
+@router.post("/logo", max_body_size=MAX_MEDIA_BYTES + MULTIPART_OVERHEAD_BYTES)
+def upload_logo(page: CurrentPage) -> Response:
     with page.begin_submission(LOGO_ERROR_MESSAGES) as session:
-        companies.set_company_logo(session, page.actor, logo.file.read())
+        _file_name, file = page.form.require_files("logo", "Choose an image.")[0]
+        companies.set_company_logo(session, page.actor, file.read())
         return redirect_with_notice(COMPANY_URL, "Logo saved.")
     return show_company(page)
 

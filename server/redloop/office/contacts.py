@@ -2,11 +2,12 @@
 
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 
-from redloop.access import MANAGER_ROLES, load_project, require_role
+from redloop.access import load_project
 from redloop.errors import ErrorCode
 from redloop.office.cookies import redirect_with_notice
+from redloop.office.guards import require_manager
 from redloop.office.page import CurrentPage
 from redloop.projects import management
 from redloop.projects.schemas import ContactInput
@@ -15,12 +16,13 @@ CONTACT_ERROR_MESSAGES = {
     ErrorCode.EMAIL_CONFLICT: "This project already has a contact with that email address."
 }
 
-router = APIRouter(prefix="/projects/{project_id}/team/contact")
+router = APIRouter(
+    prefix="/projects/{project_id}/team/contact", dependencies=[Depends(require_manager)]
+)
 
 
 @router.get("")
 def show_contact_form(project_id: UUID, page: CurrentPage, email: str = "") -> Response:
-    require_role(page.actor, MANAGER_ROLES)
     project = load_project(page.session, page.actor, project_id)
     contact = management.find_contact(project, email) or {}
     return page.render_template("office/projects/contact.html", project=project, contact=contact)

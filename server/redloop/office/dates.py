@@ -16,9 +16,8 @@ class DateFormatter:
 
     def format_date(self, day: date) -> str:
         day_offset = (day - self.get_today()).days
-        return RELATIVE_DAY_NAMES.get(day_offset) or f"{day:%b} {day.day}, {day.year}"
+        return RELATIVE_DAY_NAMES.get(day_offset) or f"{day:%b %-d, %Y}"
 
     def format_timestamp(self, timestamp: datetime) -> str:
         local_time = timestamp.astimezone(self.time_zone)
-        clock_time = f"{local_time:%I:%M %p}".removeprefix("0")
-        return f"{self.format_date(local_time.date())}, {clock_time}"
+        return f"{self.format_date(local_time.date())}, {local_time:%-I:%M %p}"

@@ -3,31 +3,31 @@
 from collections import Counter
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import RedirectResponse
-from starlette.datastructures import UploadFile
 
-from redloop.access import MANAGER_ROLES, load_project, require_role
+from redloop.access import load_project
 from redloop.device_import import service
 from redloop.device_import.review import ReviewGroup, build_review_rows, list_scanned_sheet_numbers
 from redloop.device_import.spreadsheet import DeviceListError
 from redloop.forms import FormRejectedError
-from redloop.limits import MAX_DEVICE_LIST_BYTES
-from redloop.media.router import MULTIPART_OVERHEAD_BYTES
+from redloop.limits import MAX_DEVICE_LIST_BYTES, MULTIPART_OVERHEAD_BYTES
 from redloop.models.device_imports import DeviceImportStatus
 from redloop.models.plans import SheetKind
 from redloop.office.cookies import redirect_with_notice
+from redloop.office.guards import require_manager
 from redloop.office.page import CurrentPage
 from redloop.office.paging import PageNumber, paginate_items
 from redloop.plans.service import list_sheets
 
-router = APIRouter(prefix="/projects/{project_id}/devices/import")
+router = APIRouter(
+    prefix="/projects/{project_id}/devices/import", dependencies=[Depends(require_manager)]
+)
 
 
 @router.get("")
 def show_device_import_form(project_id: UUID, page: CurrentPage) -> Response:
     project = load_project(page.session, page.actor, project_id)
-    require_role(page.actor, MANAGER_ROLES)
     sheets = list_sheets(page.session, project_id)
     return page.render_template(
         "office/devices/import.html",
@@ -39,12 +39,10 @@ def show_device_import_form(project_id: UUID, page: CurrentPage) -> Response:
 @router.post("", max_body_size=MAX_DEVICE_LIST_BYTES + MULTIPART_OVERHEAD_BYTES)
 def upload_device_list(project_id: UUID, page: CurrentPage) -> Response:
     with page.begin_submission() as session:
-        upload = page.form.values.get("file")
-        if not isinstance(upload, UploadFile) or not upload.filename:
-            raise FormRejectedError("Choose a CSV or XLSX file.", "file")
+        file_name, file = page.form.require_files("file", "Choose a CSV or XLSX file.")[0]
         try:
             import_id = service.start_device_import(
-                session, page.actor, project_id, upload.filename, upload.file.read()
+                session, page.actor, project_id, file_name, file.read()
             )
         except DeviceListError as error:
             raise FormRejectedError(error.detail, "file") from error

@@ -1,7 +1,6 @@
 """The Devices tab: the list, its export, and placing a device on a sheet."""
 
 from typing import Annotated
-from urllib.parse import quote
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -16,6 +15,7 @@ from redloop.device_import.search import DeviceFilter
 from redloop.device_import.service import list_candidate_positions
 from redloop.markers.schemas import MarkerPositionInput
 from redloop.markers.service import set_marker_position
+from redloop.media.responses import build_download_headers
 from redloop.models.markers import Marker
 from redloop.models.plans import PlanSheet, SheetKind
 from redloop.office.cookies import redirect_with_notice
@@ -58,7 +58,6 @@ def show_devices(
             page.session, project_id, DeviceFilter(is_placed=False)
         ),
         sheet_numbers={sheet.id: sheet.sheet_number for sheet in sheets},
-        can_place=page.actor.role in SUPERVISOR_ROLES,
     )
 
 
@@ -66,8 +65,7 @@ def show_devices(
 def download_device_list(project_id: UUID, page: CurrentPage) -> Response:
     project = load_project(page.session, page.actor, project_id)
     content = export_device_list(page.session, project_id, ZoneInfo(page.user.company.time_zone))
-    file_name = quote(f"{project.name} devices.xlsx", safe="")
-    headers = {"Content-Disposition": f"attachment; filename*=UTF-8''{file_name}"}
+    headers = build_download_headers(f"{project.name} devices.xlsx")
     return Response(content, media_type=XLSX_MEDIA_TYPE, headers=headers)
 
 

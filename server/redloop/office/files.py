@@ -40,10 +40,8 @@ def get_sheet_overview(
 
 
 @router.get("/rfis/{rfi_id}/snapshot")
-def get_rfi_snapshot(
-    rfi_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
-) -> Response:
-    return rfi_routes.get_rfi_snapshot(rfi_id, runtime, session, actor)
+def get_rfi_snapshot(rfi_id: UUID, runtime: CurrentRuntime, actor: OfficeActor) -> Response:
+    return rfi_routes.get_rfi_snapshot(rfi_id, runtime, actor)
 
 
 @router.get("/walks/{walk_id}/report.pdf")

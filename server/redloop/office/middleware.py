@@ -5,13 +5,13 @@ from urllib.parse import urlencode, urlsplit
 from fastapi import Request, Response
 from fastapi.concurrency import run_in_threadpool
 from fastapi.responses import RedirectResponse
-from sqlalchemy.exc import OperationalError
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
 from redloop.access import require_active_company
 from redloop.auth.sessions import authenticate_token
 from redloop.auth.tokens import TokenAudience
+from redloop.database import DATABASE_UNAVAILABLE_ERRORS
 from redloop.dependencies import get_runtime
 from redloop.error_handlers import handle_database_error
 from redloop.errors import ErrorCode, ServiceError
@@ -58,7 +58,7 @@ async def _find_refusal(request: Request) -> Response | None:
         if error.code is ErrorCode.ACCESS_TOKEN_INVALID:
             return _redirect_to_sign_in(request)
         return render_error_page(path, error.code)
-    except OperationalError as error:
+    except DATABASE_UNAVAILABLE_ERRORS as error:
         return await handle_database_error(request, error)
     request.state.office_user = user
     return None

@@ -48,10 +48,11 @@ OfficeActor = Annotated[Actor, Depends(get_office_actor)]
 class OfficePage:
     request: Request
     runtime: CurrentRuntime
-    session: DatabaseSession
     user: OfficeUser
     actor: OfficeActor
     form: CurrentForm
+    # After `form`, so that a slow upload does not count against the limit on open sessions.
+    session: DatabaseSession
 
     def render_template(self, template_name: str, **context: object) -> HTMLResponse:
         notice = read_notice(self.request)

@@ -1,15 +1,16 @@
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 from sqlalchemy.orm import Session
 
-from redloop.access import ADMIN_ROLES, require_role
+from redloop.access import ADMIN_ROLES
 from redloop.accounts import password_links, service
 from redloop.accounts.schemas import AccountInput
 from redloop.emails.service import is_mail_configured
 from redloop.errors import ErrorCode
 from redloop.models.accounts import User
 from redloop.office.cookies import redirect_with_notice
+from redloop.office.guards import require_admin
 from redloop.office.page import CurrentPage, OfficePage
 
 PEOPLE_URL = "/office/people"
@@ -20,12 +21,11 @@ ACCOUNT_ERROR_MESSAGES = {
     ),
 }
 
-router = APIRouter(prefix="/people")
+router = APIRouter(prefix="/people", dependencies=[Depends(require_admin)])
 
 
 @router.get("")
 def show_people(page: CurrentPage) -> Response:
-    require_role(page.actor, ADMIN_ROLES)
     users = service.list_users(page.session, page.actor)
     user_ids = [user.id for user in users]
     return page.render_template(

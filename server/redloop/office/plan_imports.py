@@ -1,35 +1,34 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import RedirectResponse
-from starlette.datastructures import UploadFile
 
-from redloop.access import MANAGER_ROLES, load_project, load_referenced_record, require_role
+from redloop.access import load_project, load_referenced_record
 from redloop.forms import INVALID_FIELDS_MESSAGE, FormRejectedError, HtmlForm
-from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT, MAX_TITLE_LENGTH, MEGABYTE
+from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT, MEGABYTE
 from redloop.models.plans import PlanImport, PlanImportPage, PlanImportStatus
 from redloop.office.cookies import redirect_with_notice
+from redloop.office.guards import require_manager
 from redloop.office.page import CurrentPage
 from redloop.office.plans import build_plans_url
 from redloop.plans import imports, service
 from redloop.plans.pdf import PlanFileError
 from redloop.plans.schemas import PlanReview, SheetDetails
-from redloop.wire import remove_unstorable_characters
 
-MULTIPART_OVERHEAD_BYTES = 1024 * MAX_PLAN_PAGE_COUNT
+# Each page may be a file with its own part headers.
+MAX_PLAN_BODY_BYTES = MAX_PLAN_BYTES + 1024 * MAX_PLAN_PAGE_COUNT
 TEMPLATES_BY_STATUS = {
     PlanImportStatus.RENDERING: "office/plans/progress.html",
     PlanImportStatus.READY: "office/plans/review.html",
     PlanImportStatus.FAILED: "office/plans/failure.html",
 }
 
-router = APIRouter(prefix="/projects/{project_id}/plans")
+router = APIRouter(prefix="/projects/{project_id}/plans", dependencies=[Depends(require_manager)])
 
 
 @router.get("/import")
 def show_upload_form(project_id: UUID, page: CurrentPage) -> Response:
-    require_role(page.actor, MANAGER_ROLES)
     return page.render_template(
         "office/plans/upload.html",
         project=load_project(page.session, page.actor, project_id),
@@ -38,12 +37,14 @@ def show_upload_form(project_id: UUID, page: CurrentPage) -> Response:
     )
 
 
-@router.post("/import", max_body_size=MAX_PLAN_BYTES + MULTIPART_OVERHEAD_BYTES)
+@router.post("/import", max_body_size=MAX_PLAN_BODY_BYTES)
 def start_plan_import(project_id: UUID, page: CurrentPage) -> Response:
     with page.begin_submission() as session:
+        files = page.form.require_files("files", "Choose a PDF or images.")
+        uploads = [imports.PlanUpload(file_name, file) for file_name, file in files]
         try:
             plan_import = imports.start_plan_import(
-                session, page.runtime.settings, page.actor, project_id, _parse_uploads(page.form)
+                session, page.runtime.settings, page.actor, project_id, uploads
             )
         except PlanFileError as error:
             raise FormRejectedError(error.detail) from error
@@ -54,7 +55,6 @@ def start_plan_import(project_id: UUID, page: CurrentPage) -> Response:
 
 @router.get("/imports/{import_id}")
 def show_plan_import(project_id: UUID, import_id: UUID, page: CurrentPage) -> Response:
-    require_role(page.actor, MANAGER_ROLES)
     project = load_project(page.session, page.actor, project_id)
     plan_import = load_referenced_record(page.session, project_id, PlanImport, import_id)
     if plan_import.status is PlanImportStatus.PUBLISHED:
@@ -99,19 +99,6 @@ def discard_plan_import(project_id: UUID, import_id: UUID, page: CurrentPage) ->
         imports.discard_plan_import(session, page.actor, import_id)
         return redirect_with_notice(build_plans_url(project_id), "Upload discarded.")
     return show_plan_import(project_id, import_id, page)
-
-
-def _parse_uploads(form: HtmlForm) -> list[imports.PlanUpload]:
-    uploads = [
-        imports.PlanUpload(
-            remove_unstorable_characters(part.filename)[:MAX_TITLE_LENGTH], part.file
-        )
-        for part in form.values.getlist("files")
-        if isinstance(part, UploadFile) and part.filename
-    ]
-    if not uploads:
-        raise FormRejectedError("Choose a PDF or images.", "files")
-    return uploads
 
 
 def _parse_review(form: HtmlForm, import_pages: Sequence[PlanImportPage]) -> PlanReview:

@@ -10,7 +10,6 @@ from redloop.office.page import CurrentPage
 from redloop.projects.field_records import filter_uploaded_photos, list_rfi_emails, list_rfis
 from redloop.rfis import service
 from redloop.rfis.email_content import describe_location
-from redloop.rfis.email_service import list_responses
 from redloop.rfis.schemas import RfiResponseInput, RfiStatusInput
 
 router = APIRouter(prefix="/projects/{project_id}/rfis")
@@ -27,7 +26,7 @@ def show_rfis(project_id: UUID, page: CurrentPage) -> Response:
 def show_rfi(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
     project = load_project(page.session, page.actor, project_id)
     rfi = load_referenced_record(page.session, project_id, Rfi, rfi_id)
-    responses = list_responses(page.session, rfi)
+    responses = service.list_responses(page.session, rfi)
     photo_ids = [photo_id for response in responses for photo_id in response.photo_keys]
     return page.render_template(
         "office/rfis/detail.html",

@@ -1,4 +1,4 @@
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 from fastapi.responses import RedirectResponse
 
 from redloop.html_responses import OFFICE_PATH
@@ -10,6 +10,7 @@ from redloop.office.daily_logs import router as daily_logs_router
 from redloop.office.device_imports import router as device_imports_router
 from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
+from redloop.office.guards import authorize_project
 from redloop.office.people import router as people_router
 from redloop.office.plan_imports import router as plan_imports_router
 from redloop.office.plans import router as plans_router
@@ -39,7 +40,6 @@ PAGE_ROUTERS = (
     project_tasks_router,
     projects_router,
     rfis_router,
-    sign_in_router,
     standards_router,
     walks_router,
     wiki_router,
@@ -47,7 +47,8 @@ PAGE_ROUTERS = (
 
 router = APIRouter(prefix=OFFICE_PATH, include_in_schema=False)
 for page_router in PAGE_ROUTERS:
-    router.include_router(page_router)
+    router.include_router(page_router, dependencies=[Depends(authorize_project)])
+router.include_router(sign_in_router)
 
 
 @router.get("")

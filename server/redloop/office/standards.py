@@ -2,7 +2,6 @@ from uuid import UUID, uuid4
 
 from fastapi import APIRouter, Response
 
-from redloop.access import SUPERVISOR_ROLES
 from redloop.assistant import memory
 from redloop.assistant.schemas import MemoryInput
 from redloop.office.cookies import redirect_with_notice
@@ -18,7 +17,6 @@ def show_memories(page: CurrentPage) -> Response:
     return page.render_template(
         "office/standards/list.html",
         memories=memory.list_memories(page.session, page.actor),
-        can_edit=page.actor.role in SUPERVISOR_ROLES,
         memory_id=uuid4(),
     )
 

@@ -55,7 +55,8 @@ def show_article_form(article_id: UUID, page: CurrentPage) -> Response:
 @router.post("/{article_id}/edit")
 def update_article(article_id: UUID, page: CurrentPage) -> Response:
     with page.begin_submission() as session:
-        if _has_edit_conflict(page, service.load_article(session, page.actor, article_id)):
+        article = service.load_article_for_write(session, page.actor, article_id)
+        if _has_edit_conflict(page, article):
             raise FormRejectedError(EDIT_CONFLICT_MESSAGE)
         if not _is_preview_requested(page):
             content = page.form.parse_model(WikiArticleInput)

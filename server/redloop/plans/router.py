@@ -7,7 +7,7 @@ from fastapi.responses import FileResponse
 from redloop.access import load_project_record
 from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession
 from redloop.errors import ErrorCode, ServiceError
-from redloop.media.responses import IMMUTABLE_FILE_HEADERS
+from redloop.media.responses import build_file_response
 from redloop.models.plans import SheetRevision
 from redloop.plans.storage import SHEET_MEDIA_TYPE, TILE_SIZE, get_overview_path, get_tile_path
 
@@ -41,4 +41,4 @@ def get_sheet_tile(
 
 
 def build_sheet_image_response(path: Path) -> FileResponse:
-    return FileResponse(path, media_type=SHEET_MEDIA_TYPE, headers=IMMUTABLE_FILE_HEADERS)
+    return build_file_response(path, SHEET_MEDIA_TYPE)

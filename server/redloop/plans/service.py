@@ -10,6 +10,7 @@ from redloop.errors import ErrorCode, ServiceError
 from redloop.models.markers import Marker
 from redloop.models.plans import PlanSheet, SheetRevision
 from redloop.models.rfis import Rfi
+from redloop.natural_order import build_natural_sort_key
 from redloop.plans.schemas import SheetDetails
 from redloop.plans.storage import TILE_SIZE
 
@@ -24,7 +25,9 @@ def list_sheets(session: Session, project_id: UUID) -> list[PlanSheet]:
     sheets = session.scalars(
         select(PlanSheet).where(PlanSheet.project_id == project_id, ~PlanSheet.is_deleted)
     )
-    return sorted(sheets, key=_build_sort_key)
+    return sorted(
+        sheets, key=lambda sheet: build_natural_sort_key(normalize_sheet_number(sheet.sheet_number))
+    )
 
 
 def map_sheets_by_number(session: Session, project_id: UUID) -> dict[str, PlanSheet]:
@@ -92,8 +95,3 @@ def _set_details(sheet: PlanSheet, details: SheetDetails) -> None:
     sheet.sheet_number = details.sheet_number
     sheet.title = details.title
     sheet.kind = details.kind
-
-
-def _build_sort_key(sheet: PlanSheet) -> list[str | int]:
-    parts = re.split(r"(\d+)", normalize_sheet_number(sheet.sheet_number))
-    return [int(part) if part.isdecimal() else part for part in parts]

@@ -12,8 +12,8 @@ from PIL import Image, ImageOps, UnidentifiedImageError
 
 from redloop.errors import ErrorCode
 from redloop.limits import MAX_PHOTO_PIXEL_COUNT, MAX_PLAN_PAGE_INCHES
-from redloop.media.photos import PHOTO_FORMATS, convert_to_rgb
-from redloop.media.storage import write_file_atomically_sync
+from redloop.media.photos import IMAGE_DECODING_ERRORS, PHOTO_FORMATS, convert_to_rgb
+from redloop.media.storage import fsync_directory, write_file_atomically_sync
 from redloop.plans.pdf import PlanFileError, build_image_pdf, open_pdf
 from redloop.plans.rendering import TILE_DPI
 from redloop.plans.storage import get_source_directory, get_source_image_path, get_source_path
@@ -79,7 +79,7 @@ def _translate_image_errors() -> Iterator[None]:
         yield
     except Image.DecompressionBombError as error:
         raise PlanFileError(ErrorCode.LIMIT_EXCEEDED, PIXEL_LIMIT_MESSAGE) from error
-    except (OSError, SyntaxError, ValueError, EOFError, RuntimeError) as error:
+    except IMAGE_DECODING_ERRORS as error:
         message = "The image is damaged. Download or export it again."
         raise PlanFileError(ErrorCode.FILE_DAMAGED, message) from error
 
@@ -91,3 +91,5 @@ def _copy_file(file: BinaryIO, path: Path) -> None:
         shutil.copyfileobj(file, output)
         output.flush()
         os.fsync(output.fileno())
+    fsync_directory(path.parent)
+    fsync_directory(path.parent.parent)

@@ -19,7 +19,7 @@ from redloop.plans.sources import delete_sources, ensure_source_pdf, prefix_file
 from redloop.plans.storage import get_page_directory, get_source_path
 from redloop.plans.title_block import read_title_block
 from redloop.runtime import Runtime
-from redloop.versioning import begin_project_write
+from redloop.versioning import begin_project_write, lock_record
 
 SERVER_FAILURE_MESSAGE = "The server stopped while preparing the sheets. Upload the files again."
 
@@ -36,14 +36,14 @@ def render_plan_import(runtime: Runtime, claim: JobClaim) -> None:
         if page.revision_id is None:
             _render_page(runtime, claim, plan_import.project_id, page)
     with complete_job(runtime, claim) as session:
-        plan_import = _lock_plan_import(session, claim.subject_id)
+        plan_import = lock_record(session, PlanImport, claim.subject_id)
         plan_import.status = PlanImportStatus.READY
         if plan_import.is_deleted:
             enqueue_job(session, imports.CLEANUP_JOB_KIND, plan_import.id)
 
 
 def record_render_failure(session: Session, import_id: UUID, error: Exception) -> None:
-    plan_import = _lock_plan_import(session, import_id)
+    plan_import = lock_record(session, PlanImport, import_id)
     plan_import.status = PlanImportStatus.FAILED
     plan_import.failure_message = (
         error.detail if isinstance(error, PlanFileError) else SERVER_FAILURE_MESSAGE
@@ -66,10 +66,6 @@ def clean_up_plan_import(runtime: Runtime, claim: JobClaim) -> None:
         delete_sources(runtime.settings, source_ids.difference(published_source_ids))
 
 
-def ignore_cleanup_failure(_session: Session, _import_id: UUID, _error: Exception) -> None:
-    """The runner logs the error, and leftover files affect no user."""
-
-
 def _render_page(runtime: Runtime, claim: JobClaim, project_id: UUID, page: PlanImportPage) -> None:
     with prefix_file_errors(f"{page.file_name}, page {page.page_index + 1}"):
         ensure_source_pdf(runtime.settings, page.source_id)
@@ -86,14 +82,7 @@ def _render_page(runtime: Runtime, claim: JobClaim, project_id: UUID, page: Plan
         page.kind = title_block.kind
 
 
-def _lock_plan_import(session: Session, import_id: UUID) -> PlanImport:
-    plan_import = session.get_one(PlanImport, import_id)
-    begin_project_write(session, plan_import.project_id)
-    session.refresh(plan_import)
-    return plan_import
-
-
 JOB_HANDLERS = {
     imports.RENDER_JOB_KIND: JobHandler(render_plan_import, record_render_failure),
-    imports.CLEANUP_JOB_KIND: JobHandler(clean_up_plan_import, ignore_cleanup_failure),
+    imports.CLEANUP_JOB_KIND: JobHandler(clean_up_plan_import),
 }

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from redloop.media.service import list_uploaded_photos
 from redloop.models.base import ProjectEntity
 from redloop.models.daily_logs import DailyLog
-from redloop.models.media import MediaFile, MediaKind
 from redloop.models.rfis import Rfi, RfiEmail, RfiResponse
 from redloop.models.walks import SiteWalk
 
@@ -54,10 +54,4 @@ def filter_uploaded_photos(
     session: Session, project_id: UUID, photo_ids: Iterable[UUID | None]
 ) -> set[UUID]:
     """A record may refer to a photo that is still uploading."""
-    uploaded_ids = select(MediaFile.id).where(
-        MediaFile.id.in_(list(photo_ids)),
-        MediaFile.project_id == project_id,
-        MediaFile.kind == MediaKind.PHOTO,
-        ~MediaFile.is_deleted,
-    )
-    return set(session.scalars(uploaded_ids))
+    return {photo.id for photo in list_uploaded_photos(session, project_id, list(photo_ids))}

@@ -1,7 +1,5 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from redloop.access import (
@@ -16,9 +14,10 @@ from redloop.emails.message import build_message, render_preview_html
 from redloop.emails.service import require_mailer
 from redloop.errors import ErrorCode, ServiceError
 from redloop.jobs.service import enqueue_job
-from redloop.models.rfis import Rfi, RfiEmail, RfiResponse
+from redloop.models.rfis import Rfi, RfiEmail
 from redloop.rfis.email_content import load_email_content, require_photo_paths
 from redloop.rfis.schemas import RfiEmailInput, RfiEmailPreview, RfiEmailRecord
+from redloop.rfis.service import list_responses
 from redloop.rfis.tasks import RFI_EMAIL_JOB_KIND
 from redloop.runtime import Runtime
 
@@ -71,8 +70,3 @@ def queue_email(
 
 def load_email_record(session: Session, actor: Actor, email_id: UUID) -> RfiEmailRecord:
     return RfiEmailRecord.model_validate(load_project_record(session, actor, RfiEmail, email_id))
-
-
-def list_responses(session: Session, rfi: Rfi) -> Sequence[RfiResponse]:
-    responses = select(RfiResponse).where(RfiResponse.rfi_id == rfi.id, ~RfiResponse.is_deleted)
-    return session.scalars(responses.order_by(RfiResponse.sequence)).all()

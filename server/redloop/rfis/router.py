@@ -45,11 +45,9 @@ def delete_rfi_response(response_id: UUID, operation: CurrentOperation) -> Opera
 
 
 @router.get("/rfis/{rfi_id}/snapshot", response_class=Response)
-def get_rfi_snapshot(
-    rfi_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: CurrentActor
-) -> Response:
+def get_rfi_snapshot(rfi_id: UUID, runtime: CurrentRuntime, actor: CurrentActor) -> Response:
     """A PNG of the sheet revision that the author saw, with a pin at the center."""
-    snapshot_png = load_rfi_snapshot(session, runtime.settings, actor, rfi_id)
+    snapshot_png = load_rfi_snapshot(runtime, actor, rfi_id)
     return Response(snapshot_png, media_type="image/png", headers=IMMUTABLE_FILE_HEADERS)
 
 

@@ -1,3 +1,4 @@
+from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import func, select
@@ -47,6 +48,11 @@ def set_rfi_status(session: Session, actor: Actor, rfi_id: UUID, status: RfiStat
     rfi = load_record_for_write(session, actor, Rfi, rfi_id)
     require_role(actor, SUPERVISOR_ROLES)
     rfi.status = status
+
+
+def list_responses(session: Session, rfi: Rfi) -> Sequence[RfiResponse]:
+    responses = select(RfiResponse).where(RfiResponse.rfi_id == rfi.id, ~RfiResponse.is_deleted)
+    return session.scalars(responses.order_by(RfiResponse.sequence)).all()
 
 
 def add_rfi_response(

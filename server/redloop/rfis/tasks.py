@@ -10,7 +10,7 @@ from redloop.models.base import get_current_time
 from redloop.models.rfis import EmailFailure, EmailStatus, Rfi, RfiEmail, RfiResponse
 from redloop.rfis.email_content import load_email_content
 from redloop.runtime import Runtime
-from redloop.versioning import begin_project_write
+from redloop.versioning import lock_record
 
 RFI_EMAIL_JOB_KIND = "rfi_email"
 
@@ -26,14 +26,14 @@ def send_rfi_email(runtime: Runtime, claim: JobClaim) -> None:
     refused_recipients = send_email(runtime, content, email.recipients)
 
     with complete_email_job(runtime, claim) as session:
-        email = _load_email_for_write(session, claim.subject_id)
+        email = lock_record(session, RfiEmail, claim.subject_id)
         email.status = EmailStatus.SENT
         email.sent_at = get_current_time()
         email.refused_recipients = refused_recipients
 
 
 def record_email_failure(session: Session, email_id: UUID, error: Exception) -> None:
-    email = _load_email_for_write(session, email_id)
+    email = lock_record(session, RfiEmail, email_id)
     email.status = EmailStatus.FAILED
     if is_delivery_unknown(error):
         email.failure = EmailFailure.MAY_HAVE_BEEN_SENT
@@ -42,12 +42,6 @@ def record_email_failure(session: Session, email_id: UUID, error: Exception) -> 
         email.refused_recipients = email.recipients
     else:
         email.failure = EmailFailure.NOT_SENT
-
-
-def _load_email_for_write(session: Session, email_id: UUID) -> RfiEmail:
-    email = session.get_one(RfiEmail, email_id)
-    begin_project_write(session, email.project_id)
-    return email
 
 
 JOB_HANDLERS = {

@@ -1,25 +1,85 @@
 /* The Devices tab. */
 
-.device-filters { display: flex; flex-wrap: wrap; align-items: end; gap: 12px; }
-.device-filters .field { flex: 1 1 150px; }
-.device-filters .field:first-child { flex: 3 1 260px; }
-.device-upload .field-error { white-space: pre-line; }
-.notice .button { background: var(--surface); }
+.device-filters {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: end;
+  gap: 12px;
+}
+.device-filters .field {
+  flex: 1 1 150px;
+}
+.device-filters .field:first-child {
+  flex: 3 1 260px;
+}
+.device-upload .field-error {
+  white-space: pre-line;
+}
+.notice .button {
+  background: var(--surface);
+}
 
-.device-table tbody :is(th, td) { height: 48px; padding-block: 0; }
-.device-table tbody th { font-weight: 600; }
-.device-table .phase { vertical-align: middle; }
-.device-table .row-action { padding-right: 4px; text-align: right; }
-.device-table .row-action a { display: inline-block; padding: 12px; color: var(--text-subtle); font-size: 14px; font-weight: 600; }
-.device-sheets { max-height: 480px; }
+.device-table tbody :is(th, td) {
+  height: 48px;
+  padding-block: 0;
+}
+.device-table tbody th {
+  font-weight: 600;
+}
+.device-table .phase {
+  vertical-align: middle;
+}
+.device-table .row-action {
+  padding-right: 4px;
+  text-align: right;
+}
+.device-table .row-action a {
+  display: inline-block;
+  padding: 12px;
+  color: var(--text-subtle);
+  font-size: 14px;
+  font-weight: 600;
+}
+.device-sheets {
+  max-height: 480px;
+}
 
-a.review-group[aria-current] { border-color: var(--text); box-shadow: inset 0 0 0 1px var(--text); }
-.review-group .placed { background: var(--success-fill); color: var(--success); }
-.review-group :is(.ambiguous, .not_found) { background: var(--warning-fill); color: var(--warning); }
-.review-pin { fill: var(--phase-wire-run); stroke: var(--surface); stroke-width: 1.5; }
+a.review-group[aria-current] {
+  border-color: var(--text);
+  box-shadow: inset 0 0 0 1px var(--text);
+}
+.review-group .placed {
+  background: var(--success-fill);
+  color: var(--success);
+}
+.review-group :is(.ambiguous, .not_found) {
+  background: var(--warning-fill);
+  color: var(--warning);
+}
+.review-pin {
+  fill: var(--phase-wire-run);
+  stroke: var(--surface);
+  stroke-width: 1.5;
+}
 
-#plan-viewport { max-height: 70vh; }
-#position-plan { cursor: crosshair; }
-#position-pin { fill: var(--accent); stroke: var(--surface); stroke-width: 3; }
-.candidate-ring { fill: none; stroke: var(--phase-wire-run); stroke-width: 3; }
-#zoom { width: 200px; padding: 0; accent-color: var(--text); }
+#plan-viewport {
+  max-height: 70vh;
+}
+#position-plan {
+  cursor: crosshair;
+}
+#position-pin {
+  fill: var(--accent);
+  stroke: var(--surface);
+  stroke-width: 3;
+}
+.candidate-ring {
+  fill: none;
+  stroke: var(--phase-wire-run);
+  stroke-width: 3;
+}
+#zoom {
+  width: 200px;
+  padding: 0;
+  accent-color: var(--text);
+}

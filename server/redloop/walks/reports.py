@@ -11,6 +11,7 @@ from redloop.access import (
     load_project_record,
     load_record_for_write,
     require_author_or_supervisor,
+    require_project_media,
 )
 from redloop.errors import ErrorCode, ServiceError
 from redloop.models.walks import ReportSendStatus, SiteWalk, WalkStatus
@@ -60,6 +61,7 @@ def save_report(session: Session, actor: Actor, walk_id: UUID, edit: ReportSaveI
     if walk.report is None and walk.draft_failure_count < MANUAL_REPORT_FAILURE_COUNT:
         detail = f"failure_count={walk.draft_failure_count} is below {MANUAL_REPORT_FAILURE_COUNT=}"
         raise ServiceError(ErrorCode.STATUS_CONFLICT, detail)
+    require_project_media(session, walk.project_id, list(_count_photos(edit.document)))
     _include_each_photo_once(edit.document, list_photo_ids(session, walk_id))
     store_report(walk, edit.document)
 

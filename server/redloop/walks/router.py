@@ -1,10 +1,10 @@
-from urllib.parse import quote
 from uuid import UUID
 
 from fastapi import APIRouter, Response
 
 from redloop.access import load_project_record
 from redloop.dependencies import CurrentActor, CurrentRuntime, DatabaseSession
+from redloop.media.responses import build_download_headers
 from redloop.models.walks import SiteWalk
 from redloop.sync.idempotency import OperationReceipt
 from redloop.sync.operations import CurrentOperation
@@ -93,8 +93,4 @@ def download_report_pdf(walk_id: UUID, runtime: CurrentRuntime, actor: CurrentAc
     with runtime.session_factory() as session:
         walk = load_project_record(session, actor, SiteWalk, walk_id)
         view = load_report_view(session, runtime.settings, walk)
-    headers = {
-        "Content-Disposition": f"attachment; filename*=utf-8''{quote(view.pdf_filename)}",
-        "Cache-Control": "private, no-store",
-    }
-    return PdfResponse(export_report_pdf(view), headers=headers)
+    return PdfResponse(export_report_pdf(view), headers=build_download_headers(view.pdf_filename))

@@ -8,15 +8,20 @@ from sqlalchemy.orm import Session
 
 from redloop.access import SUPERVISOR_ROLES, Actor, load_record_for_write, require_role
 from redloop.emails.content import EmailAttachment, EmailContent, NamedAddress
-from redloop.emails.service import is_delivery_unknown, require_mailer, send_email
+from redloop.emails.service import (
+    complete_email_job,
+    is_delivery_unknown,
+    require_mailer,
+    send_email,
+)
 from redloop.errors import ErrorCode, ServiceError
-from redloop.jobs.service import JobClaim, complete_job, enqueue_job
+from redloop.jobs.service import JobClaim, begin_job_transaction, enqueue_job
 from redloop.models.accounts import User
 from redloop.models.base import get_current_time
 from redloop.models.projects import Project
 from redloop.models.walks import ReportSendStatus, SiteWalk, WalkStatus
 from redloop.runtime import Runtime
-from redloop.walks.locking import lock_walk
+from redloop.versioning import lock_record
 from redloop.walks.rendering.pdf import render_report_pdf
 from redloop.walks.rendering.view import ReportView, build_template_context, load_report_view
 from redloop.walks.reports import is_sent_or_sending, require_report_version
@@ -43,7 +48,7 @@ def queue_report_email(
 
 
 def send_report_email(runtime: Runtime, claim: JobClaim) -> None:
-    with runtime.session_factory() as session:
+    with begin_job_transaction(runtime, claim) as session:
         walk = session.get_one(SiteWalk, claim.subject_id)
         if walk.is_deleted:
             raise ServiceError(ErrorCode.RECORD_DELETED, f"walk_id={walk.id} was deleted")
@@ -51,15 +56,15 @@ def send_report_email(runtime: Runtime, claim: JobClaim) -> None:
         sender = session.get_one(User, walk.sender_id)
         recipient = session.get_one(User, walk.recipient_id)
     send_email(runtime, _build_email_content(view, sender), [recipient.email])
-    with complete_job(runtime, claim) as session:
-        walk = lock_walk(session, claim.subject_id)
+    with complete_email_job(runtime, claim) as session:
+        walk = lock_record(session, SiteWalk, claim.subject_id)
         walk.status = WalkStatus.SENT
         walk.send_status = None
         walk.sent_at = get_current_time()
 
 
 def record_send_failure(session: Session, walk_id: UUID, error: Exception) -> None:
-    lock_walk(session, walk_id).send_status = (
+    lock_record(session, SiteWalk, walk_id).send_status = (
         ReportSendStatus.UNCONFIRMED if is_delivery_unknown(error) else ReportSendStatus.FAILED
     )
 

@@ -78,7 +78,11 @@ def finish_walk(session: Session, actor: Actor, walk_id: UUID, finish: WalkFinis
     media_by_id = {media.id: media for media in all_media}
     removed_ids = {media.id for media in media_by_id.values() if media.is_deleted}
     missing_ids = {*finish.media_ids, *media_by_id} - removed_ids
-    for media_file in session.scalars(select(MediaFile).where(MediaFile.id.in_(missing_ids))).all():
+    # An id that was unused when its metadata arrived may now identify another project's file.
+    arrived_files = select(MediaFile).where(
+        MediaFile.id.in_(missing_ids), MediaFile.project_id == walk.project_id
+    )
+    for media_file in session.scalars(arrived_files).all():
         progress.attach_file(session, walk, media_by_id.get(media_file.id), media_file)
         missing_ids.remove(media_file.id)
     _require_within_limits(session, walk)

@@ -9,6 +9,5 @@ JOB_HANDLERS: dict[str, JobHandler] = {
     TRANSCRIPTION_JOB_KIND: JobHandler(transcribe_narration, record_transcription_failure),
     DRAFTING_JOB_KIND: JobHandler(draft_report, record_draft_failure),
     REPORT_EMAIL_JOB_KIND: JobHandler(send_report_email, record_send_failure, is_idempotent=False),
-    # The tombstones already hide the files, so a failure changes no record.
-    FILE_DELETION_JOB_KIND: JobHandler(delete_discarded_files, lambda *_arguments: None),
+    FILE_DELETION_JOB_KIND: JobHandler(delete_discarded_files),
 }

@@ -13,7 +13,7 @@ from redloop.media.storage import MediaVariant, get_media_path
 from redloop.models.media import MediaFile
 from redloop.models.walks import SiteWalk, TranscriptionStatus, WalkMedia, WalkStatus
 from redloop.runtime import Runtime
-from redloop.walks.locking import lock_walk
+from redloop.versioning import lock_record
 from redloop.walks.media import list_walk_media
 from redloop.walks.progress import start_drafting
 from redloop.wire import remove_unstorable_characters
@@ -74,7 +74,7 @@ def _finish_transcription(session: Session, media_id: UUID, result: Transcriptio
 
 def _store_result(session: Session, media_id: UUID, result: TranscriptionResult) -> SiteWalk:
     media = session.get_one(WalkMedia, media_id)
-    walk = lock_walk(session, media.walk_id)
+    walk = lock_record(session, SiteWalk, media.walk_id)
     media.transcription_status = result.status
     if result.status is TranscriptionStatus.DONE:
         media.transcript = " ".join(segment.text for segment in result.segments)

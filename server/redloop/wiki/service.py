@@ -6,7 +6,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, case, func, select
 from sqlalchemy.orm import Session, load_only
 
-from redloop.access import SUPERVISOR_ROLES, Actor, load_company_record, require_role
+from redloop.access import (
+    SUPERVISOR_ROLES,
+    Actor,
+    load_company_record,
+    load_company_record_for_write,
+    require_role,
+)
 from redloop.markdown import render_markdown
 from redloop.models.base import get_current_time
 from redloop.models.wiki import WikiArticle
@@ -35,6 +41,11 @@ def load_article(session: Session, actor: Actor, article_id: UUID) -> WikiArticl
     return load_company_record(session, actor, WikiArticle, article_id)
 
 
+def load_article_for_write(session: Session, actor: Actor, article_id: UUID) -> WikiArticle:
+    require_role(actor, SUPERVISOR_ROLES)
+    return load_company_record_for_write(session, actor, WikiArticle, article_id)
+
+
 def create_article(session: Session, actor: Actor, content: WikiArticleInput) -> WikiArticle:
     require_role(actor, SUPERVISOR_ROLES)
     article = WikiArticle(company_id=actor.company_id)
@@ -47,13 +58,11 @@ def create_article(session: Session, actor: Actor, content: WikiArticleInput) ->
 def update_article(
     session: Session, actor: Actor, article_id: UUID, content: WikiArticleInput
 ) -> None:
-    require_role(actor, SUPERVISOR_ROLES)
-    _set_content(load_article(session, actor, article_id), content)
+    _set_content(load_article_for_write(session, actor, article_id), content)
 
 
 def delete_article(session: Session, actor: Actor, article_id: UUID) -> None:
-    require_role(actor, SUPERVISOR_ROLES)
-    session.delete(load_article(session, actor, article_id))
+    session.delete(load_article_for_write(session, actor, article_id))
 
 
 def _set_content(article: WikiArticle, content: WikiArticleInput) -> None:

@@ -6,7 +6,7 @@ from reportlab.lib.utils import ImageReader
 
 from redloop.device_import.device_list import ListedDevice
 from redloop.device_import.placement import PlacementOutcome, PlanPosition
-from tests.drawings import approximate
+from tests.drawings import approximate_position
 
 SCHEDULE_ROWS = [[f"SD-{number}", "Smoke detector", "Lobby"] for number in range(1, 6)]
 MENTIONS = {
@@ -72,13 +72,13 @@ def test_label_drawn_in_two_parts_is_not_taken_for_its_prefix(drawing, locate_la
     drawing.draw_part("SD-110", slice(0, 4), 0.2, 0.3)
     drawing.draw_part("SD-110", slice(4, 6), 0.2, 0.3)
 
-    assert locate_labels("SD-1", "SD-110") == [None, approximate(0.2, 0.3)]
+    assert locate_labels("SD-1", "SD-110") == [None, approximate_position(0.2, 0.3)]
 
 
 def test_longest_listed_label_takes_the_text(drawing, locate_labels):
     drawing.draw_label("NAC 2 A", 0.2, 0.3)
 
-    assert locate_labels("NAC 2", "NAC 2 A") == [None, approximate(0.2, 0.3)]
+    assert locate_labels("NAC 2", "NAC 2 A") == [None, approximate_position(0.2, 0.3)]
 
 
 def test_labels_that_share_a_tag_are_both_placed(drawing, locate_labels):
@@ -92,7 +92,7 @@ def test_tag_takes_precedence_over_mention(drawing, locate_labels, rows):
     drawing.draw_table(rows, 0.8, 0.1)
     drawing.draw_label("SD-1", 0.2, 0.3)
 
-    assert locate_labels("SD-1", "SD-2", "SD-3", "SD-4")[0] == approximate(0.2, 0.3)
+    assert locate_labels("SD-1", "SD-2", "SD-3", "SD-4")[0] == approximate_position(0.2, 0.3)
 
 
 @pytest.mark.parametrize("rows", MENTIONS.values(), ids=MENTIONS)
@@ -106,7 +106,7 @@ def test_tag_takes_precedence_over_room_name(drawing, locate_labels):
     drawing.draw_label("FACP ROOM", 0.6, 0.3)
     drawing.draw_label("FACP", 0.2, 0.3)
 
-    assert locate_labels("FACP") == [approximate(0.2, 0.3)]
+    assert locate_labels("FACP") == [approximate_position(0.2, 0.3)]
 
 
 def test_sample_tag_on_every_sheet_is_ignored(drawing, locate_labels):
@@ -115,7 +115,7 @@ def test_sample_tag_on_every_sheet_is_ignored(drawing, locate_labels):
         drawing.draw_label("SD-1", 0.9, 0.1)
         drawing.finish_sheet(sheet_number)
 
-    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+    assert locate_labels("SD-1") == [approximate_position(0.2, 0.3)]
 
 
 def test_plan_takes_precedence_over_riser_on_a_floor_plan_sheet(drawing, locate_labels):
@@ -125,7 +125,7 @@ def test_plan_takes_precedence_over_riser_on_a_floor_plan_sheet(drawing, locate_
     drawing.draw_label("FIRE ALARM RISER DIAGRAM", 0.6, 0.8)
     drawing.draw_label("SD-1", 0.6, 0.6)
 
-    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+    assert locate_labels("SD-1") == [approximate_position(0.2, 0.3)]
 
 
 def test_label_printed_twice_on_a_sheet_is_ambiguous(drawing, place_devices):

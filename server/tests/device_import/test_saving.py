@@ -2,7 +2,7 @@ from sqlalchemy import event
 
 from redloop.models.markers import Marker, Phase
 from redloop.models.plans import SheetKind
-from tests.drawings import Drawing, approximate
+from tests.drawings import Drawing, approximate_position
 
 
 def build_sheet_pdf(label, x, y):
@@ -17,7 +17,7 @@ def test_saved_device_is_pinned_at_its_label(labeled_sheet, import_device_list, 
     [marker] = list_rows(Marker)
     assert (marker.device_type, marker.location, marker.circuit) == ("Smoke", "Lobby", "SLC 1")
     assert (marker.sheet_id, marker.phase) == (labeled_sheet.id, None)
-    assert (marker.x, marker.y) == approximate(0.2, 0.3)
+    assert (marker.x, marker.y) == approximate_position(0.2, 0.3)
 
 
 def test_ambiguous_device_is_saved_unplaced(labeled_sheet, import_device_list, list_rows):
@@ -84,7 +84,7 @@ def test_imported_pin_follows_a_revision(
     import_device_list("Label\nSD-1\n")
 
     [marker] = list_rows(Marker)
-    assert (marker.x, marker.y) == approximate(0.7, 0.6)
+    assert (marker.x, marker.y) == approximate_position(0.7, 0.6)
 
 
 def test_pin_stays_when_its_label_is_gone(
@@ -96,7 +96,18 @@ def test_pin_stays_when_its_label_is_gone(
     import_device_list("Label\nSD-1\n")
 
     [marker] = list_rows(Marker)
-    assert (marker.x, marker.y) == approximate(0.2, 0.3)
+    assert (marker.x, marker.y) == approximate_position(0.2, 0.3)
+
+
+def test_no_device_is_pinned_on_a_sheet_removed_during_the_review(
+    labeled_sheet, review_device_list, pm_office_client, update_row, list_rows
+):
+    review_url = review_device_list("Label\nSD-1\n").url
+    update_row(labeled_sheet, is_deleted=True)
+
+    pm_office_client.post(review_url)
+
+    assert [marker.sheet_id for marker in list_rows(Marker)] == [None]
 
 
 def test_unchanged_device_keeps_its_version(labeled_sheet, import_device_list, list_rows):

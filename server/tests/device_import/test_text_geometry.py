@@ -6,12 +6,12 @@ import pytest
 from reportlab.lib.pagesizes import inch
 from reportlab.pdfbase.pdfdoc import PDFString
 
-from tests.drawings import FONT_NAME, FONT_SIZE, PAGE_HEIGHT, PAGE_WIDTH, approximate
+from tests.drawings import FONT_NAME, FONT_SIZE, PAGE_HEIGHT, PAGE_WIDTH, approximate_position
 
 ANGLES = [0, 90, 180, 270, 45, 17.5, 225]
 LABELS = ["SD-1", "SD-10", "NAC 2-14", "FACP:SLC1•S:005", "L1D111"]
 POSITIONS = [(0.1 + 0.15 * index, 0.3) for index in range(len(LABELS))]
-EXPECTED_POSITIONS = [approximate(*position) for position in POSITIONS]
+EXPECTED_POSITIONS = [approximate_position(*position) for position in POSITIONS]
 
 
 @pytest.mark.parametrize(
@@ -23,7 +23,7 @@ def test_position_follows_page_rotation(drawing, locate_labels, rotation, expect
 
     positions = locate_labels("NAC 2-14", edit_page=lambda page: page.set_rotation(rotation))
 
-    assert positions == [approximate(*expected)]
+    assert positions == [approximate_position(*expected)]
 
 
 @pytest.mark.parametrize(("rotation", "expected"), [(0, (0.2, 0.6)), (90, (0.4, 0.2))])
@@ -37,7 +37,7 @@ def test_position_is_relative_to_crop_box(drawing, locate_labels, rotation, expe
 
     positions = locate_labels("SD-1", "SD-2", edit_page=crop_to_top_right_quarter)
 
-    assert positions == [approximate(*expected), None]
+    assert positions == [approximate_position(*expected), None]
 
 
 @pytest.mark.parametrize("angle", ANGLES)
@@ -85,7 +85,7 @@ def test_condensed_oblique_text_is_placed(drawing, locate_labels):
         canvas.transform(0.7, 0, 0.3, 1, 0, 0)
         canvas.drawCentredString(0, -2, "NAC 2-14")
 
-    assert locate_labels("NAC 2-14") == [approximate(0.2, 0.3)]
+    assert locate_labels("NAC 2-14") == [approximate_position(0.2, 0.3)]
 
 
 def test_text_in_scaled_and_rotated_form_xobject_is_placed(drawing, locate_labels):
@@ -97,7 +97,7 @@ def test_text_in_scaled_and_rotated_form_xobject_is_placed(drawing, locate_label
         canvas.scale(0.25, 0.25)
         canvas.doForm("tag")
 
-    assert locate_labels("NAC 2-14") == [approximate(0.7, 0.3)]
+    assert locate_labels("NAC 2-14") == [approximate_position(0.7, 0.3)]
 
 
 def test_text_outside_clipping_path_is_ignored(drawing, locate_labels):
@@ -107,7 +107,7 @@ def test_text_outside_clipping_path_is_ignored(drawing, locate_labels):
     drawing.draw_label("SD-1", 0.2, 0.3)
     drawing.draw_label("SD-2", 0.8, 0.3)
 
-    assert locate_labels("SD-1", "SD-2") == [approximate(0.2, 0.3), None]
+    assert locate_labels("SD-1", "SD-2") == [approximate_position(0.2, 0.3), None]
 
 
 @pytest.mark.parametrize("angle", [0, 90, 45])
@@ -128,7 +128,7 @@ def test_label_split_at_its_hyphen_is_separated_from_touching_text(drawing, loca
     with drawing.move_origin(0.2, 0.3) as canvas:
         canvas.drawString(drawing.measure_width("SD-1") / 2, -1.7, "170")
 
-    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+    assert locate_labels("SD-1") == [approximate_position(0.2, 0.3)]
 
 
 def test_stacked_labels_are_placed(drawing, locate_labels):
@@ -142,11 +142,12 @@ def test_label_printed_over_room_name_is_placed(drawing, locate_labels):
     drawing.draw_label("SOILED UTILITY ROOM", 0.2, 0.3)
     drawing.draw_label("SD-1", 0.2, 0.3)
 
-    assert locate_labels("SD-1") == [approximate(0.2, 0.3)]
+    assert locate_labels("SD-1") == [approximate_position(0.2, 0.3)]
 
 
 @pytest.mark.parametrize(
-    ("title", "expected"), [("AutoCAD SHX Text", approximate(0.5, 0.25)), ("Plan reviewer", None)]
+    ("title", "expected"),
+    [("AutoCAD SHX Text", approximate_position(0.5, 0.25)), ("Plan reviewer", None)],
 )
 def test_only_shx_comments_count_as_drawing_text(drawing, locate_labels, title, expected):
     drawing.draw_label("CORRIDOR", 0.2, 0.3)
@@ -159,4 +160,4 @@ def test_text_box_annotation_is_placed(drawing, locate_labels):
     drawing.draw_label("CORRIDOR", 0.2, 0.3)
     drawing.canvas.freeTextAnnotation("SD-1", "/Helv 6 Tf", Rect=(590, 595, 610, 605))
 
-    assert locate_labels("SD-1") == [approximate(0.5, 0.25)]
+    assert locate_labels("SD-1") == [approximate_position(0.5, 0.25)]

@@ -1,9 +1,11 @@
 from datetime import UTC, datetime
 from io import BytesIO
 from random import Random
+from unittest.mock import Mock
 
 import pytest
 from PIL import Image
+from sqlalchemy.exc import SQLAlchemyError
 
 from redloop.bootstrap import JOB_HANDLERS
 from redloop.integrations.protocols import Integrations
@@ -36,19 +38,33 @@ def create_noise_jpeg(seed):
     return output.getvalue()
 
 
-def test_pm_receives_the_edited_report_with_each_photo_and_the_pdf(
-    ready_walk, lead_client, run_queued_jobs, smtp_server, pm, lead
-):
+@pytest.fixture
+def received_message(ready_walk, lead_client, run_queued_jobs, smtp_server):
     ready_walk.save_section(text="Ready for cover.")
-
     ready_walk.send_report(lead_client, report_version=2)
     run_queued_jobs()
-
     [message] = smtp_server.messages
-    assert (message["To"], message["Reply-To"]) == (pm.email, f"{lead.name} <{lead.email}>")
-    assert "Ready for cover." in message.get_body(["html"]).get_content()
-    assert "Ready for cover." in message.get_body(["plain"]).get_content()
-    assert (count_parts(message, "image/jpeg"), count_parts(message, "application/pdf")) == (2, 1)
+    return message
+
+
+def test_report_goes_to_the_pm(received_message, pm):
+    assert received_message["To"] == pm.email
+
+
+def test_reply_goes_to_the_sender(received_message, lead):
+    assert received_message["Reply-To"] == f"{lead.name} <{lead.email}>"
+
+
+@pytest.mark.parametrize("subtype", ["html", "plain"])
+def test_message_has_the_edited_text(received_message, subtype):
+    assert "Ready for cover." in received_message.get_body([subtype]).get_content()
+
+
+@pytest.mark.parametrize(
+    ("content_type", "expected_count"), [("image/jpeg", 2), ("application/pdf", 1)]
+)
+def test_message_has_each_file_once(received_message, content_type, expected_count):
+    assert count_parts(received_message, content_type) == expected_count
 
 
 def test_walk_is_not_sent_before_smtp_accepts_the_message(ready_walk, lead_client, pull_statuses):
@@ -122,6 +138,17 @@ def test_send_whose_worker_stopped_is_unconfirmed(
     recover_expired_jobs(runtime, JOB_HANDLERS)
 
     assert pull_statuses() == ("ready", "unconfirmed")
+
+
+def test_database_error_after_delivery_is_unconfirmed(
+    ready_walk, lead_client, run_queued_jobs, monkeypatch
+):
+    monkeypatch.setattr("redloop.emails.service.complete_job", Mock(side_effect=SQLAlchemyError))
+    ready_walk.send_report(lead_client)
+
+    run_queued_jobs()
+
+    assert ready_walk.get_record()["sendStatus"] == "unconfirmed"
 
 
 def test_tech_cannot_send(ready_walk, tech_client):

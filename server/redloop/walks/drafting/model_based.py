@@ -10,6 +10,7 @@ from typing import TypeVar
 
 from pydantic import ValidationError
 
+from redloop.assistant.budget import BYTES_PER_TOKEN
 from redloop.integrations.protocols import (
     ChatRequest,
     ContentDelta,
@@ -31,8 +32,6 @@ from redloop.walks.schemas import ReportDocument, ReportSection
 
 OutputT = TypeVar("OutputT", bound=ModelOutput)
 
-# English prose has about 4; JSON and device labels have fewer.
-BYTES_PER_TOKEN = 3
 # The remainder holds the instructions, the reasoning and an answer as long as the input.
 INPUT_SHARE_OF_CONTEXT = 0.3
 

@@ -7,13 +7,13 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from redloop.jobs.service import JobClaim, complete_job
-from redloop.models.walks import TranscriptionStatus, WalkMedia, WalkStatus
+from redloop.models.walks import SiteWalk, TranscriptionStatus, WalkMedia, WalkStatus
 from redloop.runtime import Runtime
+from redloop.versioning import lock_record
 from redloop.walks.drafting.model_based import draft_with_model
 from redloop.walks.drafting.rule_based import draft_with_rules
 from redloop.walks.drafting.timeline import build_timeline
 from redloop.walks.drafting.untranscribed import assign_untranscribed_narration
-from redloop.walks.locking import lock_walk
 from redloop.walks.media import list_photo_ids, list_walk_media
 from redloop.walks.reports import retain_photos, store_report
 from redloop.walks.schemas import ReportDocument
@@ -35,7 +35,7 @@ def draft_report(runtime: Runtime, claim: JobClaim) -> None:
         walk_media = list_walk_media(session, claim.subject_id)
     document = _build_document(runtime, walk_media)
     with complete_job(runtime, claim) as session:
-        walk = lock_walk(session, claim.subject_id)
+        walk = lock_record(session, SiteWalk, claim.subject_id)
         # In the meantime a user may have saved a manual report or removed a photo.
         if walk.status is WalkStatus.DRAFTING:
             retain_photos(document, set(list_photo_ids(session, walk.id)))
@@ -43,7 +43,7 @@ def draft_report(runtime: Runtime, claim: JobClaim) -> None:
 
 
 def record_draft_failure(session: Session, walk_id: UUID, _error: Exception) -> None:
-    walk = lock_walk(session, walk_id)
+    walk = lock_record(session, SiteWalk, walk_id)
     if walk.status is WalkStatus.DRAFTING:
         walk.status = WalkStatus.FAILED
         walk.draft_failure_count += 1

@@ -9,7 +9,7 @@
     <div class="notice">
       {{ render_icon("warning") }}
       <p class="row-body">{{ "1 device isn’t" if unplaced_ids|length == 1 else "{:,} devices aren’t".format(unplaced_ids|length) }} on a plan yet.</p>
-      {% if can_place %}<a class="button small" href="{{ path }}/{{ unplaced_ids[0] }}/position">{{ render_icon("pin") }}Start placing</a>{% endif %}
+      {% if is_supervisor %}<a class="button small" href="{{ path }}/{{ unplaced_ids[0] }}/position">{{ render_icon("pin") }}Start placing</a>{% endif %}
     </div>
   {% endif %}
   {% if markers or criteria.model_fields_set %}
@@ -25,7 +25,7 @@
     <div class="card flush">
       <table class="device-table">
         <thead>
-          <tr><th>Label</th><th>Type</th><th>Location</th><th>Circuit</th><th>Sheet</th><th>Phase</th>{% if can_place %}<th><span class="visually-hidden">Position</span></th>{% endif %}</tr>
+          <tr><th>Label</th><th>Type</th><th>Location</th><th>Circuit</th><th>Sheet</th><th>Phase</th>{% if is_supervisor %}<th><span class="visually-hidden">Position</span></th>{% endif %}</tr>
         </thead>
         <tbody>
           {% for marker in markers %}
@@ -36,7 +36,7 @@
               <td>{{ marker.circuit }}</td>
               <td><div class="actions">{{ sheet_numbers.get(marker.sheet_id, "") }}{% if marker.x is none %}{{ render_chip("Not placed", "warning") }}{% endif %}</div></td>
               <td>{{ render_phase(marker.phase) }}</td>
-              {% if can_place %}
+              {% if is_supervisor %}
                 {% set action = "Place" if marker.x is none else "Move" %}
                 <td class="row-action"><a href="{{ path }}/{{ marker.id }}/position" aria-label="{{ action }} {{ marker.label }}">{{ action }}</a></td>
               {% endif %}

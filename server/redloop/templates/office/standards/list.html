@@ -22,7 +22,7 @@
                     <p class="multiline" id="memory-{{ memory.id }}">{{ memory.text }}</p>
                     <p class="subtle">{{ memory.author_name }} · {{ dates.format_timestamp(memory.created_at) }}</p>
                   </div>
-                  {% if can_edit %}
+                  {% if is_supervisor %}
                     <a class="button small" href="/office/standards/{{ memory.id }}" aria-describedby="memory-{{ memory.id }}">Edit</a>
                   {% endif %}
                 </div>
@@ -38,7 +38,7 @@
       <h2 class="label">Add a standard or note</h2>
       <form class="card stack" method="post" action="/office/standards" autocomplete="off">
         <p class="subtle">The assistant applies these to everyone’s questions, here and on the phone.</p>
-        {% if can_edit %}
+        {% if is_supervisor %}
           <input type="hidden" name="id" value="{{ memory_id }}">
           {{ render_memory_fields() }}
           <button class="button primary">{{ render_icon("add") }}Add</button>
