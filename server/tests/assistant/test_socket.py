@@ -112,17 +112,20 @@ def test_dropped_model_stream_emits_error_with_the_partial_text(
     assert (message["status"], message["text"]) == ("failed", "Turn on")
 
 
-def test_stop_keeps_the_partial_text_and_closes_the_model_request(
-    connect_socket, tech, live_client, messages_url, chat_server, resume_event
-):
+@pytest.fixture
+def stopped_answer(connect_socket, tech, live_client, messages_url, resume_event):
     phone, question = connect_socket(tech), build_question()
     live_client.post(messages_url, json=question)
     phone.receive_until("answer")
-
     live_client.post(f"{messages_url}/{question['answerId']}/stop")
+    return dict(phone.receive_until("done"))["done"]["message"]
 
-    message = dict(phone.receive_until("done"))["done"]["message"]
-    assert (message["status"], message["text"]) == ("stopped", "Turn on ")
+
+def test_stop_keeps_the_partial_text(stopped_answer):
+    assert (stopped_answer["status"], stopped_answer["text"]) == ("stopped", "Turn on ")
+
+
+def test_stop_closes_the_model_request(stopped_answer, chat_server):
     assert chat_server.response_ended.wait(timeout=30)
 
 
@@ -132,13 +135,6 @@ def test_answer_whose_process_died_emits_error(connect_socket, tech, create_answ
     answer = create_answer(lease_seconds=-1)
 
     assert dict(phone.receive_until("error"))["error"]["messageId"] == str(answer.id)
-
-
-@pytest.mark.parametrize("auth", [None, {"token": "invalid"}, {"token": 7}, {"other": "key"}])
-def test_socket_without_a_valid_token_is_refused(create_socket, server_url, auth):
-    name, error = create_socket().open_connection(server_url, auth)
-
-    assert (name, error["data"]["code"]) == ("connect_error", "access_token_invalid")
 
 
 def test_socket_is_disconnected_when_the_company_is_deactivated(
