@@ -25,7 +25,7 @@ def seed_plans(context: SeedContext) -> None:
     settings = context.runtime.settings
     source_id = uuid4()
     pdf_bytes = (SAMPLES_DIRECTORY / "plan-set.pdf").read_bytes()
-    write_file_atomically_sync(get_source_path(settings, source_id), pdf_bytes)
+    write_file_atomically_sync(settings, get_source_path(settings, source_id), pdf_bytes)
     project_id = context.projects["Cedar Ridge Medical"].id
     pages = [
         (render_revision(settings, project_id, source_id, page_index), details)

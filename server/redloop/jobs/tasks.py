@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session
 
 from redloop.jobs import pruning, runner
 from redloop.jobs.service import UNPUBLISHED_JOB_IDS_KEY, JobHandler
+from redloop.media.storage import delete_partial_files
 from redloop.runtime import Runtime
 from redloop.settings import Settings
 
@@ -56,6 +57,7 @@ def register_job_tasks(runtime: Runtime, handlers: Mapping[str, JobHandler]) -> 
     @runtime.celery.task(name=RECOVERY_TASK_NAME, shared=False)
     def recover_expired_jobs() -> None:
         runner.recover_expired_jobs(runtime, handlers)
+        delete_partial_files(runtime.settings)
 
     @runtime.celery.task(name=PRUNING_TASK_NAME, shared=False)
     def prune_expired_rows() -> None:

@@ -35,7 +35,9 @@ async def write_media_files(
     media_file, variants = await asyncio.to_thread(_process_content, uploader_id, fields, content)
     await asyncio.gather(
         *(
-            write_file_atomically(get_media_path(settings, media_file, variant), variant_content)
+            write_file_atomically(
+                settings, get_media_path(settings, media_file, variant), variant_content
+            )
             for variant, variant_content in variants.items()
         )
     )

@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import time
 from contextlib import suppress
 from enum import StrEnum, auto
 from pathlib import Path
@@ -12,6 +13,8 @@ import aiofiles.os
 
 from redloop.models.media import MediaFile
 from redloop.settings import Settings
+
+PARTIAL_FILE_LIFETIME_SECONDS = 60 * 60
 
 
 class MediaVariant(StrEnum):
@@ -32,10 +35,11 @@ def get_media_path(settings: Settings, media_file: MediaFile, variant: MediaVari
     return get_media_directory(settings, media_file) / variant
 
 
-async def write_file_atomically(path: Path, content: bytes) -> None:
+async def write_file_atomically(settings: Settings, path: Path, content: bytes) -> None:
     """Create or replace `path` and its parent directories. The file is durable on return."""
     await _create_directory(path.parent)
-    temporary_path = path.with_name(f".{uuid4()}.tmp")
+    temporary_path = _get_partial_directory(settings) / f"{uuid4()}.tmp"
+    await _create_directory(temporary_path.parent)
     try:
         async with aiofiles.open(temporary_path, "wb") as file:
             await file.write(content)
@@ -48,9 +52,22 @@ async def write_file_atomically(path: Path, content: bytes) -> None:
     await asyncio.to_thread(fsync_directory, path.parent)
 
 
-def write_file_atomically_sync(path: Path, content: bytes) -> None:
+def write_file_atomically_sync(settings: Settings, path: Path, content: bytes) -> None:
     """The blocking form, for jobs and other code that runs outside the event loop."""
-    asyncio.run(write_file_atomically(path, content))
+    asyncio.run(write_file_atomically(settings, path, content))
+
+
+def delete_partial_files(settings: Settings) -> None:
+    """Delete the files of writes whose process was killed."""
+    cutoff_time = time.time() - PARTIAL_FILE_LIFETIME_SECONDS
+    for path in _get_partial_directory(settings).glob("*.tmp"):
+        with suppress(FileNotFoundError):
+            if path.stat().st_mtime < cutoff_time:
+                path.unlink()
+
+
+def _get_partial_directory(settings: Settings) -> Path:
+    return settings.media_directory / "partial"
 
 
 async def _create_directory(directory: Path) -> None:

@@ -58,9 +58,9 @@ def _write_overview(settings: Settings, revision: SheetRevision, page: pdfium.Pd
     scale = min(1, OVERVIEW_SIZE / max(revision.width, revision.height))
     width, height = _scale_size((revision.width, revision.height), scale)
     image = _render_rows(page, (width, height), top=0, bottom=height)
-    _write_image(image, storage.get_overview_path(settings, revision))
+    _write_image(settings, image, storage.get_overview_path(settings, revision))
     image.thumbnail((THUMBNAIL_SIZE, THUMBNAIL_SIZE))
-    _write_image(image, storage.get_thumbnail_path(settings, revision))
+    _write_image(settings, image, storage.get_thumbnail_path(settings, revision))
 
 
 def _write_tiles(settings: Settings, revision: SheetRevision, page: pdfium.PdfPage) -> None:
@@ -70,7 +70,7 @@ def _write_tiles(settings: Settings, revision: SheetRevision, page: pdfium.PdfPa
     def write_tile(row_image: Image.Image, column: int, row: int) -> None:
         left = column * TILE_SIZE
         tile = row_image.crop((left, 0, min(left + TILE_SIZE, revision.width), row_image.height))
-        _write_image(tile, storage.get_tile_path(settings, revision, column, row))
+        _write_image(settings, tile, storage.get_tile_path(settings, revision, column, row))
 
     for row, top in enumerate(range(0, revision.height, TILE_SIZE)):
         row_image = _render_rows(page, page_size, top, min(top + TILE_SIZE, revision.height))
@@ -101,8 +101,8 @@ def _scale_size(size: tuple[float, float], scale: float) -> tuple[int, int]:
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
-def _write_image(image: Image.Image, path: Path) -> None:
+def _write_image(settings: Settings, image: Image.Image, path: Path) -> None:
     output = BytesIO()
     # In lossless mode `method` and `quality` set the effort. These give a third of a PNG's size.
     image.save(output, "WEBP", lossless=True, method=1, quality=0)
-    write_file_atomically_sync(path, output.getvalue())
+    write_file_atomically_sync(settings, path, output.getvalue())

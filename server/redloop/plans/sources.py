@@ -45,7 +45,7 @@ def ensure_source_pdf(settings: Settings, source_id: UUID) -> None:
         is_grayscale = image.mode in ("1", "L") and not image.has_transparency_data
         opaque_image = image.convert("L") if is_grayscale else convert_to_rgb(image)
         pdf_bytes = build_image_pdf(opaque_image, dpi)
-    write_file_atomically_sync(source_path, pdf_bytes)
+    write_file_atomically_sync(settings, source_path, pdf_bytes)
 
 
 def delete_sources(settings: Settings, source_ids: Iterable[UUID]) -> None:
