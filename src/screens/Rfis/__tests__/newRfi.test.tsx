@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, openProjectTab, pressButton } from '../../../tests/interactions';
+import { launchOnMarkerDetail } from '../../../tests/markerScenarios';
+import { buildMarker } from '../../../tests/records/markers';
 import { launchOnRfisTab } from '../../../tests/rfiFlows';
 
 async function fillRfiForm(subject = 'Beam in the way') {
@@ -18,6 +20,22 @@ test('an RFI is sent with the sheet revision that its author saw', async () => {
 
   expect(server.listRequestBodies('POST /projects/project-1/rfis')).toMatchObject([
     { markerId: null, position: { sheetId: 'sheet-1', sheetRevisionId: 'revision-1' } },
+  ]);
+});
+
+test.each([
+  ['a placed', {}, { sheetId: 'sheet-1', sheetRevisionId: 'revision-1', x: 0.5, y: 0.5 }],
+  ['an unplaced', { sheetId: null, x: null, y: null }, null],
+])('an RFI takes the position of %s marker', async (_, markerFields, expectedPosition) => {
+  const { server } = await launchOnMarkerDetail({ markers: [buildMarker(markerFields)] });
+  await pressButton('Raise RFI');
+  await enterText('Subject', 'Wrong base');
+  await enterText('Question', 'Is a sounder base required?');
+
+  await pressButton('Raise RFI');
+
+  expect(server.listRequestBodies('POST /projects/project-1/rfis')).toMatchObject([
+    { markerId: 'marker-1', position: expectedPosition },
   ]);
 });
 
