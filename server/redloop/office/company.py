@@ -3,7 +3,7 @@ from fastapi import APIRouter, Depends, Response
 from redloop.accounts import companies
 from redloop.accounts.schemas import CompanyInput, list_time_zones
 from redloop.errors import ErrorCode
-from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT, MULTIPART_OVERHEAD_BYTES
+from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.guards import require_admin
 from redloop.office.page import CurrentPage
@@ -31,7 +31,7 @@ def update_company(page: CurrentPage) -> Response:
     return show_company(page)
 
 
-@router.post("/logo", max_body_size=MAX_MEDIA_BYTES + MULTIPART_OVERHEAD_BYTES)
+@router.post("/logo", max_body_size=MAX_MEDIA_BYTES)
 def upload_logo(page: CurrentPage) -> Response:
     with page.begin_submission(LOGO_ERROR_MESSAGES) as session:
         _file_name, file = page.form.require_files("logo", "Choose an image.")[0]
