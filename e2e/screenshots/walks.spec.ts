@@ -72,7 +72,9 @@ test('no walks, denied permissions and storage trouble', async ({ phone, page })
   await captureScreen(page, 'walk-capture-not-saved');
   await setFreeByteCount(page, 50e6);
   await expect(phone.getText('This phone is full')).toBeVisible();
+  await expect(phone.getText('2 items not saved')).toBeVisible();
   await phone.pressButton('Discard');
   await phone.pressButton(/^Discard \d/);
+  await expect(phone.getButton('Cancel')).toBeHidden();
   await captureScreen(page, 'walk-capture-storage-full');
 });

@@ -97,7 +97,8 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.large,
   },
-  column: { alignItems: 'center', gap: 6, width: 94 },
+  // A relative width keeps Finish clear of the shutter on a narrow phone.
+  column: { alignItems: 'center', gap: 6, width: '27%' },
   microphone: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -16,7 +16,7 @@ interface Props {
 }
 
 export default function SaveFailureNotice({ writer }: Props): ReactNode {
-  const failedCount = useStore(writer.store, (state) => state.failedCount);
+  const failedCount = useStore(writer.store, (state) => state.failedMedia.length);
   const [isConfirming, setIsConfirming] = useState(false);
   const [retrySave, isRetrying] = useAsyncAction(() => writer.flushMedia());
   const itemCount = formatCount(failedCount, 'item');
@@ -41,7 +41,7 @@ export default function SaveFailureNotice({ writer }: Props): ReactNode {
           title="Discard what is not saved?"
           message="The rest of the walk stays as it is. This can’t be undone."
           confirmLabel={`Discard ${itemCount}`}
-          onConfirm={() => writer.discardUnsavedMedia()}
+          onConfirm={() => writer.discardFailedMedia()}
           onClose={() => setIsConfirming(false)}
         />
       )}

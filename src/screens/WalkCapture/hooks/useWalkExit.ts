@@ -48,7 +48,7 @@ export function useWalkExit(
   async function performAction(action: ExitAction): Promise<boolean> {
     const isSaved = await session.suspendCapture();
     if (action === 'discard') {
-      await writer.discardUnsavedMedia();
+      await writer.discardFailedMedia();
       if (writer.isWalkStored) {
         await deleteWalk();
       }

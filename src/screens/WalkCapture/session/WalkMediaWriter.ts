@@ -20,12 +20,12 @@ interface UnsavedMedia {
 interface WriterState {
   /** Media that is being saved, or whose save failed. */
   unsavedMedia: UnsavedMedia[];
-  failedCount: number;
+  failedMedia: UnsavedMedia[];
 }
 
 /** Stores captured files and queues their operations. What fails is kept for another attempt. */
 export class WalkMediaWriter {
-  readonly store = createStore<WriterState>(() => ({ unsavedMedia: [], failedCount: 0 }));
+  readonly store = createStore<WriterState>(() => ({ unsavedMedia: [], failedMedia: [] }));
 
   private readonly runExclusively = createMutex();
 
@@ -46,30 +46,33 @@ export class WalkMediaWriter {
   /** Attempts each unsaved item, and resolves to whether all are saved. */
   flushMedia(): Promise<boolean> {
     return this.runExclusively(async () => {
-      let failedCount = 0;
+      const failedMedia: UnsavedMedia[] = [];
       for (const item of this.store.getState().unsavedMedia) {
         try {
           await this.importFile(item);
           await this.saveOperations(item.media);
           await this.releaseItem(item);
         } catch {
-          failedCount += 1;
+          failedMedia.push(item);
         }
       }
-      this.store.setState({ failedCount });
-      return failedCount === 0;
+      this.store.setState({ failedMedia });
+      return failedMedia.length === 0;
     });
   }
 
-  discardUnsavedMedia(): Promise<void> {
+  /** Media that fails after this call is kept, since the user has not seen its failure. */
+  discardFailedMedia(): Promise<void> {
+    const confirmedItems = new Set(this.store.getState().failedMedia);
     return this.runExclusively(async () => {
       const { syncEngine } = this.dependencies.workspace;
-      for (const item of this.store.getState().unsavedMedia) {
+      const { failedMedia } = this.store.getState();
+      for (const item of failedMedia.filter((other) => confirmedItems.has(other))) {
         // Storage may still be failing, which must not keep the user on the screen.
         await syncEngine.discardMedia(item.media).catch(() => undefined);
         await this.releaseItem(item);
       }
-      this.store.setState({ failedCount: 0 });
+      this.store.setState({ failedMedia: failedMedia.filter((item) => !confirmedItems.has(item)) });
     });
   }
 
