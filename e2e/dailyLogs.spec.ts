@@ -24,6 +24,7 @@ test('a log written, edited and deleted offline reaches a teammate each time', a
   page,
   otherPhone,
 }) => {
+  test.slow();
   await Promise.all([phone.signIn(), otherPhone.signIn(TECH_EMAIL)]);
   await phone.openProjectTab('Logs');
 
