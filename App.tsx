@@ -10,7 +10,7 @@ import { useStore } from 'zustand';
 
 import { createLockStore } from './src/auth/lockStore';
 import { createSessionStore } from './src/auth/sessionStore';
-import NoticeHost from './src/components/NoticeHost';
+import NoticeHost from './src/components/status/NoticeHost';
 import { AppContext, type AppContextValue } from './src/context/AppContext';
 import SessionGate from './src/navigation/SessionGate';
 import RecoveryScreen from './src/screens/Recovery/RecoveryScreen';

@@ -3,7 +3,7 @@ import { useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getViewpoint, type Zoom } from './useZoom';
-import { calculateRenderWindow, type RenderWindow } from '../domain/zoom';
+import { calculateRenderWindow, type RenderWindow } from '../domain/plans/zoom';
 
 /** Follows `zoom` on the UI thread, and renders only when the window moves by a step. */
 export function useRenderWindow(zoom: Zoom): RenderWindow | undefined {

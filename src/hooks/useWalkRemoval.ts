@@ -1,6 +1,6 @@
 import { useWorkspace } from '../context/AppContext';
 import type { ProjectData } from '../domain/projectData';
-import { listWalkMedia } from '../domain/walks';
+import { listWalkMedia } from '../domain/walks/walks';
 import { loadProjectView } from '../sync/workspace';
 
 interface WalkRemoval {

@@ -5,7 +5,7 @@ import { useSyncState } from './useSyncState';
 import type { WalkRecord } from '../api/generated/schema';
 import { useWorkspace } from '../context/AppContext';
 import type { ProjectData } from '../domain/projectData';
-import { listWalkMedia } from '../domain/walks';
+import { listWalkMedia } from '../domain/walks/walks';
 
 export interface WalkUploads {
   /** The walk's photos and narration segments. */

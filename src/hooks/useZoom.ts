@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { clamp, type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { calculateCenterRange, type Point, type Size, type Viewpoint } from '../domain/zoom';
+import { calculateCenterRange, type Point, type Size, type Viewpoint } from '../domain/plans/zoom';
 
 interface ZoomOptions {
   /** In pixels. */

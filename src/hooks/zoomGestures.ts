@@ -10,7 +10,7 @@ import {
   setViewpoint,
   type Zoom,
 } from './useZoom';
-import type { Point, Viewpoint } from '../domain/zoom';
+import type { Point, Viewpoint } from '../domain/plans/zoom';
 
 export type SwipeHandler = (indexOffset: 1 | -1) => void;
 

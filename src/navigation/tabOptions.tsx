@@ -2,7 +2,7 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { HomeTabRoutes, ProjectTabRoutes } from './routes';
-import AppIcon, { type IconName } from '../components/AppIcon';
+import AppIcon, { type IconName } from '../components/content/AppIcon';
 import { useColorTokens } from '../theme/AppearanceProvider';
 
 type TabName = keyof HomeTabRoutes | keyof ProjectTabRoutes;

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 
 import type { ConversationDetail } from '../api/generated/schema';
 import { useAppContext, useWorkspace } from '../context/AppContext';
-import { findStreamingAnswer, type StreamEvent } from '../domain/answerStream';
+import { findStreamingAnswer, type StreamEvent } from '../domain/assistant/answerStream';
 import { useIsOnline } from '../hooks/useSyncState';
 import { openAuthorizedSocket } from '../sync/authorizedSocket';
 import { ConversationSync } from '../sync/ConversationSync';

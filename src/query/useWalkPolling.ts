@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { getWalk } from '../api/endpoints/walks';
 import type { WalkRecord } from '../api/generated/schema';
 import { useWorkspace } from '../context/AppContext';
-import { isWalkProcessing } from '../domain/reportRules';
+import { isWalkProcessing } from '../domain/reports/reportRules';
 import { useIsOnline } from '../hooks/useSyncState';
 
 const POLL_INTERVAL_MS = 3_000;

@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 
-import type { StreamEvent } from '../domain/answerStream';
+import type { StreamEvent } from '../domain/assistant/answerStream';
 
 export interface SocketListener {
   /** Also called after each reconnection. Events from before it are not replayed. */

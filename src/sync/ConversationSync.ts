@@ -4,7 +4,7 @@ import type { Workspace } from './workspace';
 import { askQuestion, getConversation, retryAnswer, stopAnswer } from '../api/endpoints/assistant';
 import type { ConversationDetail, MessageRecord, QuestionInput } from '../api/generated/schema';
 import { getFailureCode } from '../api/RequestError';
-import { applyStreamEvent, type StreamEvent } from '../domain/answerStream';
+import { applyStreamEvent, type StreamEvent } from '../domain/assistant/answerStream';
 import { createMutex } from '../storage/mutex';
 
 export function getConversationQuery(

@@ -3,8 +3,8 @@ import type { SyncStore } from './syncStore';
 import { buildMediaUrl } from '../api/endpoints/media';
 import type { SheetRecord } from '../api/generated/schema';
 import { isRefusal } from '../api/RequestError';
+import { listSheetTiles } from '../domain/plans/sheetTiles';
 import type { ProjectData } from '../domain/projectData';
-import { listSheetTiles } from '../domain/sheetTiles';
 
 const DOWNLOAD_CONCURRENCY = 3;
 // One failure may concern only its file; this many in a row mean no server or a full disk.

@@ -1,5 +1,5 @@
 import { loadProjectView, type Workspace } from './workspace';
-import { listWalkMedia } from '../domain/walks';
+import { listWalkMedia } from '../domain/walks/walks';
 
 /** Queues Finish with the ids of all saved media. Resolves to false, queuing nothing, without any. */
 export async function saveWalkFinish(

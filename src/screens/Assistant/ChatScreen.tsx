@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import NewConversation from './components/NewConversation';
 import StoredConversation from './components/StoredConversation';
-import ScreenFrame from '../../components/ScreenFrame';
+import ScreenFrame from '../../components/layout/ScreenFrame';
 import type { RootRoutes } from '../../navigation/routes';
 
 export default function ChatScreen({

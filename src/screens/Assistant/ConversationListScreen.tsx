@@ -6,16 +6,16 @@ import AssistantShortcuts from './components/AssistantShortcuts';
 import ConversationRow from './components/ConversationRow';
 import ConversationSheet from './components/ConversationSheet';
 import type { ConversationRecord } from '../../api/generated/schema';
-import EmptyState from '../../components/EmptyState';
-import ErrorState from '../../components/ErrorState';
-import FloatingButton from '../../components/FloatingButton';
-import GroupedList from '../../components/GroupedList';
-import HomeHeader from '../../components/HomeHeader';
-import ListToolbar from '../../components/ListToolbar';
-import NoMatchState from '../../components/NoMatchState';
-import ScreenFrame from '../../components/ScreenFrame';
-import SearchField from '../../components/SearchField';
-import SkeletonList from '../../components/SkeletonList';
+import FloatingButton from '../../components/buttons/FloatingButton';
+import SearchField from '../../components/forms/SearchField';
+import CompanyHeader from '../../components/layout/CompanyHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import GroupedList from '../../components/lists/GroupedList';
+import ListToolbar from '../../components/lists/ListToolbar';
+import EmptyState from '../../components/placeholders/EmptyState';
+import ErrorState from '../../components/placeholders/ErrorState';
+import NoMatchState from '../../components/placeholders/NoMatchState';
+import SkeletonList from '../../components/placeholders/SkeletonList';
 import { containsAllWords } from '../../domain/text';
 import { useAssistantAvailability, useConversationList } from '../../query/useAssistant';
 
@@ -39,7 +39,7 @@ export default function ConversationListScreen(): ReactNode {
   );
   return (
     <ScreenFrame>
-      <HomeHeader title="Assistant" />
+      <CompanyHeader title="Assistant" />
       <ListToolbar>
         <SearchField placeholder="Search conversations" value={query} onChangeText={setQuery} />
       </ListToolbar>

@@ -1,5 +1,5 @@
 import { getFailureMessage } from '../../api/errorMessages';
-import type { IconName } from '../../components/AppIcon';
+import type { IconName } from '../../components/content/AppIcon';
 
 export const AVAILABILITY_NOTICES = {
   offline: {

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import BatteryCalculator from './components/BatteryCalculator';
 import DipSwitchCalculator from './components/DipSwitchCalculator';
 import VoltageDropCalculator from './components/VoltageDropCalculator';
-import ListToolbar from '../../components/ListToolbar';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScreenHeader from '../../components/ScreenHeader';
-import ScrollContent from '../../components/ScrollContent';
-import SegmentedControl from '../../components/SegmentedControl';
+import SegmentedControl from '../../components/forms/SegmentedControl';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import ScrollContent from '../../components/layout/ScrollContent';
+import ListToolbar from '../../components/lists/ListToolbar';
 
 const CALCULATORS = {
   battery: BatteryCalculator,

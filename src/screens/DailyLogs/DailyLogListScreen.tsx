@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 
 import LogRow from './components/LogRow';
-import EmptyState from '../../components/EmptyState';
-import FloatingButton from '../../components/FloatingButton';
-import GroupedList from '../../components/GroupedList';
-import ProjectHeader from '../../components/ProjectHeader';
-import ScreenFrame from '../../components/ScreenFrame';
-import withProject from '../../components/withProject';
-import { groupLogsByMonth } from '../../domain/dailyLogs';
+import FloatingButton from '../../components/buttons/FloatingButton';
+import ProjectHeader from '../../components/layout/ProjectHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import withProject from '../../components/layout/withProject';
+import GroupedList from '../../components/lists/GroupedList';
+import EmptyState from '../../components/placeholders/EmptyState';
+import { groupLogsByMonth } from '../../domain/dailyLogs/dailyLogs';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 function DailyLogListScreen({ project }: ProjectScreenProps<'Logs'>): ReactNode {

@@ -9,16 +9,16 @@ import SelectionBar from './components/SelectionBar';
 import UndoBar from './components/UndoBar';
 import { useMarkerAdvance } from './hooks/useMarkerAdvance';
 import { useMarkerSelection } from './hooks/useMarkerSelection';
-import ActionButton from '../../components/ActionButton';
-import EmptyState from '../../components/EmptyState';
-import ProjectHeader from '../../components/ProjectHeader';
-import RecordList from '../../components/RecordList';
-import ScreenFrame from '../../components/ScreenFrame';
-import withProject from '../../components/withProject';
-import { filterByPhase, filterBySheet, NO_FILTER } from '../../domain/markerFilters';
-import { MarkerIndex } from '../../domain/MarkerIndex';
-import { countPhases } from '../../domain/progress';
-import { formatRfiName } from '../../domain/rfiLabels';
+import ActionButton from '../../components/buttons/ActionButton';
+import ProjectHeader from '../../components/layout/ProjectHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import withProject from '../../components/layout/withProject';
+import RecordList from '../../components/lists/RecordList';
+import EmptyState from '../../components/placeholders/EmptyState';
+import { filterByPhase, filterBySheet, NO_FILTER } from '../../domain/markers/markerFilters';
+import { MarkerIndex } from '../../domain/markers/MarkerIndex';
+import { countPhases } from '../../domain/markers/progress';
+import { formatRfiName } from '../../domain/rfis/rfiLabels';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 function MarkerListScreen({ project }: ProjectScreenProps<'Markers'>): ReactNode {

@@ -5,13 +5,13 @@ import NewDeviceSheet from './components/NewDeviceSheet';
 import SheetView, { type SpotPurpose } from './components/SheetView';
 import { useMarkerAdvance } from './hooks/useMarkerAdvance';
 import { useMarkerSelection } from './hooks/useMarkerSelection';
-import NoPlansState from '../../components/NoPlansState';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScreenHeader from '../../components/ScreenHeader';
-import SpotPicker from '../../components/SpotPicker';
-import SyncChip from '../../components/SyncChip';
-import withProject from '../../components/withProject';
-import { READING_SCALE, selectSheet } from '../../domain/sheets';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import withProject from '../../components/layout/withProject';
+import NoPlansState from '../../components/plans/NoPlansState';
+import SpotPicker from '../../components/plans/SpotPicker';
+import SyncChip from '../../components/status/SyncChip';
+import { READING_SCALE, selectSheet } from '../../domain/plans/sheets';
 import type { ProjectScreenProps, SheetPosition } from '../../navigation/routes';
 
 const PICKER_TEXTS: Record<SpotPurpose, { title: string; confirmLabel: string }> = {

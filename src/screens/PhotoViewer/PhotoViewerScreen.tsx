@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import ZoomablePhoto from './components/ZoomablePhoto';
-import IconButton from '../../components/IconButton';
-import ScreenHeader from '../../components/ScreenHeader';
+import IconButton from '../../components/buttons/IconButton';
+import ScreenHeader from '../../components/layout/ScreenHeader';
 import type { RootRoutes } from '../../navigation/routes';
 import AppearanceProvider from '../../theme/AppearanceProvider';
 import { BUTTON_HEIGHT, colorTokens, fixedColors, radius, spacing } from '../../theme/tokens';

@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
 import ProjectCard from './components/ProjectCard';
-import EmptyState from '../../components/EmptyState';
-import FirstPullState from '../../components/FirstPullState';
-import HomeHeader from '../../components/HomeHeader';
-import ListToolbar from '../../components/ListToolbar';
-import NoMatchState from '../../components/NoMatchState';
-import RecordList from '../../components/RecordList';
-import ScreenFrame from '../../components/ScreenFrame';
-import SearchField from '../../components/SearchField';
-import SyncChip from '../../components/SyncChip';
+import SearchField from '../../components/forms/SearchField';
+import CompanyHeader from '../../components/layout/CompanyHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ListToolbar from '../../components/lists/ListToolbar';
+import RecordList from '../../components/lists/RecordList';
+import EmptyState from '../../components/placeholders/EmptyState';
+import FirstPullState from '../../components/placeholders/FirstPullState';
+import NoMatchState from '../../components/placeholders/NoMatchState';
+import SyncChip from '../../components/status/SyncChip';
 import { containsAllWords } from '../../domain/text';
 import { useProjectList } from '../../query/useProjectList';
 
@@ -27,9 +27,9 @@ export default function ProjectListScreen(): ReactNode {
   );
   return (
     <ScreenFrame>
-      <HomeHeader title="Projects">
+      <CompanyHeader title="Projects">
         <SyncChip />
-      </HomeHeader>
+      </CompanyHeader>
       <ListToolbar>
         <SearchField placeholder="Search projects" value={query} onChangeText={setQuery} />
       </ListToolbar>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import ActionButton from '../../components/ActionButton';
-import EmptyState from '../../components/EmptyState';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollContent from '../../components/ScrollContent';
+import ActionButton from '../../components/buttons/ActionButton';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScrollContent from '../../components/layout/ScrollContent';
+import EmptyState from '../../components/placeholders/EmptyState';
 
 interface Props {
   onRetry: () => void;

@@ -3,16 +3,16 @@ import { type ReactNode, useState } from 'react';
 
 import RfiCard from './components/RfiCard';
 import type { RfiStatus } from '../../api/generated/schema';
-import EmptyState from '../../components/EmptyState';
-import FloatingButton from '../../components/FloatingButton';
-import ListToolbar from '../../components/ListToolbar';
-import ProjectHeader from '../../components/ProjectHeader';
-import RecordList from '../../components/RecordList';
-import ScreenFrame from '../../components/ScreenFrame';
-import SegmentedControl from '../../components/SegmentedControl';
-import withProject from '../../components/withProject';
-import { RFI_STATUS_LABELS, RFI_STATUSES } from '../../domain/rfiLabels';
-import { listNewestRfis } from '../../domain/rfiList';
+import FloatingButton from '../../components/buttons/FloatingButton';
+import SegmentedControl from '../../components/forms/SegmentedControl';
+import ProjectHeader from '../../components/layout/ProjectHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import withProject from '../../components/layout/withProject';
+import ListToolbar from '../../components/lists/ListToolbar';
+import RecordList from '../../components/lists/RecordList';
+import EmptyState from '../../components/placeholders/EmptyState';
+import { RFI_STATUS_LABELS, RFI_STATUSES } from '../../domain/rfis/rfiLabels';
+import { listNewestRfis } from '../../domain/rfis/rfiList';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 const EMPTY_MESSAGES: Record<RfiStatus, string> = {

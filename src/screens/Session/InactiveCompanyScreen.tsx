@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import ActionButton from '../../components/ActionButton';
-import BottomBar from '../../components/BottomBar';
-import EmptyState from '../../components/EmptyState';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollContent from '../../components/ScrollContent';
+import ActionButton from '../../components/buttons/ActionButton';
+import BottomBar from '../../components/layout/BottomBar';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScrollContent from '../../components/layout/ScrollContent';
+import EmptyState from '../../components/placeholders/EmptyState';
 import { useSession } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useSignOut } from '../../hooks/useSignOut';

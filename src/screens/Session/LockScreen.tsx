@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useEffectEvent } from 'react';
 
 import BrandFrame from './components/BrandFrame';
 import { MAX_FAILED_PROMPT_COUNT } from '../../auth/lockStore';
-import ActionButton from '../../components/ActionButton';
-import NoticeCard from '../../components/NoticeCard';
+import ActionButton from '../../components/buttons/ActionButton';
+import NoticeCard from '../../components/status/NoticeCard';
 import { useLock, useSession } from '../../context/AppContext';
 import { formatCount } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import BrandFrame from './components/BrandFrame';
-import ActionButton from '../../components/ActionButton';
-import AppText from '../../components/AppText';
-import NoticeCard from '../../components/NoticeCard';
+import ActionButton from '../../components/buttons/ActionButton';
+import AppText from '../../components/content/AppText';
+import NoticeCard from '../../components/status/NoticeCard';
 import { useSession } from '../../context/AppContext';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 

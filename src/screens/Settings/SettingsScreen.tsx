@@ -9,16 +9,16 @@ import SyncNowRow from './components/SyncNowRow';
 import ThemeRow from './components/ThemeRow';
 import { useStorageUsage } from './hooks/useStorageUsage';
 import type { UserRole } from '../../api/generated/schema';
-import AppIcon from '../../components/AppIcon';
-import AppText from '../../components/AppText';
-import HomeHeader from '../../components/HomeHeader';
-import ListRow from '../../components/ListRow';
-import RowGroup from '../../components/RowGroup';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScrollContent from '../../components/ScrollContent';
-import SectionLabel from '../../components/SectionLabel';
-import StatusChip from '../../components/StatusChip';
-import UserAvatar from '../../components/UserAvatar';
+import AppIcon from '../../components/content/AppIcon';
+import AppText from '../../components/content/AppText';
+import SectionLabel from '../../components/content/SectionLabel';
+import UserAvatar from '../../components/content/UserAvatar';
+import CompanyHeader from '../../components/layout/CompanyHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScrollContent from '../../components/layout/ScrollContent';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
+import StatusChip from '../../components/status/StatusChip';
 import { useCurrentUser, useServices } from '../../context/AppContext';
 import { formatByteCount } from '../../domain/text';
 
@@ -41,7 +41,7 @@ export default function SettingsScreen(): ReactNode {
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
   return (
     <ScreenFrame>
-      <HomeHeader title="Settings" />
+      <CompanyHeader title="Settings" />
       <ScrollContent>
         <RowGroup>
           <ListRow

@@ -3,15 +3,15 @@ import { type ReactNode, useState } from 'react';
 
 import TaskRow from './components/TaskRow';
 import type { TaskRecord } from '../../api/generated/schema';
-import EmptyState from '../../components/EmptyState';
-import GroupedList from '../../components/GroupedList';
-import ListToolbar from '../../components/ListToolbar';
-import ProjectHeader from '../../components/ProjectHeader';
-import ScreenFrame from '../../components/ScreenFrame';
-import SegmentedControl from '../../components/SegmentedControl';
-import withProject from '../../components/withProject';
+import SegmentedControl from '../../components/forms/SegmentedControl';
+import ProjectHeader from '../../components/layout/ProjectHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import withProject from '../../components/layout/withProject';
+import GroupedList from '../../components/lists/GroupedList';
+import ListToolbar from '../../components/lists/ListToolbar';
+import EmptyState from '../../components/placeholders/EmptyState';
 import { useCurrentUser } from '../../context/AppContext';
-import { groupDoneTasks, groupTasksByDueDate } from '../../domain/taskGroups';
+import { groupDoneTasks, groupTasksByDueDate } from '../../domain/tasks/taskGroups';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 type TaskFilter = 'mine' | 'everyone' | 'done';

@@ -17,10 +17,10 @@ import { type PermissionGrants, useCapturePermissions } from './hooks/useCapture
 import { useStorageLevel } from './hooks/useStorageLevel';
 import { useWalkExit } from './hooks/useWalkExit';
 import { useWalkSession } from './hooks/useWalkSession';
-import withProject from '../../components/withProject';
+import withProject from '../../components/layout/withProject';
 import { useServices } from '../../context/AppContext';
-import { MAX_WALK_PHOTO_COUNT, type StorageLevel } from '../../domain/walkCapture';
-import { listWalkMedia } from '../../domain/walks';
+import { MAX_WALK_PHOTO_COUNT, type StorageLevel } from '../../domain/walks/walkCapture';
+import { listWalkMedia } from '../../domain/walks/walks';
 import type { ProjectScreenProps, RootRoutes } from '../../navigation/routes';
 import type { CameraHandle } from '../../services/CameraPreview';
 import AppearanceProvider from '../../theme/AppearanceProvider';

@@ -6,14 +6,14 @@ import EditableReport from './components/EditableReport';
 import withWalk, { type WalkScreenProps } from './components/withWalk';
 import { useReportDraft } from './hooks/useReportDraft';
 import { getFailureMessage } from '../../api/errorMessages';
-import ActionButton from '../../components/ActionButton';
-import BottomBar from '../../components/BottomBar';
-import DraftChip from '../../components/DraftChip';
-import ScreenFrame from '../../components/ScreenFrame';
-import ScreenHeader from '../../components/ScreenHeader';
-import { getReportError, trimReport } from '../../domain/reportEditing';
-import { isReportReadOnly } from '../../domain/reportRules';
-import { getWalkTitle } from '../../domain/walks';
+import ActionButton from '../../components/buttons/ActionButton';
+import BottomBar from '../../components/layout/BottomBar';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ScreenHeader from '../../components/layout/ScreenHeader';
+import DraftChip from '../../components/status/DraftChip';
+import { getReportError, trimReport } from '../../domain/reports/reportEditing';
+import { isReportReadOnly } from '../../domain/reports/reportRules';
+import { getWalkTitle } from '../../domain/walks/walks';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 
 function ReportEditorScreen({ project, walk }: WalkScreenProps): ReactNode {

@@ -3,16 +3,16 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import WalkCard from './components/WalkCard';
-import ActionButton from '../../components/ActionButton';
-import EmptyState from '../../components/EmptyState';
-import FloatingButton from '../../components/FloatingButton';
-import ProjectHeader from '../../components/ProjectHeader';
-import RecordList from '../../components/RecordList';
-import ScreenFrame from '../../components/ScreenFrame';
-import SectionLabel from '../../components/SectionLabel';
-import withProject from '../../components/withProject';
+import ActionButton from '../../components/buttons/ActionButton';
+import FloatingButton from '../../components/buttons/FloatingButton';
+import SectionLabel from '../../components/content/SectionLabel';
+import ProjectHeader from '../../components/layout/ProjectHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import withProject from '../../components/layout/withProject';
+import RecordList from '../../components/lists/RecordList';
+import EmptyState from '../../components/placeholders/EmptyState';
 import { useCurrentUser } from '../../context/AppContext';
-import { buildWalkListRows } from '../../domain/walkList';
+import { buildWalkListRows } from '../../domain/walks/walkList';
 import type { ProjectScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 

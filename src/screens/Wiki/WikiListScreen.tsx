@@ -3,12 +3,12 @@ import { type ReactNode, useState } from 'react';
 import ArticleGroups from './components/ArticleGroups';
 import ArticleMatches from './components/ArticleMatches';
 import { useArticleList } from './hooks/useArticleList';
-import ErrorState from '../../components/ErrorState';
-import HomeHeader from '../../components/HomeHeader';
-import ListToolbar from '../../components/ListToolbar';
-import ScreenFrame from '../../components/ScreenFrame';
-import SearchField from '../../components/SearchField';
-import SkeletonList from '../../components/SkeletonList';
+import SearchField from '../../components/forms/SearchField';
+import CompanyHeader from '../../components/layout/CompanyHeader';
+import ScreenFrame from '../../components/layout/ScreenFrame';
+import ListToolbar from '../../components/lists/ListToolbar';
+import ErrorState from '../../components/placeholders/ErrorState';
+import SkeletonList from '../../components/placeholders/SkeletonList';
 
 export default function WikiListScreen(): ReactNode {
   const { summaries, recentArticles, isLoading, error, refreshList } = useArticleList();
@@ -29,7 +29,7 @@ export default function WikiListScreen(): ReactNode {
 
   return (
     <ScreenFrame>
-      <HomeHeader title="Wiki" />
+      <CompanyHeader title="Wiki" />
       <ListToolbar>
         <SearchField
           placeholder="Search articles"

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
 import type { MarkerEventInput, Phase } from '../../api/generated/schema';
-import { applyMarkerEvent, buildEventInput, EMPTY_NOTE } from '../../domain/markerEvents';
-import { getPhaseRank, PHASES } from '../../domain/phases';
+import { applyMarkerEvent, buildEventInput, EMPTY_NOTE } from '../../domain/markers/markerEvents';
+import { getPhaseRank, PHASES } from '../../domain/markers/phases';
 import { ProjectBuilder } from '../../domain/projectData';
 import { buildMarker, buildMarkerEvent } from '../../tests/records/markers';
 import { buildProject } from '../../tests/records/projects';

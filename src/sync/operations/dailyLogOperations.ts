@@ -5,7 +5,7 @@ import {
   buildLogUpdateRequest,
 } from '../../api/endpoints/dailyLogs';
 import type { DailyLogContent } from '../../api/generated/schema';
-import { formatLogConditions } from '../../domain/dailyLogs';
+import { formatLogConditions } from '../../domain/dailyLogs/dailyLogs';
 import { formatDay } from '../../domain/dates';
 
 interface LogPayload {

@@ -10,7 +10,7 @@ import type {
   MarkerInput,
   MarkerPositionInput,
 } from '../../api/generated/schema';
-import { applyMarkerEvent, formatEventTitle } from '../../domain/markerEvents';
+import { applyMarkerEvent, formatEventTitle } from '../../domain/markers/markerEvents';
 import { PENDING_SEQUENCE, type ProjectBuilder, type ProjectData } from '../../domain/projectData';
 import { joinDetails } from '../../domain/text';
 

@@ -20,7 +20,7 @@ type OperationPayload<Type extends OperationType> = Parameters<
   (typeof DEFINITIONS)[Type]['listEntityIds']
 >[0];
 
-/** A field write: any one of the defined types, with the payload of that type. */
+/** A field write of one of the defined types, with the payload of that type. */
 export type Operation = {
   [Type in OperationType]: { type: Type; projectId: string; payload: OperationPayload<Type> };
 }[OperationType];

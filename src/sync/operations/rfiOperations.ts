@@ -7,7 +7,7 @@ import {
 } from '../../api/endpoints/rfis';
 import type { RfiInput, RfiResponseInput, RfiStatus } from '../../api/generated/schema';
 import { PENDING_SEQUENCE, type ProjectData } from '../../domain/projectData';
-import { formatRfiName, isRfiNumbered } from '../../domain/rfiLabels';
+import { formatRfiName, isRfiNumbered } from '../../domain/rfis/rfiLabels';
 
 export const rfiOperations = {
   createRfi: defineOperation<{ rfi: RfiInput }>({

@@ -15,7 +15,7 @@ import type {
   WalkMediaInput,
 } from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
-import { formatReportText, formatWalkName } from '../../domain/walks';
+import { formatReportText, formatWalkName } from '../../domain/walks/walks';
 
 export const walkOperations = {
   startWalk: defineOperation<{ walk: WalkInput }>({

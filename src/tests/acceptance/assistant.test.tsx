@@ -2,16 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { listConversations } from '../../api/endpoints/assistant';
 import { createHttpClient } from '../../api/httpClient';
+import { pressButton, pressControl } from '../interactions';
+import { SLC_QUESTION } from '../records/assistant';
+import { buildProject } from '../records/projects';
+import { buildSheet } from '../records/sheets';
 import {
   emitEvents,
   launchInNewChat,
   listQuestionRequests,
   sendQuestion,
-} from '../assistantInteractions';
-import { pressButton, pressControl } from '../interactions';
-import { SLC_QUESTION } from '../records/assistant';
-import { buildProject } from '../records/projects';
-import { buildSheet } from '../records/sheets';
+} from '../steps/assistantSteps';
 
 const SHEET_NUMBERS = ['FA-101', 'FA-102', 'FA-103', 'FA-104', 'FA-105', 'FA-106'];
 

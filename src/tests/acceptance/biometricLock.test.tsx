@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchWithLock } from '../launchWithLock';
+import { launchWithLock } from '../steps/lockSteps';
 
 test('acceptance 12: a relaunch prompts for face unlock before any content is shown', async () => {
   const phone = await launchWithLock();

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../interactions';
-import { launchOnMarkerDetail, launchOnMarkersTab } from '../markerScenarios';
 import { buildMarker } from '../records/markers';
 import { TECH } from '../records/users';
+import { launchOnMarkerDetail, launchOnMarkersTab } from '../steps/markerSteps';
 
 test('acceptance 2: a project without markers shows the empty state and 0%', async () => {
   await launchOnMarkersTab({ markers: [] });

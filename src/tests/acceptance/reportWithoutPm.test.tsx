@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchOnReport } from '../reportSteps';
+import { launchOnReport } from '../steps/reportSteps';
 
 test('acceptance 7: with a ready report and no PM, Send to PM is disabled with an explanation', async () => {
   await launchOnReport({ project: { pmUserId: null, pmName: null } });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton } from '../interactions';
 import { TECH } from '../records/users';
-import { launchOnRfiDetail } from '../rfiFlows';
+import { launchOnRfiDetail } from '../steps/rfiSteps';
 
 test('acceptance 8: Email is unavailable to a tech', async () => {
   await launchOnRfiDetail({}, TECH);

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl } from '../interactions';
+import { startWalk, takePhotos, waitForReport } from '../steps/walkSteps';
 import { launchSignedIn } from '../TestPhone';
-import { startWalk, takePhotos, waitForReport } from '../walkInteractions';
 
 async function finishOfflineWalk() {
   const phone = await launchSignedIn();

@@ -1,5 +1,5 @@
 import type { AnswerSource, MessageRecord, WebSearchStatus } from '../../api/generated/schema';
-import type { StreamEvent } from '../../domain/answerStream';
+import type { StreamEvent } from '../../domain/assistant/answerStream';
 import type { AssistantSocket, SocketListener } from '../../services/assistantSocket';
 import type { InMemoryServer } from '../server/InMemoryServer';
 

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { findRecord, type RouteTable } from './routeTable';
-import { summarizeProject } from '../../domain/progress';
+import { summarizeProject } from '../../domain/markers/progress';
 import type { ProjectData } from '../../domain/projectData';
 
 // A hash as the cursor lets a test change a record directly.

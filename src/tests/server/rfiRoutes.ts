@@ -1,6 +1,6 @@
 import { findRecord, type RouteTable } from './routeTable';
 import { getCurrentTimestamp } from '../../domain/dates';
-import { listRfiResponses } from '../../domain/rfiThread';
+import { listRfiResponses } from '../../domain/rfis/rfiThread';
 import { buildRfi, buildRfiEmail, buildRfiResponse } from '../records/rfis';
 
 export const rfiRoutes: RouteTable = {

@@ -2,7 +2,7 @@ import type { InMemoryServer } from './InMemoryServer';
 import { findRecord, Refusal, type RouteTable } from './routeTable';
 import type { WalkRecord } from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
-import { listPhotoIds, listWalkMedia } from '../../domain/walks';
+import { listPhotoIds, listWalkMedia } from '../../domain/walks/walks';
 import { buildReport, buildUnfinishedWalk, buildWalkMedia } from '../records/walks';
 
 const DRAFTING_POLL_COUNT = 2;

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { emitEvents, launchInChat } from '../../../tests/assistantInteractions';
 import { advanceTime, pressButton } from '../../../tests/interactions';
 import { buildAnswer } from '../../../tests/records/assistant';
+import { emitEvents, launchInChat } from '../../../tests/steps/assistantSteps';
 
 const SOURCE = { title: 'Install sheet', url: 'https://maker.example/module.pdf' };
 

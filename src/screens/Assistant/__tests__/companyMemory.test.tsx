@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchInChat, launchOnAssistantTab } from '../../../tests/assistantInteractions';
 import { enterText, pressButton, pressControl } from '../../../tests/interactions';
 import { TECH } from '../../../tests/records/users';
+import { launchInChat, launchOnAssistantTab } from '../../../tests/steps/assistantSteps';
 
 const SAVE_LABEL = 'Save as a standard or AHJ note';
 

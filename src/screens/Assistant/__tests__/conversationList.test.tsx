@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton } from '../../../tests/interactions';
 import {
   emitEvents,
   launchInChat,
   launchInNewChat,
   launchOnAssistantTab,
   sendQuestion,
-} from '../../../tests/assistantInteractions';
-import { enterText, pressButton } from '../../../tests/interactions';
+} from '../../../tests/steps/assistantSteps';
 
 test('a streamed conversation is readable after a restart without signal', async () => {
   const phone = await launchInNewChat();

@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { enterText, pressButton, pressControl } from '../../../tests/interactions';
+import { buildConversation, SLC_QUESTION } from '../../../tests/records/assistant';
+import { assistantRoutes } from '../../../tests/server/assistantRoutes';
+import { Refusal } from '../../../tests/server/routeTable';
 import {
   emitEvents,
   launchInChat,
@@ -7,11 +11,7 @@ import {
   launchOnAssistantTab,
   listQuestionRequests,
   sendQuestion,
-} from '../../../tests/assistantInteractions';
-import { enterText, pressButton, pressControl } from '../../../tests/interactions';
-import { buildConversation, SLC_QUESTION } from '../../../tests/records/assistant';
-import { assistantRoutes } from '../../../tests/server/assistantRoutes';
-import { Refusal } from '../../../tests/server/routeTable';
+} from '../../../tests/steps/assistantSteps';
 
 const QUESTION_ROUTE = 'POST /conversations/:id/messages';
 

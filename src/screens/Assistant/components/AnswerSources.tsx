@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MessageRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import StatusChip from '../../../components/StatusChip';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import StatusChip from '../../../components/status/StatusChip';
 import { useServices } from '../../../context/AppContext';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

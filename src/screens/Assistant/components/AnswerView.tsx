@@ -5,10 +5,10 @@ import AnswerSources from './AnswerSources';
 import RetryNotice from './RetryNotice';
 import ThinkingPanel from './ThinkingPanel';
 import type { MessageRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import MarkdownText from '../../../components/MarkdownText';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import MarkdownText from '../../../components/content/MarkdownText';
 import { useServices } from '../../../context/AppContext';
 import { spacing } from '../../../theme/tokens';
 

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
-import NoticeCard from '../../../components/NoticeCard';
-import RowGroup from '../../../components/RowGroup';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import NoticeCard from '../../../components/status/NoticeCard';
 import type { AssistantAvailability } from '../../../query/useAssistant';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import TextButton from '../../../components/TextButton';
+import TextButton from '../../../components/buttons/TextButton';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/tokens';
 import { AVAILABILITY_NOTICES } from '../availabilityNotices';

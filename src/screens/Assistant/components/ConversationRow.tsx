@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ConversationRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import IconButton from '../../../components/IconButton';
-import ListRow from '../../../components/ListRow';
+import IconButton from '../../../components/buttons/IconButton';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
 import { formatDayAndTime } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 
 import { deleteConversation, renameConversation } from '../../../api/endpoints/assistant';
 import type { ConversationRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import FieldError from '../../../components/FieldError';
-import LabeledInput from '../../../components/LabeledInput';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import AppText from '../../../components/content/AppText';
+import FieldError from '../../../components/forms/FieldError';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
 import { useWorkspace } from '../../../context/AppContext';
 import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { useFormDraft } from '../../../hooks/useFormDraft';

@@ -3,8 +3,8 @@ import { FlatList, View } from 'react-native';
 
 import AnswerView, { type AnswerActions } from './AnswerView';
 import type { MessageRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { FLOATING_SHADOW, MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import { useAutoScroll } from '../hooks/useAutoScroll';

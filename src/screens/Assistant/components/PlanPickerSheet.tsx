@@ -1,22 +1,22 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import CheckCircle from '../../../components/CheckCircle';
-import FieldError from '../../../components/FieldError';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import SearchField from '../../../components/SearchField';
-import SectionLabel from '../../../components/SectionLabel';
-import TextButton from '../../../components/TextButton';
-import type { ProjectData } from '../../../domain/projectData';
+import ActionButton from '../../../components/buttons/ActionButton';
+import TextButton from '../../../components/buttons/TextButton';
+import AppText from '../../../components/content/AppText';
+import SectionLabel from '../../../components/content/SectionLabel';
+import CheckCircle from '../../../components/forms/CheckCircle';
+import FieldError from '../../../components/forms/FieldError';
+import SearchField from '../../../components/forms/SearchField';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {
   MAX_ASSISTANT_SHEET_COUNT,
   type QuestionScope,
   toggleSheetId,
-} from '../../../domain/questionScope';
-import { sortSheets } from '../../../domain/sheets';
+} from '../../../domain/assistant/questionScope';
+import { sortSheets } from '../../../domain/plans/sheets';
+import type { ProjectData } from '../../../domain/projectData';
 import { containsAllWords } from '../../../domain/text';
 import { useProjectList } from '../../../query/useProjectList';
 

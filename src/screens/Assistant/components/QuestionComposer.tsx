@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
-import BottomBar from '../../../components/BottomBar';
-import FieldError from '../../../components/FieldError';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import FieldError from '../../../components/forms/FieldError';
+import BottomBar from '../../../components/layout/BottomBar';
 import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useColorTokens } from '../../../theme/AppearanceProvider';

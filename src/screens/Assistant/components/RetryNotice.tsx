@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import FieldError from '../../../components/FieldError';
-import NoticeCard from '../../../components/NoticeCard';
+import ActionButton from '../../../components/buttons/ActionButton';
+import FieldError from '../../../components/forms/FieldError';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useRequestAction } from '../hooks/useRequestAction';
 

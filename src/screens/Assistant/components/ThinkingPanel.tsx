@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { MessageRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
 import { formatCount } from '../../../domain/text';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { spacing } from '../../../theme/tokens';

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 
 import type { ConversationDetail, QuestionInput } from '../../../api/generated/schema';
 import { useServices } from '../../../context/AppContext';
+import { type QuestionScope, STANDARD_SCOPE } from '../../../domain/assistant/questionScope';
 import type { ProjectData } from '../../../domain/projectData';
-import { type QuestionScope, STANDARD_SCOPE } from '../../../domain/questionScope';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useProject } from '../../../query/useProject';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import FieldError from '../../../components/FieldError';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
+import AppText from '../../../components/content/AppText';
+import FieldError from '../../../components/forms/FieldError';
+import ContentCard from '../../../components/layout/ContentCard';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { BUTTON_HEIGHT, HEADING_FONT, radius, spacing } from '../../../theme/tokens';
 

@@ -4,8 +4,8 @@ import AddressStepper from './AddressStepper';
 import FormulaCard from './FormulaCard';
 import OptionRow from './OptionRow';
 import SwitchBank from './SwitchBank';
-import RowGroup from '../../../components/RowGroup';
-import SectionLabel from '../../../components/SectionLabel';
+import SectionLabel from '../../../components/content/SectionLabel';
+import RowGroup from '../../../components/lists/RowGroup';
 import {
   describeSwitches,
   getMaxAddress,

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import SectionLabel from '../../../components/SectionLabel';
+import AppText from '../../../components/content/AppText';
+import SectionLabel from '../../../components/content/SectionLabel';
+import ContentCard from '../../../components/layout/ContentCard';
 
 interface Props {
   formula: string;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import SegmentedControl from '../../../components/SegmentedControl';
+import AppText from '../../../components/content/AppText';
+import SegmentedControl from '../../../components/forms/SegmentedControl';
 import { spacing } from '../../../theme/tokens';
 
 export default function OptionRow<Value extends string | number>(

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import LabeledInput from '../../../components/LabeledInput';
+import LabeledInput from '../../../components/forms/LabeledInput';
 
 interface Props {
   label: string;

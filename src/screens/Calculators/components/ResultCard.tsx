@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing, TONE_COLORS } from '../../../theme/tokens';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
 import type { DipSwitch } from '../../../domain/calculators/dipSwitch';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';

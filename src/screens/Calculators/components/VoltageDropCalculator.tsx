@@ -4,8 +4,8 @@ import FormulaCard from './FormulaCard';
 import OptionRow from './OptionRow';
 import QuantityInput from './QuantityInput';
 import ResultCard, { type ResultSummary } from './ResultCard';
-import RowGroup from '../../../components/RowGroup';
-import TileGrid from '../../../components/TileGrid';
+import TileGrid from '../../../components/layout/TileGrid';
+import RowGroup from '../../../components/lists/RowGroup';
 import { formatQuantity, parseQuantity } from '../../../domain/calculators/quantity';
 import {
   calculateVoltageDrop,

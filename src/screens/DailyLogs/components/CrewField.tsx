@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import BorderlessInput from './BorderlessInput';
 import FieldFrame from './FieldFrame';
-import IconButton from '../../../components/IconButton';
+import IconButton from '../../../components/buttons/IconButton';
 import { MAX_CREW_COUNT } from '../../../domain/limits';
 
 interface Props {

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import FieldError from '../../../components/FieldError';
+import AppText from '../../../components/content/AppText';
+import FieldError from '../../../components/forms/FieldError';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';
 

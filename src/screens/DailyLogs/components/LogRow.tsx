@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DailyLogRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import PhotoImage from '../../../components/PhotoImage';
-import StatusChip from '../../../components/StatusChip';
-import TouchTarget from '../../../components/TouchTarget';
-import { formatLogConditions } from '../../../domain/dailyLogs';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import PhotoImage from '../../../components/photos/PhotoImage';
+import StatusChip from '../../../components/status/StatusChip';
+import { formatLogConditions } from '../../../domain/dailyLogs/dailyLogs';
 import { formatRelativeDay } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';

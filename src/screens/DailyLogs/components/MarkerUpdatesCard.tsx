@@ -3,12 +3,16 @@ import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MarkerEventRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import PhaseRing from '../../../components/PhaseRing';
-import StatusChip from '../../../components/StatusChip';
-import TextButton from '../../../components/TextButton';
-import { addMarkerLine, countPhaseAdvances, formatPhaseAdvance } from '../../../domain/dailyLogs';
+import TextButton from '../../../components/buttons/TextButton';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
+import PhaseRing from '../../../components/status/PhaseRing';
+import StatusChip from '../../../components/status/StatusChip';
+import {
+  addMarkerLine,
+  countPhaseAdvances,
+  formatPhaseAdvance,
+} from '../../../domain/dailyLogs/dailyLogs';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 
 interface Props {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import BorderlessInput from './BorderlessInput';
 import FieldFrame from './FieldFrame';
 import WeatherIcon from './WeatherIcon';
-import AppIcon from '../../../components/AppIcon';
-import OptionPicker from '../../../components/OptionPicker';
+import AppIcon from '../../../components/content/AppIcon';
+import OptionPicker from '../../../components/forms/OptionPicker';
 import {
   getWeatherCondition,
   setWeatherCondition,
   WEATHER_CONDITIONS,
-} from '../../../domain/weather';
+} from '../../../domain/dailyLogs/weather';
 import { MIN_TARGET_SIZE } from '../../../theme/tokens';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import AppIcon, { type IconName } from '../../../components/AppIcon';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
 
 interface Props {
   weather: string;

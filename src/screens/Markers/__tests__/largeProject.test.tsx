@@ -1,14 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../tests/interactions';
+import { buildMarkers } from '../../../tests/records/markers';
+import { buildSheet } from '../../../tests/records/sheets';
 import {
   launchOnMarkersTab,
   listPlanImageUris,
   searchMarkers,
   UNDO_DELAY_MS,
-} from '../../../tests/markerScenarios';
-import { buildMarkers } from '../../../tests/records/markers';
-import { buildSheet } from '../../../tests/records/sheets';
+} from '../../../tests/steps/markerSteps';
 
 const ROW_LABEL = /^D\d+, .*Smoke detector/;
 const PIN_LABEL = /^(D\d+, Not started|Group of .*)$/;

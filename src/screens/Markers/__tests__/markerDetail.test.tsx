@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, enterText, openProjectTab, pressButton } from '../../../tests/interactions';
+import { buildMarker, buildMarkerEvent } from '../../../tests/records/markers';
+import { buildRfi } from '../../../tests/records/rfis';
 import {
   launchOnMarkerDetail,
   launchOnMarkersTab,
   listPlanImageUris,
   UNDO_DELAY_MS,
   waitForEventBatches,
-} from '../../../tests/markerScenarios';
-import { buildMarker, buildMarkerEvent } from '../../../tests/records/markers';
-import { buildRfi } from '../../../tests/records/rfis';
+} from '../../../tests/steps/markerSteps';
 
 async function writeNote(text: string) {
   await pressButton('Note');

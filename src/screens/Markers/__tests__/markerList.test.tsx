@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton, pressControl } from '../../../tests/interactions';
+import { buildMarkers } from '../../../tests/records/markers';
+import { buildRfi } from '../../../tests/records/rfis';
+import { buildSheet } from '../../../tests/records/sheets';
 import {
   chooseSheet,
   launchOnMarkersTab,
   searchMarkers,
   waitForEventBatches,
-} from '../../../tests/markerScenarios';
-import { buildMarkers } from '../../../tests/records/markers';
-import { buildRfi } from '../../../tests/records/rfis';
-import { buildSheet } from '../../../tests/records/sheets';
+} from '../../../tests/steps/markerSteps';
 
 const MIXED_PHASES = [null, 'box_set', 'box_set', 'done'] as const;
 

@@ -2,11 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
-import { chooseSheet, launchOnPlan, waitForEventBatches } from '../../../tests/markerScenarios';
 import { buildMarkers } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import { buildSheet } from '../../../tests/records/sheets';
 import { TECH } from '../../../tests/records/users';
+import { chooseSheet, launchOnPlan, waitForEventBatches } from '../../../tests/steps/markerSteps';
 
 async function pressAndAnimate(name: string | RegExp, pressCount = 1) {
   for (let index = 0; index < pressCount; index += 1) {

@@ -2,12 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { MarkerRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import PlanAnchor from '../../../components/PlanAnchor';
-import TouchTarget from '../../../components/TouchTarget';
-import type { PinCluster } from '../../../domain/pinClusters';
-import { countPhases } from '../../../domain/progress';
-import type { Placed } from '../../../domain/sheetPositions';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import PlanAnchor from '../../../components/plans/PlanAnchor';
+import { countPhases } from '../../../domain/markers/progress';
+import type { PinCluster } from '../../../domain/plans/pinClusters';
+import type { Placed } from '../../../domain/plans/sheetPositions';
 import type { Zoom } from '../../../hooks/useZoom';
 import { colorTokens, fixedColors, spacing } from '../../../theme/tokens';
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import MarkerRow from './MarkerRow';
 import { getMarkerTargetProps } from './MarkerTarget';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import BottomSheet from '../../../components/BottomSheet';
+import BottomSheet from '../../../components/layout/BottomSheet';
 import { sortNaturally } from '../../../domain/naturalOrder';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 

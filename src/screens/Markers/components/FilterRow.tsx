@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import TextButton from '../../../components/TextButton';
+import TextButton from '../../../components/buttons/TextButton';
 import { spacing } from '../../../theme/tokens';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { MarkerRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { useCurrentUser } from '../../../context/AppContext';
-import { getPhaseLabel, getPreviousPhase } from '../../../domain/phases';
+import { getPhaseLabel, getPreviousPhase } from '../../../domain/markers/phases';
+import { isPlaced } from '../../../domain/plans/sheetPositions';
 import { canCorrectMarkers } from '../../../domain/roles';
-import { isPlaced } from '../../../domain/sheetPositions';
 import { joinDetails } from '../../../domain/text';
 
 interface Props {

@@ -4,14 +4,14 @@ import type { ReactNode } from 'react';
 import PhasePin from './PhasePin';
 import PhaseTrack from './PhaseTrack';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import ListRow from '../../../components/ListRow';
-import NoticeCard from '../../../components/NoticeCard';
-import PlanSnapshot from '../../../components/PlanSnapshot';
-import RowGroup from '../../../components/RowGroup';
-import StatusChip from '../../../components/StatusChip';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import PlanSnapshot from '../../../components/plans/PlanSnapshot';
+import NoticeCard from '../../../components/status/NoticeCard';
+import StatusChip from '../../../components/status/StatusChip';
+import { isPlaced } from '../../../domain/plans/sheetPositions';
 import type { ProjectData } from '../../../domain/projectData';
-import { formatRfiName } from '../../../domain/rfiLabels';
-import { isPlaced } from '../../../domain/sheetPositions';
+import { formatRfiName } from '../../../domain/rfis/rfiLabels';
 
 interface Props {
   project: ProjectData;

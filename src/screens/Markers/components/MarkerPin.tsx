@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 
 import MarkerTarget, { type MarkerTargetProps } from './MarkerTarget';
 import PhasePin from './PhasePin';
-import PlanAnchor from '../../../components/PlanAnchor';
-import type { Point } from '../../../domain/zoom';
+import PlanAnchor from '../../../components/plans/PlanAnchor';
+import type { Point } from '../../../domain/plans/zoom';
 import type { Zoom } from '../../../hooks/useZoom';
 
 interface Props extends MarkerTargetProps {

@@ -2,11 +2,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MarkerTarget, { type MarkerTargetProps } from './MarkerTarget';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import GroupedRow from '../../../components/GroupedRow';
-import PhaseRing from '../../../components/PhaseRing';
-import StatusChip from '../../../components/StatusChip';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import GroupedRow from '../../../components/lists/GroupedRow';
+import PhaseRing from '../../../components/status/PhaseRing';
+import StatusChip from '../../../components/status/StatusChip';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { MarkerRecord } from '../../../api/generated/schema';
-import TouchTarget from '../../../components/TouchTarget';
-import { getPhaseLabel } from '../../../domain/phases';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import { getPhaseLabel } from '../../../domain/markers/phases';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 
 export interface MarkerTargetProps extends Pick<MarkerSelection, 'pressMarker' | 'selectMarkers'> {

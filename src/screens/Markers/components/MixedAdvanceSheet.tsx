@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import ListRow from '../../../components/ListRow';
-import PhaseRing from '../../../components/PhaseRing';
-import RowGroup from '../../../components/RowGroup';
-import type { AdvanceSummary } from '../../../domain/markerAdvance';
-import { getPhaseLabel } from '../../../domain/phases';
+import AppText from '../../../components/content/AppText';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import PhaseRing from '../../../components/status/PhaseRing';
+import type { AdvanceSummary } from '../../../domain/markers/markerAdvance';
+import { getPhaseLabel } from '../../../domain/markers/phases';
 
 interface Props {
   summary: AdvanceSummary;

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
-import LabeledInput from '../../../components/LabeledInput';
+import ActionButton from '../../../components/buttons/ActionButton';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
-import { getNewLabelError } from '../../../domain/markerValidation';
+import { getNewLabelError } from '../../../domain/markers/markerValidation';
 import type { ProjectData } from '../../../domain/projectData';
 import { showSuccessNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import LabeledInput from '../../../components/LabeledInput';
-import PhotoAttachments from '../../../components/PhotoAttachments';
-import type { MarkerNote } from '../../../domain/markerEvents';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import PhotoAttachments from '../../../components/photos/PhotoAttachments';
+import type { MarkerNote } from '../../../domain/markers/markerEvents';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { FormDraft } from '../../../hooks/useFormDraft';
 

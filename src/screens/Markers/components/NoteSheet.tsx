@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import NoteFormSheet, { type NoteAction } from './NoteFormSheet';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import type { MarkerNote } from '../../../domain/markerEvents';
-import { getNoteError } from '../../../domain/markerValidation';
+import type { MarkerNote } from '../../../domain/markers/markerEvents';
+import { getNoteError } from '../../../domain/markers/markerValidation';
 import type { FormDraft } from '../../../hooks/useFormDraft';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';
 import { useMarkerEvents } from '../hooks/useMarkerEvents';

@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import type { Phase, PhaseCounts } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import PhaseRing from '../../../components/PhaseRing';
-import TouchTarget from '../../../components/TouchTarget';
-import type { MarkerFilter } from '../../../domain/markerFilters';
-import { PHASE_LABELS, PHASES } from '../../../domain/phases';
-import { PHASE_COUNT_KEYS, sumPhaseCounts } from '../../../domain/progress';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import PhaseRing from '../../../components/status/PhaseRing';
+import type { MarkerFilter } from '../../../domain/markers/markerFilters';
+import { PHASE_LABELS, PHASES } from '../../../domain/markers/phases';
+import { PHASE_COUNT_KEYS, sumPhaseCounts } from '../../../domain/markers/progress';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Phase } from '../../../api/generated/schema';
-import PhaseRing from '../../../components/PhaseRing';
+import PhaseRing from '../../../components/status/PhaseRing';
 import AppearanceProvider from '../../../theme/AppearanceProvider';
 import { colorTokens, fixedColors } from '../../../theme/tokens';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Phase } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import { getPhaseLabel, getPhaseRank, PHASES } from '../../../domain/phases';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
+import { getPhaseLabel, getPhaseRank, PHASES } from '../../../domain/markers/phases';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { PHASE_COLORS } from '../../../theme/phaseColors';
 import { spacing } from '../../../theme/tokens';

@@ -5,10 +5,10 @@ import MarkerPin from './MarkerPin';
 import { getMarkerTargetProps } from './MarkerTarget';
 import RfiPin from './RfiPin';
 import type { SheetRecord } from '../../../api/generated/schema';
-import { clusterPins } from '../../../domain/pinClusters';
+import { clusterPins } from '../../../domain/plans/pinClusters';
+import { listPlacedOnSheet } from '../../../domain/plans/sheetPositions';
+import { isPointInRegion, type Point, type RenderWindow } from '../../../domain/plans/zoom';
 import type { ProjectData } from '../../../domain/projectData';
-import { listPlacedOnSheet } from '../../../domain/sheetPositions';
-import { isPointInRegion, type Point, type RenderWindow } from '../../../domain/zoom';
 import type { Zoom } from '../../../hooks/useZoom';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 

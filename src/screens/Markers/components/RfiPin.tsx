@@ -3,11 +3,11 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RfiRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import PlanAnchor from '../../../components/PlanAnchor';
-import TouchTarget from '../../../components/TouchTarget';
-import { formatRfiName } from '../../../domain/rfiLabels';
-import type { Placed } from '../../../domain/sheetPositions';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import PlanAnchor from '../../../components/plans/PlanAnchor';
+import type { Placed } from '../../../domain/plans/sheetPositions';
+import { formatRfiName } from '../../../domain/rfis/rfiLabels';
 import type { Zoom } from '../../../hooks/useZoom';
 import { colorTokens, radius, spacing } from '../../../theme/tokens';
 

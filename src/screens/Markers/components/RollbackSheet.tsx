@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import NoteFormSheet from './NoteFormSheet';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import { EMPTY_NOTE } from '../../../domain/markerEvents';
-import { getRollbackReasonError } from '../../../domain/markerValidation';
-import { getPhaseLabel, getPreviousPhase } from '../../../domain/phases';
+import { EMPTY_NOTE } from '../../../domain/markers/markerEvents';
+import { getRollbackReasonError } from '../../../domain/markers/markerValidation';
+import { getPhaseLabel, getPreviousPhase } from '../../../domain/markers/phases';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useMarkerEvents } from '../hooks/useMarkerEvents';
 

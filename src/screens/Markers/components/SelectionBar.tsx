@@ -3,17 +3,17 @@ import { StyleSheet, View } from 'react-native';
 
 import MixedAdvanceSheet from './MixedAdvanceSheet';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import BottomBar from '../../../components/BottomBar';
-import TextButton from '../../../components/TextButton';
+import ActionButton from '../../../components/buttons/ActionButton';
+import TextButton from '../../../components/buttons/TextButton';
+import AppText from '../../../components/content/AppText';
+import BottomBar from '../../../components/layout/BottomBar';
 import {
   type AdvanceSummary,
   formatAdvanceTarget,
   hasMixedPhases,
   summarizeAdvance,
-} from '../../../domain/markerAdvance';
-import { getPhaseLabel } from '../../../domain/phases';
+} from '../../../domain/markers/markerAdvance';
+import { getPhaseLabel } from '../../../domain/markers/phases';
 import { formatCount } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';

@@ -8,16 +8,20 @@ import PlanPins from './PlanPins';
 import SelectionBar from './SelectionBar';
 import UndoBar from './UndoBar';
 import type { SheetRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import BottomBar from '../../../components/BottomBar';
-import ButtonRow from '../../../components/ButtonRow';
-import PlanCanvas from '../../../components/PlanCanvas';
-import SheetPicker from '../../../components/SheetPicker';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import BottomBar from '../../../components/layout/BottomBar';
+import PlanCanvas from '../../../components/plans/PlanCanvas';
+import SheetPicker from '../../../components/plans/SheetPicker';
 import { useCurrentUser } from '../../../context/AppContext';
+import { listPlacedOnSheet } from '../../../domain/plans/sheetPositions';
+import {
+  calculateVisibleRegion,
+  isPointInRegion,
+  type Viewpoint,
+} from '../../../domain/plans/zoom';
 import type { ProjectData } from '../../../domain/projectData';
 import { canCorrectMarkers } from '../../../domain/roles';
-import { listPlacedOnSheet } from '../../../domain/sheetPositions';
-import { calculateVisibleRegion, isPointInRegion, type Viewpoint } from '../../../domain/zoom';
 import { getViewpoint, isNearMaxScale, setViewpoint, useZoom } from '../../../hooks/useZoom';
 import { spacing } from '../../../theme/tokens';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';

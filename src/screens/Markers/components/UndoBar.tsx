@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import TextButton from '../../../components/TextButton';
+import TextButton from '../../../components/buttons/TextButton';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import AppearanceProvider from '../../../theme/AppearanceProvider';
 import {

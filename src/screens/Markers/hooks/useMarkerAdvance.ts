@@ -6,9 +6,9 @@ import { useMarkerEvents } from './useMarkerEvents';
 import type { MarkerEventInput, MarkerRecord } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { MAX_MARKER_EVENT_BATCH_SIZE } from '../../../domain/limits';
-import { formatAdvanceTarget, summarizeAdvance } from '../../../domain/markerAdvance';
-import { EMPTY_NOTE, type MarkerNote } from '../../../domain/markerEvents';
-import { getNextPhase } from '../../../domain/phases';
+import { formatAdvanceTarget, summarizeAdvance } from '../../../domain/markers/markerAdvance';
+import { EMPTY_NOTE, type MarkerNote } from '../../../domain/markers/markerEvents';
+import { getNextPhase } from '../../../domain/markers/phases';
 import { showWarningNotice } from '../../../hooks/notices';
 
 export interface MarkerAdvance {

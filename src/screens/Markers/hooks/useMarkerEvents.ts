@@ -1,7 +1,7 @@
 import type { MarkerEventInput, MarkerRecord, Phase } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { buildEventInput, type MarkerNote } from '../../../domain/markerEvents';
+import { buildEventInput, type MarkerNote } from '../../../domain/markers/markerEvents';
 
 interface MarkerEvents {
   createEvent: (marker: MarkerRecord, toPhase: Phase | null, note: MarkerNote) => MarkerEventInput;

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { advanceTime, pressButton } from '../../../tests/interactions';
-import { launchOnMarkerDetail } from '../../../tests/markerScenarios';
 import { buildMarkerEvent } from '../../../tests/records/markers';
+import { launchOnMarkerDetail } from '../../../tests/steps/markerSteps';
 
 function launchWithPhotos() {
   return launchOnMarkerDetail({

@@ -2,9 +2,9 @@ import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import EmptyState from '../../../components/EmptyState';
-import StatusChip from '../../../components/StatusChip';
-import ZoomableView from '../../../components/ZoomableView';
+import EmptyState from '../../../components/placeholders/EmptyState';
+import ZoomableView from '../../../components/plans/ZoomableView';
+import StatusChip from '../../../components/status/StatusChip';
 import { useZoom } from '../../../hooks/useZoom';
 import type { SwipeHandler } from '../../../hooks/zoomGestures';
 import { usePhotoUri } from '../../../query/useFileUri';

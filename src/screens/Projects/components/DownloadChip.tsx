@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import StatusChip from '../../../components/StatusChip';
+import StatusChip from '../../../components/status/StatusChip';
 import { useIsOnline, useSyncState } from '../../../hooks/useSyncState';
 
 interface Props {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PhaseCounts } from '../../../api/generated/schema';
-import { PHASES } from '../../../domain/phases';
-import { PHASE_COUNT_KEYS, sumPhaseCounts } from '../../../domain/progress';
+import { PHASES } from '../../../domain/markers/phases';
+import { PHASE_COUNT_KEYS, sumPhaseCounts } from '../../../domain/markers/progress';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { PHASE_COLORS } from '../../../theme/phaseColors';
 

@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import DownloadChip from './DownloadChip';
 import PhaseBar from './PhaseBar';
 import type { ProjectSummary } from '../../../api/generated/schema';
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
 import {
   calculateProgressPercent,
   sumPhaseCounts,
   summarizeProject,
-} from '../../../domain/progress';
+} from '../../../domain/markers/progress';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { useProject } from '../../../query/useProject';
 import { spacing } from '../../../theme/tokens';

@@ -1,9 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, openProjectTab, pressButton } from '../../../tests/interactions';
-import { launchOnMarkerDetail } from '../../../tests/markerScenarios';
 import { buildMarker } from '../../../tests/records/markers';
-import { launchOnRfisTab } from '../../../tests/rfiFlows';
+import { launchOnMarkerDetail } from '../../../tests/steps/markerSteps';
+import { launchOnRfisTab } from '../../../tests/steps/rfiSteps';
 
 async function fillRfiForm(subject = 'Beam in the way') {
   await pressButton('New RFI');

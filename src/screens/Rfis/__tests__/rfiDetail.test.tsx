@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { enterText, openProjectTab, pressButton, pressControl } from '../../../tests/interactions';
 import { buildRfiResponse } from '../../../tests/records/rfis';
 import { TECH } from '../../../tests/records/users';
-import { launchOnRfiDetail } from '../../../tests/rfiFlows';
+import { launchOnRfiDetail } from '../../../tests/steps/rfiSteps';
 
 const buildTechResponse = () =>
   buildRfiResponse({ id: 'response-2', userId: TECH.id, userName: TECH.name });

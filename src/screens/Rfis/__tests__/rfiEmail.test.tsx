@@ -4,8 +4,8 @@ import { AxiosError } from 'axios';
 import type { RfiEmailRecord } from '../../../api/generated/schema';
 import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
 import { buildRfiEmail, buildRfiResponse } from '../../../tests/records/rfis';
-import { launchOnRfiDetail } from '../../../tests/rfiFlows';
 import type { InMemoryServer } from '../../../tests/server/InMemoryServer';
+import { launchOnRfiDetail } from '../../../tests/steps/rfiSteps';
 
 const SEND_ROUTE = 'POST /rfis/:id/email';
 const PARTLY_SENT: Partial<RfiEmailRecord> = {

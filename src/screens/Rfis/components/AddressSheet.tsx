@@ -1,14 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
-import LabeledInput from '../../../components/LabeledInput';
+import ActionButton from '../../../components/buttons/ActionButton';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
 import {
   deduplicateAddresses,
   getAddressError,
   getRecipientCountError,
   splitAddresses,
-} from '../../../domain/recipients';
+} from '../../../domain/rfis/recipients';
 import { useEmailDraft } from '../hooks/useEmailDraft';
 
 interface Props {

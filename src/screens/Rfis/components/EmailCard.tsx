@@ -2,16 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { EmailFailure, EmailStatus, RfiEmailRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import AuthorLine from '../../../components/AuthorLine';
-import ContentCard from '../../../components/ContentCard';
-import FieldError from '../../../components/FieldError';
-import StatusChip, { type StatusChipProps } from '../../../components/StatusChip';
+import ActionButton from '../../../components/buttons/ActionButton';
+import AppText from '../../../components/content/AppText';
+import AuthorLine from '../../../components/content/AuthorLine';
+import FieldError from '../../../components/forms/FieldError';
+import ContentCard from '../../../components/layout/ContentCard';
+import StatusChip, { type StatusChipProps } from '../../../components/status/StatusChip';
 import { useCurrentUser } from '../../../context/AppContext';
 import { formatDayAndTime } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
-import { formatRecipients, hasAddress } from '../../../domain/recipients';
+import { formatRecipients, hasAddress } from '../../../domain/rfis/recipients';
 import { isSupervisor } from '../../../domain/roles';
 import { useEmailDraft } from '../hooks/useEmailDraft';
 

@@ -4,11 +4,11 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native
 
 import { getErrorMessage } from '../../../api/errorMessages';
 import type { RfiEmailPreview } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import HtmlDocument from '../../../components/HtmlDocument';
-import NoticeCard from '../../../components/NoticeCard';
+import ActionButton from '../../../components/buttons/ActionButton';
+import AppText from '../../../components/content/AppText';
+import HtmlDocument from '../../../components/content/HtmlDocument';
+import ContentCard from '../../../components/layout/ContentCard';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { spacing } from '../../../theme/tokens';
 
 interface Props {

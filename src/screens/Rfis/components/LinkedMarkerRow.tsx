@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { MarkerRecord } from '../../../api/generated/schema';
-import ListRow from '../../../components/ListRow';
-import PhaseRing from '../../../components/PhaseRing';
-import RowGroup from '../../../components/RowGroup';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import PhaseRing from '../../../components/status/PhaseRing';
 import { joinDetails } from '../../../domain/text';
 
 interface Props {

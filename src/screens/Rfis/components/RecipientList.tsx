@@ -2,16 +2,16 @@ import { type ReactNode, useState } from 'react';
 
 import AddressSheet from './AddressSheet';
 import type { ProjectContact } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import CheckCircle from '../../../components/CheckCircle';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import AppIcon from '../../../components/content/AppIcon';
+import CheckCircle from '../../../components/forms/CheckCircle';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {
   deduplicateAddresses,
   findContact,
   hasAddress,
   isSameAddress,
-} from '../../../domain/recipients';
+} from '../../../domain/rfis/recipients';
 import { useEmailDraft } from '../hooks/useEmailDraft';
 
 interface Props {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import EmptyState from '../../../components/EmptyState';
-import ScreenFrame from '../../../components/ScreenFrame';
-import ScreenHeader from '../../../components/ScreenHeader';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import ScreenHeader from '../../../components/layout/ScreenHeader';
+import EmptyState from '../../../components/placeholders/EmptyState';
 
 /** Nobody can delete an RFI, so one that disappears is a new one that the server refused. */
 export default function RefusedRfiScreen(): ReactNode {

@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { RfiResponseRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import AuthorLine from '../../../components/AuthorLine';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import ContentCard from '../../../components/ContentCard';
-import IconButton from '../../../components/IconButton';
-import PhotoGrid from '../../../components/PhotoGrid';
+import IconButton from '../../../components/buttons/IconButton';
+import AppText from '../../../components/content/AppText';
+import AuthorLine from '../../../components/content/AuthorLine';
+import ConfirmSheet from '../../../components/layout/ConfirmSheet';
+import ContentCard from '../../../components/layout/ContentCard';
+import PhotoGrid from '../../../components/photos/PhotoGrid';
 import { useCurrentUser, useWorkspace } from '../../../context/AppContext';
 import { formatDayAndTime } from '../../../domain/dates';
 import { PENDING_SEQUENCE } from '../../../domain/projectData';

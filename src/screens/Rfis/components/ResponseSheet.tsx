@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
-import LabeledInput from '../../../components/LabeledInput';
-import PhotoAttachments from '../../../components/PhotoAttachments';
+import ActionButton from '../../../components/buttons/ActionButton';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import PhotoAttachments from '../../../components/photos/PhotoAttachments';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { getResponseError } from '../../../domain/rfiInputs';
+import { getResponseError } from '../../../domain/rfis/rfiInputs';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { RfiRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import PlanSnapshot from '../../../components/PlanSnapshot';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
+import PlanSnapshot from '../../../components/plans/PlanSnapshot';
 import type { ProjectData } from '../../../domain/projectData';
-import { formatRfiAge, formatRfiName, isRfiNumbered } from '../../../domain/rfiLabels';
-import { listRfiResponses } from '../../../domain/rfiThread';
+import { formatRfiAge, formatRfiName, isRfiNumbered } from '../../../domain/rfis/rfiLabels';
+import { listRfiResponses } from '../../../domain/rfis/rfiThread';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 

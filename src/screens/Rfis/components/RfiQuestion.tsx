@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import LinkedMarkerRow from './LinkedMarkerRow';
 import type { RfiRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import NoticeCard from '../../../components/NoticeCard';
-import PlanSnapshot from '../../../components/PlanSnapshot';
+import AppText from '../../../components/content/AppText';
+import PlanSnapshot from '../../../components/plans/PlanSnapshot';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { formatDayAndTime } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
-import { isRfiNumbered } from '../../../domain/rfiLabels';
+import { isRfiNumbered } from '../../../domain/rfis/rfiLabels';
 import { joinDetails } from '../../../domain/text';
 
 interface Props {

@@ -2,11 +2,11 @@ import { type ReactNode, useEffect } from 'react';
 
 import EmailCard from './EmailCard';
 import ResponseCard from './ResponseCard';
-import AppText from '../../../components/AppText';
-import SectionLabel from '../../../components/SectionLabel';
+import AppText from '../../../components/content/AppText';
+import SectionLabel from '../../../components/content/SectionLabel';
 import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { isEmailEntry, listThreadEntries } from '../../../domain/rfiThread';
+import { isEmailEntry, listThreadEntries } from '../../../domain/rfis/rfiThread';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';
 

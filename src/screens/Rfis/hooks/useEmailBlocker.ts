@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import type { IconName } from '../../../components/AppIcon';
+import type { IconName } from '../../../components/content/AppIcon';
 import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { countMissingPhotos } from '../../../domain/rfiThread';
+import { countMissingPhotos } from '../../../domain/rfis/rfiThread';
 import { formatCount } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';
 import { getDefinition } from '../../../sync/operations/operation';

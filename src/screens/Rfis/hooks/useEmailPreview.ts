@@ -4,7 +4,7 @@ import { getRfiEmailPreview } from '../../../api/endpoints/rfis';
 import type { RfiEmailPreview } from '../../../api/generated/schema';
 import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { listRfiResponses } from '../../../domain/rfiThread';
+import { listRfiResponses } from '../../../domain/rfis/rfiThread';
 
 /** Loads the preview again when the thread changes. */
 export function useEmailPreview(

@@ -7,7 +7,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import type { RfiEmailPreview } from '../../../api/generated/schema';
 import { type FailureCode, getFailureCode } from '../../../api/RequestError';
 import { useServices, useWorkspace } from '../../../context/AppContext';
-import { hasAddress } from '../../../domain/recipients';
+import { hasAddress } from '../../../domain/rfis/recipients';
 import { showSuccessNotice, showWarningNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 

@@ -5,7 +5,11 @@ import type { MarkerRecord, RfiPosition } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
-import { buildRfiPosition, getQuestionError, getSubjectError } from '../../../domain/rfiInputs';
+import {
+  buildRfiPosition,
+  getQuestionError,
+  getSubjectError,
+} from '../../../domain/rfis/rfiInputs';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import type { RootRoutes, SheetPosition } from '../../../navigation/routes';

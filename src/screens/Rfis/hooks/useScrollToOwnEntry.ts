@@ -3,7 +3,7 @@ import type { ScrollView } from 'react-native';
 
 import { useCurrentUser } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { listThreadEntries } from '../../../domain/rfiThread';
+import { listThreadEntries } from '../../../domain/rfis/rfiThread';
 
 interface ScrollBindings {
   ref: RefObject<ScrollView | null>;

@@ -3,10 +3,10 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import BrandMark from '../../../components/BrandMark';
-import ScreenFrame from '../../../components/ScreenFrame';
-import ScrollContent from '../../../components/ScrollContent';
+import AppText from '../../../components/content/AppText';
+import BrandMark from '../../../components/content/BrandMark';
+import ScreenFrame from '../../../components/layout/ScreenFrame';
+import ScrollContent from '../../../components/layout/ScrollContent';
 import AppearanceProvider from '../../../theme/AppearanceProvider';
 import { spacing } from '../../../theme/tokens';
 

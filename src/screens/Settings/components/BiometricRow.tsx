@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppIcon from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
 import { useLock, useServices } from '../../../context/AppContext';
 import { showWarningNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import ConfirmSheet from '../../../components/ConfirmSheet';
+import ConfirmSheet from '../../../components/layout/ConfirmSheet';
 import { formatCount } from '../../../domain/text';
 import { useSignOut } from '../../../hooks/useSignOut';
 import { useUnsentEntries } from '../../../hooks/useSyncState';

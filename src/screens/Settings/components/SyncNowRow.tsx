@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import ListRow from '../../../components/ListRow';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import ListRow from '../../../components/lists/ListRow';
 import { formatTimeOrDay } from '../../../domain/dates';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useProjectList } from '../../../query/useProjectList';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import SegmentedControl from '../../../components/SegmentedControl';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import SegmentedControl from '../../../components/forms/SegmentedControl';
 import { usePreferences } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { ThemePreference } from '../../../storage/preferenceStore';

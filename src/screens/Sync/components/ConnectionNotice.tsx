@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '../../../api/errorMessages';
-import NoticeCard from '../../../components/NoticeCard';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { useIsOnline, useSyncState } from '../../../hooks/useSyncState';
 
 export default function ConnectionNotice(): ReactNode {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { getFailureMessage } from '../../../api/errorMessages';
-import ActionButton from '../../../components/ActionButton';
-import AppIcon from '../../../components/AppIcon';
-import ButtonRow from '../../../components/ButtonRow';
-import ListRow from '../../../components/ListRow';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
 import { useWorkspace } from '../../../context/AppContext';
 import type { UnsentEntry } from '../../../sync/unsentEntries';
 import { spacing } from '../../../theme/tokens';

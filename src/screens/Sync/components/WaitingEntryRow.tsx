@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import AppIcon from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
-import PhotoImage from '../../../components/PhotoImage';
-import StatusChip from '../../../components/StatusChip';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
+import PhotoImage from '../../../components/photos/PhotoImage';
+import StatusChip from '../../../components/status/StatusChip';
 import { useSyncState } from '../../../hooks/useSyncState';
 import type { UnsentEntry } from '../../../sync/unsentEntries';
 import { createThemedStyles } from '../../../theme/createThemedStyles';

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import BottomSheet from '../../../components/BottomSheet';
-import LabeledInput from '../../../components/LabeledInput';
+import ActionButton from '../../../components/buttons/ActionButton';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
 import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';

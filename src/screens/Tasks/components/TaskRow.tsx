@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { TaskRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import CheckCircle from '../../../components/CheckCircle';
-import TouchTarget from '../../../components/TouchTarget';
-import UserAvatar from '../../../components/UserAvatar';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import UserAvatar from '../../../components/content/UserAvatar';
+import CheckCircle from '../../../components/forms/CheckCircle';
 import type { ProjectData } from '../../../domain/projectData';
-import { formatTaskStatus, isTaskOverdue } from '../../../domain/taskStatus';
+import { formatTaskStatus, isTaskOverdue } from '../../../domain/tasks/taskStatus';
 import { formatCount } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 import { useTaskToggle } from '../hooks/useTaskToggle';

@@ -2,8 +2,8 @@ import { act, screen } from '@testing-library/react-native';
 import type { AppStateStatus } from 'react-native';
 
 import { advanceTime, pressButton } from '../../../tests/interactions';
+import { startWalk, takePhotos } from '../../../tests/steps/walkSteps';
 import { launchSignedIn, type TestPhone } from '../../../tests/TestPhone';
-import { startWalk, takePhotos } from '../../../tests/walkInteractions';
 
 async function changeAppState({ services }: TestPhone, state: AppStateStatus) {
   act(() => services.appLifecycle.changeState(state));

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../tests/interactions';
+import { startWalk, takePhotos } from '../../../tests/steps/walkSteps';
 import { launchSignedIn } from '../../../tests/TestPhone';
-import { startWalk, takePhotos } from '../../../tests/walkInteractions';
 
 async function expireSessionDuringWalk() {
   const { server } = await launchSignedIn();

@@ -9,8 +9,8 @@ import {
 } from '../../../tests/interactions';
 import { buildProject } from '../../../tests/records/projects';
 import { buildUnfinishedWalk, buildWalkMedia } from '../../../tests/records/walks';
+import { startWalk, takePhotos } from '../../../tests/steps/walkSteps';
 import { launchSignedIn } from '../../../tests/TestPhone';
-import { startWalk, takePhotos } from '../../../tests/walkInteractions';
 
 async function resumeWalk(walkMedia: ReturnType<typeof buildWalkMedia>[]) {
   await launchSignedIn({ projects: [buildProject({ walks: [buildUnfinishedWalk()], walkMedia })] });

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import ActionButton from '../../../components/ActionButton';
-import EmptyState from '../../../components/EmptyState';
+import ActionButton from '../../../components/buttons/ActionButton';
+import EmptyState from '../../../components/placeholders/EmptyState';
 import { useServices } from '../../../context/AppContext';
 
 export type BlockReason = 'cameraDenied' | 'cameraFailed' | 'storageFull' | 'walkClosed';

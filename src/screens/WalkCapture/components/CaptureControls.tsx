@@ -3,9 +3,9 @@ import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { BUTTON_HEIGHT, fixedColors, radius, spacing } from '../../../theme/tokens';
 import type { NarrationSegmenter } from '../session/NarrationSegmenter';

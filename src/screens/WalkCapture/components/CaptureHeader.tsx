@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import NarrationIndicator from './NarrationIndicator';
-import AppIcon from '../../../components/AppIcon';
-import IconButton from '../../../components/IconButton';
-import TouchTarget from '../../../components/TouchTarget';
+import IconButton from '../../../components/buttons/IconButton';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import type { NarrationSegmenter } from '../session/NarrationSegmenter';

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { useServices } from '../../../context/AppContext';
-import { MAX_WALK_NARRATION_SECONDS, MAX_WALK_PHOTO_COUNT } from '../../../domain/walkCapture';
+import {
+  MAX_WALK_NARRATION_SECONDS,
+  MAX_WALK_PHOTO_COUNT,
+} from '../../../domain/walks/walkCapture';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import type { PermissionGrants } from '../hooks/useCapturePermissions';

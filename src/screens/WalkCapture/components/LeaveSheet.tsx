@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import type { ExitAction } from '../hooks/useWalkExit';
 
 interface Props {

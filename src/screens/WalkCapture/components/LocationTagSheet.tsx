@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import BottomSheet from '../../../components/BottomSheet';
-import LabeledInput from '../../../components/LabeledInput';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
-import SectionLabel from '../../../components/SectionLabel';
+import ActionButton from '../../../components/buttons/ActionButton';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import SectionLabel from '../../../components/content/SectionLabel';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
 import type { ProjectData } from '../../../domain/projectData';
-import { suggestLocationTags } from '../../../domain/walkCapture';
+import { suggestLocationTags } from '../../../domain/walks/walkCapture';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 
 interface Props {

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { formatElapsedTime } from '../../../domain/dates';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/tokens';

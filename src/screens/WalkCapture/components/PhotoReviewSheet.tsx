@@ -2,12 +2,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WalkMediaRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import IconButton from '../../../components/IconButton';
-import PhotoImage from '../../../components/PhotoImage';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import IconButton from '../../../components/buttons/IconButton';
+import AppText from '../../../components/content/AppText';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import PhotoImage from '../../../components/photos/PhotoImage';
 import { formatTime } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
 import { joinDetails } from '../../../domain/text';

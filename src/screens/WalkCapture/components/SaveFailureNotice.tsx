@@ -2,10 +2,10 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import ActionButton from '../../../components/ActionButton';
-import ButtonRow from '../../../components/ButtonRow';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import NoticeCard from '../../../components/NoticeCard';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import ConfirmSheet from '../../../components/layout/ConfirmSheet';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { formatCount } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { spacing } from '../../../theme/tokens';

@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import LocationTagSheet from './LocationTagSheet';
 import PhotoReviewSheet from './PhotoReviewSheet';
 import type { WalkMediaRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import PhotoImage from '../../../components/PhotoImage';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import PhotoImage from '../../../components/photos/PhotoImage';
 import type { ProjectData } from '../../../domain/projectData';
-import { MAX_WALK_PHOTO_COUNT } from '../../../domain/walkCapture';
+import { MAX_WALK_PHOTO_COUNT } from '../../../domain/walks/walkCapture';
 import { fixedColors, radius, spacing } from '../../../theme/tokens';
 
 interface Props {

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useServices } from '../../../context/AppContext';
-import { getStorageLevel, type StorageLevel } from '../../../domain/walkCapture';
+import { getStorageLevel, type StorageLevel } from '../../../domain/walks/walkCapture';
 
 const CHECK_INTERVAL_MS = 5_000;
 

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
-import { MIN_WALK_NARRATION_SECONDS } from '../../../domain/walkCapture';
+import { MIN_WALK_NARRATION_SECONDS } from '../../../domain/walks/walkCapture';
 import { showWarningNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useWalkRemoval } from '../../../hooks/useWalkRemoval';

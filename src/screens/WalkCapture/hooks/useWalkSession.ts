@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAppContext, useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { listWalkMedia, sumNarrationSeconds } from '../../../domain/walks';
+import { listWalkMedia, sumNarrationSeconds } from '../../../domain/walks/walks';
 import { WalkSession } from '../session/WalkSession';
 
 interface Sensors {

@@ -1,7 +1,7 @@
 import { type NarrationSegment, NarrationSegmenter } from './NarrationSegmenter';
 import { type WalkDependencies, WalkMediaWriter } from './WalkMediaWriter';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { MIN_WALK_NARRATION_SECONDS } from '../../../domain/walkCapture';
+import { MIN_WALK_NARRATION_SECONDS } from '../../../domain/walks/walkCapture';
 import type { CameraHandle } from '../../../services/CameraPreview';
 import type { PositionFix } from '../../../services/positionTracker';
 

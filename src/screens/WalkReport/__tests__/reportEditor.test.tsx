@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createSection } from '../../../domain/reportEditing';
+import { createSection } from '../../../domain/reports/reportEditing';
 import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
 import { buildReport, buildWalk, buildWalkMedia } from '../../../tests/records/walks';
-import { launchOnReport, openReport } from '../../../tests/reportSteps';
+import { launchOnReport, openReport } from '../../../tests/steps/reportSteps';
 import type { TestPhone } from '../../../tests/TestPhone';
 
 const TEXT_LABEL = 'Text of section 1';

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, enterText, pressButton } from '../../../tests/interactions';
 import { TECH } from '../../../tests/records/users';
 import { buildWalk } from '../../../tests/records/walks';
-import { launchOnReport } from '../../../tests/reportSteps';
+import { launchOnReport } from '../../../tests/steps/reportSteps';
 
 const SEND_ROUTE = 'POST /walks/:id/send';
 const SEND_LINE = 'POST /walks/walk-1/send';

@@ -9,7 +9,7 @@ import {
   buildWalk,
   buildWalkMedia,
 } from '../../../tests/records/walks';
-import { launchOnReport, openReport } from '../../../tests/reportSteps';
+import { launchOnReport, openReport } from '../../../tests/steps/reportSteps';
 
 const buildFailedWalk = (draftFailureCount: number) =>
   buildUnfinishedWalk({ status: 'failed', draftFailureCount });

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 
 import VersionOption from './VersionOption';
 import type { ReportDocument } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import BottomBar from '../../../components/BottomBar';
-import NoticeCard from '../../../components/NoticeCard';
-import RowGroup from '../../../components/RowGroup';
-import ScrollContent from '../../../components/ScrollContent';
-import SectionLabel from '../../../components/SectionLabel';
+import ActionButton from '../../../components/buttons/ActionButton';
+import SectionLabel from '../../../components/content/SectionLabel';
+import BottomBar from '../../../components/layout/BottomBar';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import RowGroup from '../../../components/lists/RowGroup';
+import NoticeCard from '../../../components/status/NoticeCard';
 import {
   listReportDifferences,
   mergeReports,
   type ReportChoices,
   type ReportSide,
-} from '../../../domain/reportConflicts';
+} from '../../../domain/reports/reportConflicts';
 import { formatCount } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 

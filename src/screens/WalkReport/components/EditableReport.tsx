@@ -9,10 +9,10 @@ import ReportPhotoRow from './ReportPhotoRow';
 import SectionFields from './SectionFields';
 import SectionSheet from './SectionSheet';
 import type { ReportDocument, ReportSection } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
+import ActionButton from '../../../components/buttons/ActionButton';
 import { useServices } from '../../../context/AppContext';
-import { createSection, updateSection } from '../../../domain/reportEditing';
-import { listReportPhotoIds, listReportRows } from '../../../domain/reportRows';
+import { createSection, updateSection } from '../../../domain/reports/reportEditing';
+import { listReportPhotoIds, listReportRows } from '../../../domain/reports/reportRows';
 import { spacing } from '../../../theme/tokens';
 
 interface Props {

@@ -4,8 +4,8 @@ import { NarrationContext } from './NarrationProvider';
 import ToolButton from './ToolButton';
 import type { ReportSection } from '../../../api/generated/schema';
 import { formatElapsedTime } from '../../../domain/dates';
-import { listNarrationClips, sumClipSeconds } from '../../../domain/narrationClips';
-import { getSectionName } from '../../../domain/reportEditing';
+import { listNarrationClips, sumClipSeconds } from '../../../domain/reports/narrationClips';
+import { getSectionName } from '../../../domain/reports/reportEditing';
 
 interface Props {
   /** Without it, the button plays the whole walk. */

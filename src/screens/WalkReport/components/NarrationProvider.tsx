@@ -6,7 +6,7 @@ import { getErrorMessage } from '../../../api/errorMessages';
 import type { WalkMediaRecord } from '../../../api/generated/schema';
 import { getFailureCode } from '../../../api/RequestError';
 import { useServices, useWorkspace } from '../../../context/AppContext';
-import { type NarrationClip, sumClipSeconds } from '../../../domain/narrationClips';
+import { type NarrationClip, sumClipSeconds } from '../../../domain/reports/narrationClips';
 import { showWarningNotice } from '../../../hooks/notices';
 import { buildMediaPath, MEDIA_FORMATS } from '../../../storage/storagePaths';
 

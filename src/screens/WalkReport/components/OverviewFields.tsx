@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import NarrationButton from './NarrationButton';
 import ToolButton from './ToolButton';
 import type { ReportDocument } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import IconButton from '../../../components/IconButton';
-import LabeledInput from '../../../components/LabeledInput';
+import IconButton from '../../../components/buttons/IconButton';
+import AppText from '../../../components/content/AppText';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import ContentCard from '../../../components/layout/ContentCard';
 import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';
-import { getReportTitleError } from '../../../domain/reportEditing';
+import { getReportTitleError } from '../../../domain/reports/reportEditing';
 import { spacing } from '../../../theme/tokens';
 
 interface Props {

@@ -2,17 +2,22 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ReportPhoto, ReportSection } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppIcon from '../../../components/AppIcon';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import LabeledInput from '../../../components/LabeledInput';
-import ListRow from '../../../components/ListRow';
-import PhotoImage from '../../../components/PhotoImage';
-import RowGroup from '../../../components/RowGroup';
-import SectionLabel from '../../../components/SectionLabel';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import AppIcon from '../../../components/content/AppIcon';
+import SectionLabel from '../../../components/content/SectionLabel';
+import LabeledInput from '../../../components/forms/LabeledInput';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
+import PhotoImage from '../../../components/photos/PhotoImage';
 import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
-import { getSectionName, moveItem, movePhoto, updateSection } from '../../../domain/reportEditing';
+import {
+  getSectionName,
+  moveItem,
+  movePhoto,
+  updateSection,
+} from '../../../domain/reports/reportEditing';
 
 interface Props {
   sections: ReportSection[];

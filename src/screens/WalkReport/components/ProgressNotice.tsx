@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 
 import UploadNotice from './UploadNotice';
 import type { WalkRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import ButtonRow from '../../../components/ButtonRow';
-import NoticeCard from '../../../components/NoticeCard';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { useCurrentUser, useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { canChangeReport, canWriteManualReport } from '../../../domain/reportRules';
+import { canChangeReport, canWriteManualReport } from '../../../domain/reports/reportRules';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useIsOnline } from '../../../hooks/useSyncState';
 

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import ButtonRow from '../../../components/ButtonRow';
-import ConfirmSheet from '../../../components/ConfirmSheet';
-import NoticeCard from '../../../components/NoticeCard';
-import { isReportReadOnly } from '../../../domain/reportRules';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import ConfirmSheet from '../../../components/layout/ConfirmSheet';
+import NoticeCard from '../../../components/status/NoticeCard';
+import { isReportReadOnly } from '../../../domain/reports/reportRules';
 import type { ReportDraft } from '../hooks/useReportDraft';
 
 interface Props {

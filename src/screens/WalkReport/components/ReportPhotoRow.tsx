@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ReportPhoto } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import PhotoImage from '../../../components/PhotoImage';
-import TileGrid from '../../../components/TileGrid';
-import TouchTarget from '../../../components/TouchTarget';
-import { REPORT_COLUMN_COUNT } from '../../../domain/reportRows';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import TileGrid from '../../../components/layout/TileGrid';
+import PhotoImage from '../../../components/photos/PhotoImage';
+import { REPORT_COLUMN_COUNT } from '../../../domain/reports/reportRows';
 import { joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import NarrationButton from './NarrationButton';
 import ToolButton from './ToolButton';
 import type { ReportSection } from '../../../api/generated/schema';
-import IconButton from '../../../components/IconButton';
-import LabeledInput from '../../../components/LabeledInput';
+import IconButton from '../../../components/buttons/IconButton';
+import LabeledInput from '../../../components/forms/LabeledInput';
 import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../../domain/limits';
 import {
   type TextSelection,
   toggleBold,
   toggleBulletList,
-} from '../../../domain/markdownFormatting';
+} from '../../../domain/reports/markdownFormatting';
 import { HEADING_FONT, MIN_TARGET_SIZE, spacing, typography } from '../../../theme/tokens';
 
 interface Props {

@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 
 import type { ReportSection } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import BottomSheet from '../../../components/BottomSheet';
-import ButtonRow from '../../../components/ButtonRow';
-import ListRow from '../../../components/ListRow';
-import RowGroup from '../../../components/RowGroup';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import BottomSheet from '../../../components/layout/BottomSheet';
+import ListRow from '../../../components/lists/ListRow';
+import RowGroup from '../../../components/lists/RowGroup';
 import {
   findAdjacentSection,
   getSectionName,
   moveItem,
   removeSection,
-} from '../../../domain/reportEditing';
+} from '../../../domain/reports/reportEditing';
 import { formatCount } from '../../../domain/text';
 
 interface Props {

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import AppIcon from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import BottomBar from '../../../components/BottomBar';
+import ActionButton from '../../../components/buttons/ActionButton';
+import AppIcon from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
+import BottomBar from '../../../components/layout/BottomBar';
 import { useCurrentUser } from '../../../context/AppContext';
 import { formatDayAndTime } from '../../../domain/dates';
-import { getSendDisabledReason } from '../../../domain/reportRules';
+import { getSendDisabledReason } from '../../../domain/reports/reportRules';
 import { joinDetails } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';
 import { spacing } from '../../../theme/tokens';

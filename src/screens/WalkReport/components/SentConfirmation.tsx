@@ -3,13 +3,13 @@ import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import BottomBar from '../../../components/BottomBar';
-import ButtonRow from '../../../components/ButtonRow';
-import EmptyState from '../../../components/EmptyState';
-import ScrollContent from '../../../components/ScrollContent';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
+import BottomBar from '../../../components/layout/BottomBar';
+import ScrollContent from '../../../components/layout/ScrollContent';
+import EmptyState from '../../../components/placeholders/EmptyState';
 import { useServices } from '../../../context/AppContext';
-import { formatWalkName } from '../../../domain/walks';
+import { formatWalkName } from '../../../domain/walks/walks';
 
 interface Props {
   walk: WalkRecord;

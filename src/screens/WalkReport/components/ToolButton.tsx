@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import AppIcon, { type IconName } from '../../../components/AppIcon';
-import AppText from '../../../components/AppText';
-import TouchTarget from '../../../components/TouchTarget';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppIcon, { type IconName } from '../../../components/content/AppIcon';
+import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { radius, spacing } from '../../../theme/tokens';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import ActionButton from '../../../components/ActionButton';
-import NoticeCard from '../../../components/NoticeCard';
-import ProgressBar from '../../../components/ProgressBar';
+import ActionButton from '../../../components/buttons/ActionButton';
+import NoticeCard from '../../../components/status/NoticeCard';
+import ProgressBar from '../../../components/status/ProgressBar';
 import { useCurrentUser } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
 import { formatCount } from '../../../domain/text';

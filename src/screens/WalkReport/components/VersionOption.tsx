@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import AppText from '../../../components/AppText';
-import CheckCircle from '../../../components/CheckCircle';
-import TouchTarget from '../../../components/TouchTarget';
-import type { ReportPart } from '../../../domain/reportConflicts';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import CheckCircle from '../../../components/forms/CheckCircle';
+import type { ReportPart } from '../../../domain/reports/reportConflicts';
 import { formatCount, joinDetails } from '../../../domain/text';
 import { spacing } from '../../../theme/tokens';
 

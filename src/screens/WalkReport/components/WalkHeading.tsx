@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import WalkStatusChip from '../../../components/WalkStatusChip';
+import AppText from '../../../components/content/AppText';
+import WalkStatusChip from '../../../components/status/WalkStatusChip';
 import { formatDay, formatTime } from '../../../domain/dates';
 import { formatCount, joinDetails } from '../../../domain/text';
-import { getWalkTitle } from '../../../domain/walks';
+import { getWalkTitle } from '../../../domain/walks/walks';
 import { spacing } from '../../../theme/tokens';
 
 interface Props {

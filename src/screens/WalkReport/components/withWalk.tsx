@@ -2,10 +2,10 @@ import { type ComponentType, type ReactNode, useMemo } from 'react';
 
 import NarrationProvider from './NarrationProvider';
 import type { WalkRecord } from '../../../api/generated/schema';
-import RemovedRecordScreen from '../../../components/RemovedRecordScreen';
-import withProject from '../../../components/withProject';
+import withProject from '../../../components/layout/withProject';
+import RemovedRecordScreen from '../../../components/placeholders/RemovedRecordScreen';
 import type { ProjectData } from '../../../domain/projectData';
-import { listWalkMedia } from '../../../domain/walks';
+import { listWalkMedia } from '../../../domain/walks/walks';
 import type { ProjectScreenProps, RootRoutes } from '../../../navigation/routes';
 
 export interface WalkScreenProps {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Text } from 'react-native';
 
-import type { TextRenderer } from '../../../components/MarkdownBlock';
-import { createMentionSplitter } from '../../../domain/markerMentions';
+import type { TextRenderer } from '../../../components/content/MarkdownBlock';
+import { createMentionSplitter } from '../../../domain/markers/markerMentions';
 import type { ProjectData } from '../../../domain/projectData';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 

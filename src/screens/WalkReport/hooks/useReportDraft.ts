@@ -4,9 +4,9 @@ import { useStore } from 'zustand';
 import type { ReportDocument, ReportSaveInput, WalkRecord } from '../../../api/generated/schema';
 import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { areReportsEqual } from '../../../domain/reportConflicts';
-import { buildManualReport, trimReport } from '../../../domain/reportEditing';
-import { listWalkMedia } from '../../../domain/walks';
+import { areReportsEqual } from '../../../domain/reports/reportConflicts';
+import { buildManualReport, trimReport } from '../../../domain/reports/reportEditing';
+import { listWalkMedia } from '../../../domain/walks/walks';
 import { type FormDraft, useFormDraft } from '../../../hooks/useFormDraft';
 import type { PendingOp } from '../../../sync/operations/operation';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import ActionButton from '../../../components/ActionButton';
-import ButtonRow from '../../../components/ButtonRow';
+import ActionButton from '../../../components/buttons/ActionButton';
+import ButtonRow from '../../../components/buttons/ButtonRow';
 import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
-import { getLastCaptureTimestamp, type WalkListRow } from '../../../domain/walkList';
+import { getLastCaptureTimestamp, type WalkListRow } from '../../../domain/walks/walkList';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useWalkRemoval } from '../../../hooks/useWalkRemoval';
 import { saveWalkFinish } from '../../../sync/walkFinish';

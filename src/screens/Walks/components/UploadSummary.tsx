@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import type { WalkRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import FieldError from '../../../components/FieldError';
-import ProgressBar from '../../../components/ProgressBar';
+import AppText from '../../../components/content/AppText';
+import FieldError from '../../../components/forms/FieldError';
+import ProgressBar from '../../../components/status/ProgressBar';
 import { useCurrentUser } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
 import { formatCount } from '../../../domain/text';

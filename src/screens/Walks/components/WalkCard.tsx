@@ -5,18 +5,18 @@ import { StyleSheet, View } from 'react-native';
 
 import ResumeActions from './ResumeActions';
 import UploadSummary from './UploadSummary';
-import AppText from '../../../components/AppText';
-import ContentCard from '../../../components/ContentCard';
-import PhotoImage from '../../../components/PhotoImage';
-import TileGrid from '../../../components/TileGrid';
-import TouchTarget from '../../../components/TouchTarget';
-import WalkStatusChip, { getWalkStatusLabel } from '../../../components/WalkStatusChip';
+import TouchTarget from '../../../components/buttons/TouchTarget';
+import AppText from '../../../components/content/AppText';
+import ContentCard from '../../../components/layout/ContentCard';
+import TileGrid from '../../../components/layout/TileGrid';
+import PhotoImage from '../../../components/photos/PhotoImage';
+import WalkStatusChip, { getWalkStatusLabel } from '../../../components/status/WalkStatusChip';
 import { useCurrentUser } from '../../../context/AppContext';
 import { formatDay } from '../../../domain/dates';
 import type { ProjectData } from '../../../domain/projectData';
 import { joinDetails } from '../../../domain/text';
-import type { WalkListRow } from '../../../domain/walkList';
-import { formatWalkContents, getWalkTitle, listPhotoIds } from '../../../domain/walks';
+import type { WalkListRow } from '../../../domain/walks/walkList';
+import { formatWalkContents, getWalkTitle, listPhotoIds } from '../../../domain/walks/walks';
 import { useWalkPolling } from '../../../query/useWalkPolling';
 import { spacing } from '../../../theme/tokens';
 

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { WikiArticleRecord } from '../../../api/generated/schema';
-import AppText from '../../../components/AppText';
-import HtmlDocument from '../../../components/HtmlDocument';
+import AppText from '../../../components/content/AppText';
+import HtmlDocument from '../../../components/content/HtmlDocument';
 import { useActiveScheme } from '../../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/tokens';

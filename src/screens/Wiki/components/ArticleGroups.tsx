@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 
 import ArticleRow from './ArticleRow';
 import type { WikiArticleRecord, WikiArticleSummary } from '../../../api/generated/schema';
-import EmptyState from '../../../components/EmptyState';
-import GroupedList from '../../../components/GroupedList';
+import GroupedList from '../../../components/lists/GroupedList';
+import EmptyState from '../../../components/placeholders/EmptyState';
 
 export interface ArticleGroupsProps {
   summaries: WikiArticleSummary[];

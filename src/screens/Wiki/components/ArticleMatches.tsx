@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import type { ArticleGroupsProps } from './ArticleGroups';
 import ArticleRow from './ArticleRow';
-import GroupedList from '../../../components/GroupedList';
-import NoMatchState from '../../../components/NoMatchState';
-import NoticeCard from '../../../components/NoticeCard';
-import SkeletonList from '../../../components/SkeletonList';
+import GroupedList from '../../../components/lists/GroupedList';
+import NoMatchState from '../../../components/placeholders/NoMatchState';
+import SkeletonList from '../../../components/placeholders/SkeletonList';
+import NoticeCard from '../../../components/status/NoticeCard';
 import { formatCount } from '../../../domain/text';
 import { searchCachedArticles } from '../../../domain/wikiArticles';
 import { useArticleSearch } from '../hooks/useArticleSearch';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { WikiArticleSummary } from '../../../api/generated/schema';
-import AppIcon from '../../../components/AppIcon';
-import ListRow from '../../../components/ListRow';
+import AppIcon from '../../../components/content/AppIcon';
+import ListRow from '../../../components/lists/ListRow';
 import { formatDay } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import TouchTarget from './TouchTarget';
+import AppText from '../content/AppText';
+
+interface Props {
+  label: string;
+  onPress: () => void;
+}
+
+/** A red text action at the end of a row or header. */
+export default function TextButton({ label, onPress }: Props): ReactNode {
+  return (
+    <TouchTarget label={label} onPress={() => onPress()} style={styles.button}>
+      <AppText variant="bodyStrong" color="accentText">
+        {label}
+      </AppText>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: 'flex-end', justifyContent: 'center' },
+});

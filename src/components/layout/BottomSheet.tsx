@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useBottomPadding } from '../../hooks/useBottomPadding';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { fixedColors, spacing } from '../../theme/tokens';
+import IconButton from '../buttons/IconButton';
+import AppText from '../content/AppText';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Actions that stay visible while the content scrolls. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A short form or menu. It is open for as long as it is mounted. */
+export default function BottomSheet({ title, onClose, footer, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const paddingBottom = useBottomPadding();
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: top }]}>
+        <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
+        <View style={[styles.sheet, { paddingBottom }]}>
+          <View style={styles.header}>
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  scrim: { flex: 1, backgroundColor: fixedColors.scrim },
+  backdrop: { flex: 1, minHeight: spacing.large },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: spacing.large,
+    borderTopRightRadius: spacing.large,
+    backgroundColor: colors.background,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.small,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
+  footer: { gap: spacing.small, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
+}));

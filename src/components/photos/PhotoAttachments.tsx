@@ -1,0 +1,110 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
+
+import PhotoImage from './PhotoImage';
+import { useServices } from '../../context/AppContext';
+import { MAX_ATTACHED_PHOTO_COUNT } from '../../domain/limits';
+import { usePhotoSources } from '../../hooks/usePhotoSources';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { fixedColors, radius, spacing } from '../../theme/tokens';
+import ActionButton from '../buttons/ActionButton';
+import TouchTarget from '../buttons/TouchTarget';
+import AppIcon from '../content/AppIcon';
+import AppText from '../content/AppText';
+import TileGrid from '../layout/TileGrid';
+import NoticeCard from '../status/NoticeCard';
+
+interface Props {
+  photoKeys: string[];
+  onChange: (photoKeys: string[]) => void;
+}
+
+/** The photo field of a form. */
+export default function PhotoAttachments({ photoKeys, onChange }: Props): ReactNode {
+  const styles = useStyles();
+  const { permissions } = useServices();
+  const { takePhoto, pickPhotos, isImporting, isCameraDenied } = usePhotoSources(
+    photoKeys,
+    onChange,
+  );
+  const canAdd = photoKeys.length < MAX_ATTACHED_PHOTO_COUNT;
+  return (
+    <View style={styles.field}>
+      <AppText variant="label">
+        {canAdd ? 'Photos' : `Photos · limit of ${MAX_ATTACHED_PHOTO_COUNT} reached`}
+      </AppText>
+      <TileGrid columnCount={4}>
+        {canAdd && (
+          <TouchTarget
+            label="Take a photo"
+            disabled={isImporting}
+            onPress={takePhoto}
+            style={styles.source}
+          >
+            <AppIcon name="camera-outline" size={26} />
+          </TouchTarget>
+        )}
+        {canAdd && (
+          <TouchTarget
+            label="Choose from library"
+            disabled={isImporting}
+            onPress={pickPhotos}
+            style={styles.source}
+          >
+            <AppIcon name="images-outline" size={26} />
+          </TouchTarget>
+        )}
+        {photoKeys.map((mediaId, index) => (
+          <View key={mediaId}>
+            <PhotoImage mediaId={mediaId} style={styles.square} />
+            <TouchTarget
+              label={`Remove photo ${index + 1}`}
+              disabled={isImporting}
+              onPress={() => onChange(photoKeys.filter((key) => key !== mediaId))}
+              style={styles.removeTarget}
+            >
+              <View style={styles.removeBadge}>
+                <AppIcon name="close" size={18} color="onAccent" />
+              </View>
+            </TouchTarget>
+          </View>
+        ))}
+        {isImporting && <ActivityIndicator aria-label="Adding photos" style={styles.square} />}
+      </TileGrid>
+      {isCameraDenied && (
+        <NoticeCard
+          title="Camera is off"
+          message="Allow the camera in your phone’s settings to take photos."
+        >
+          <ActionButton
+            label="Open settings"
+            variant="secondary"
+            onPress={permissions.openSettings}
+          />
+        </NoticeCard>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: { gap: 6 },
+  square: { aspectRatio: 1 },
+  source: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    aspectRatio: 1,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.input,
+    backgroundColor: colors.surface,
+  },
+  removeTarget: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'flex-end',
+    padding: spacing.tight,
+  },
+  removeBadge: { padding: 3, borderRadius: radius.input, backgroundColor: fixedColors.scrim },
+}));

@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react';
+
+import EmptyState from '../placeholders/EmptyState';
+
+export default function NoPlansState(): ReactNode {
+  return (
+    <EmptyState
+      icon="map-outline"
+      title="No plans yet"
+      message="Plans appear once your office uploads the drawings for this job."
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { fireEvent, screen, within } from '@testing-library/react-native';
+
+import type { MarkerEventBatch } from '../../api/generated/schema';
+import type { ProjectData } from '../../domain/projectData';
+import { advanceTime, enterText, openProjectTab, pressButton } from '../interactions';
+import { buildMarker } from '../records/markers';
+import { buildProject } from '../records/projects';
+import { buildSheet } from '../records/sheets';
+import { LEAD } from '../records/users';
+import { launchSignedIn, type TestPhone } from '../TestPhone';
+
+export const UNDO_DELAY_MS = 5_000;
+
+export async function launchOnMarkersTab(fields: Partial<ProjectData> = {}, user = LEAD) {
+  const project = buildProject({ sheets: [buildSheet()], markers: [buildMarker()], ...fields });
+  const phone = await launchSignedIn({ user, projects: [project] });
+  await openProjectTab('Markers');
+  return phone;
+}
+
+export async function launchOnMarkerDetail(...options: Parameters<typeof launchOnMarkersTab>) {
+  const phone = await launchOnMarkersTab(...options);
+  await pressButton(/^L2D004,/);
+  return phone;
+}
+
+export async function launchOnPlan(...options: Parameters<typeof launchOnMarkersTab>) {
+  const phone = await launchOnMarkersTab(...options);
+  await pressButton('Plan');
+  return phone;
+}
+
+export function searchMarkers(query: string) {
+  return enterText('Label, room or circuit', query);
+}
+
+export async function chooseSheet(sheetId: string) {
+  await pressButton(/^Sheet:/);
+  fireEvent(screen.getByLabelText('Sheet options'), 'valueChange', sheetId);
+  await pressButton('Choose');
+}
+
+/** Waits out the undo delay, and returns the events of each request that reached the server. */
+export async function waitForEventBatches({ server }: TestPhone) {
+  await advanceTime(UNDO_DELAY_MS);
+  const bodies = server.listRequestBodies('POST /projects/project-1/marker-events');
+  return (bodies as MarkerEventBatch[]).map(({ events }) => events);
+}
+
+/** The local URIs of the plan's mounted images. */
+export function listPlanImageUris(): string[] {
+  return within(screen.getByLabelText('Plan FA-102'))
+    .UNSAFE_queryAllByProps({ contentFit: 'fill' })
+    .filter((element) => typeof element.type === 'string')
+    .map(({ props }) => props.source[0].uri);
+}
