@@ -52,8 +52,13 @@ export async function deleteCachedFiles(
   await fileStore.deleteDirectory(buildCacheDirectory(userId));
 }
 
-// A file counts as uploaded only once a pull has listed it.
-async function listUploadedMediaPaths({ recordCache, userId }: Workspace): Promise<string[]> {
+// A file counts as uploaded once a pull has listed it and its upload has left the queue. After a
+// lost response the queue sends it again, and would report a deleted file as missing.
+async function listUploadedMediaPaths(workspace: Workspace): Promise<string[]> {
+  const { recordCache, syncEngine, userId } = workspace;
   const mediaFiles = (await recordCache.loadProjects()).flatMap((project) => project.mediaFiles);
-  return mediaFiles.map(({ id, kind }) => buildMediaPath(userId, id, kind));
+  const queuedIds = new Set(syncEngine.uploads.store.getState().items.map(({ id }) => id));
+  return mediaFiles
+    .filter(({ id }) => !queuedIds.has(id))
+    .map(({ id, kind }) => buildMediaPath(userId, id, kind));
 }

@@ -1,5 +1,6 @@
 import { buildMediaPath } from '../../storage/storagePaths';
 import { openTestWorkspace } from '../../tests/openTestWorkspace';
+import { deleteUploadedFiles } from '../storageUsage';
 
 const CONTENT = {
   date: '2027-01-08',
@@ -50,4 +51,17 @@ test('a discarded photo is not queued again', async () => {
   await jest.advanceTimersByTimeAsync(30_000);
 
   expect(workspace.syncEngine.uploads.store.getState().items).toEqual([]);
+});
+
+test('freeing storage keeps a photo whose upload response was lost', async () => {
+  const { server, services, workspace } = await openTestWorkspace();
+  server.refuseRoute('POST /media', 503, 'service_unavailable');
+  await saveUnsentLog({ server, services, workspace });
+  server.project.mediaFiles = [{ id: 'photo-1', kind: 'photo' }];
+  await workspace.syncEngine.pullChanges();
+
+  await deleteUploadedFiles(services.fileStore, workspace);
+
+  const path = buildMediaPath(workspace.userId, 'photo-1', 'photo');
+  expect(services.fileStore.files.has(path)).toBe(true);
 });
