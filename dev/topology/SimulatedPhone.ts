@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 
 import { type AxiosAdapter, getAdapter } from 'axios';
 
@@ -13,9 +14,12 @@ import { FakeFileStore } from '../../src/tests/fakes/FakeFileStore';
 import { FakeNetworkMonitor } from '../../src/tests/fakes/FakeNetworkMonitor';
 import { FakeKeyValueStorage, FakeSecureStorage } from '../../src/tests/fakes/FakeStorage';
 
+// uvicorn closes an idle connection after 5 s, which would race with its reuse.
+const httpAgent = new Agent({ keepAlive: true, timeout: 2_000 });
+
 /** The adapter that reaches the real server. Wrap it to simulate a slow or faulty network. */
 export const sendHttpRequest: AxiosAdapter = (config) =>
-  getAdapter('http')({ ...config, proxy: false, maxRedirects: 0 });
+  getAdapter('http')({ ...config, httpAgent, proxy: false, maxRedirects: 0 });
 
 /** The app's real session and sync code in Node, on in-memory storage that outlasts a restart. */
 export class SimulatedPhone {
