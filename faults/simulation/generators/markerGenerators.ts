@@ -9,8 +9,8 @@ import {
   type OperationGenerators,
 } from './generator';
 import type { MarkerEventInput, MarkerRecord } from '../../../src/api/generated/schema';
-import { buildEventInput } from '../../../src/domain/markerEvents';
-import { getNextPhase, getPreviousPhase } from '../../../src/domain/phases';
+import { buildEventInput } from '../../../src/domain/markers/markerEvents';
+import { getNextPhase, getPreviousPhase } from '../../../src/domain/markers/phases';
 import { canCorrectMarkers } from '../../../src/domain/roles';
 
 const BULK_MARKER_COUNT = 5;

@@ -7,7 +7,7 @@ import {
   type OperationGenerators,
 } from './generator';
 import { canDeleteRecord } from '../../../src/domain/roles';
-import { listWalkMedia } from '../../../src/domain/walks';
+import { listWalkMedia } from '../../../src/domain/walks/walks';
 import { buildWalkMediaInput } from '../../support/sampleMedia';
 
 export const walkGenerators = {
