@@ -1,6 +1,6 @@
 """The pages that both sign-in pages and the emailed links lead to. They use no cookie."""
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Request, Response
 
 from redloop.accounts import password_links
 from redloop.accounts.password_links import SET_PASSWORD_PATH
@@ -15,22 +15,31 @@ router = APIRouter(include_in_schema=False)
 
 
 @router.get("/auth/forgot-password")
-def show_forgot_password_page(form: CurrentForm, runtime: CurrentRuntime) -> Response:
-    can_send_email = is_mail_configured(runtime)
+def show_forgot_password_page(
+    request: Request, form: CurrentForm, runtime: CurrentRuntime
+) -> Response:
     return render_page(
-        "auth/forgot_password.html", form.status_code, form=form, can_send_email=can_send_email
+        "auth/forgot_password.html",
+        form.status_code,
+        form=form,
+        can_send_email=is_mail_configured(runtime),
+        sign_in_url=_build_sign_in_url(request),
     )
 
 
 @router.post("/auth/forgot-password")
 def request_password_reset(
-    form: CurrentForm, client_address: ClientAddress, runtime: CurrentRuntime
+    request: Request, form: CurrentForm, client_address: ClientAddress, runtime: CurrentRuntime
 ) -> Response:
     with form.capture_errors():
-        request = form.parse_model(PasswordResetInput)
-        password_links.request_password_reset(runtime, request, client_address)
-        return render_page("auth/reset_requested.html", email=request.email)
-    return show_forgot_password_page(form, runtime)
+        reset_input = form.parse_model(PasswordResetInput)
+        password_links.request_password_reset(runtime, reset_input, client_address)
+        return render_page(
+            "auth/reset_requested.html",
+            email=reset_input.email,
+            sign_in_url=_build_sign_in_url(request),
+        )
+    return show_forgot_password_page(request, form, runtime)
 
 
 @router.get(SET_PASSWORD_PATH)
@@ -55,3 +64,8 @@ def set_password(
         user = password_links.set_password(write_session, token, new_password)
         return render_page("auth/password_saved.html", user=user)
     return show_set_password_page(token, form, session)
+
+
+def _build_sign_in_url(request: Request) -> str:
+    """Only the phone's sign-in page passes a query, which is its authorization request."""
+    return f"/auth/authorize?{request.url.query}" if request.url.query else "/office/sign-in"

@@ -23,7 +23,8 @@ def show_sign_in_page(
     authorization: AuthorizationQuery, form: CurrentForm, runtime: CurrentRuntime
 ) -> Response:
     service.require_allowed_redirect(runtime.settings, authorization.redirect_uri)
-    return render_page("auth/sign_in.html", form.status_code, form=form)
+    query = urlencode(authorization.model_dump())
+    return render_page("auth/sign_in.html", form.status_code, form=form, authorization_query=query)
 
 
 @router.post("/auth/authorize")

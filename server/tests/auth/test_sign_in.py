@@ -1,6 +1,7 @@
 from urllib.parse import parse_qs, urlsplit
 
 import pytest
+from bs4 import BeautifulSoup
 
 from redloop.auth.passwords import ACCOUNT_SIGN_IN_LIMIT, hash_password
 
@@ -29,6 +30,20 @@ def exchange_code(client, redirect, code_verifier=CODE_VERIFIER):
     [code] = parse_qs(urlsplit(redirect.headers["Location"]).query)["code"]
     grant = {"code": code, "codeVerifier": code_verifier, "redirectUri": QUERY["redirect_uri"]}
     return client.post("/auth/token", json=grant)
+
+
+def follow_link(client, response, text):
+    return client.get(BeautifulSoup(response.text, "html.parser").find("a", string=text)["href"])
+
+
+@pytest.mark.parametrize(("path", "query"), [("/auth/authorize", QUERY), ("/office/sign-in", {})])
+def test_forgot_password_page_links_to_previous_sign_in_page(anonymous_client, path, query):
+    sign_in_page = anonymous_client.get(path, params=query)
+    forgot_password_page = follow_link(anonymous_client, sign_in_page, "Forgot password")
+
+    response = follow_link(anonymous_client, forgot_password_page, "Back to sign in")
+
+    assert (response.url.path, dict(response.url.params)) == (path, query)
 
 
 def test_code_exchange_gives_token_of_user(anonymous_client, user):

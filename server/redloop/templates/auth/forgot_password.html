@@ -12,4 +12,5 @@
   {% else %}
     <p>This server doesn’t send email. Ask your company’s admin for a password link; they can create one under People.</p>
   {% endif %}
+  <a class="text-link" href="{{ sign_in_url }}">Back to sign in</a>
 {% endblock %}

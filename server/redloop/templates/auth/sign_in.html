@@ -8,7 +8,7 @@
     {{ render_input("password", "Password", type="password", autocomplete="current-password") }}
     <button class="button primary">Sign in</button>
   </form>
-  <a class="text-link" href="/auth/forgot-password">Forgot password</a>
+  <a class="text-link" href="/auth/forgot-password{% if authorization_query is defined %}?{{ authorization_query }}{% endif %}">Forgot password</a>
 {% endblock %}
 {% block footer %}
   <p class="subtle">No account? Ask your office to add you.</p>
