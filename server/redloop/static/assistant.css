@@ -34,9 +34,16 @@
   background: var(--text);
   color: var(--background);
 }
+.chat .empty-state {
+  flex: 1;
+  align-content: center;
+}
 .suggested-question {
+  justify-content: space-between;
   width: min(100%, 520px);
+  padding: 12px 12px 12px 16px;
   font-weight: 400;
+  text-align: left;
 }
 
 .answer {
@@ -200,4 +207,12 @@
 .sheet-choices label:has(:disabled) {
   opacity: 0.5;
   cursor: not-allowed;
+}
+
+/* With its sheet choices, a sticky form would cover most of a phone's screen. */
+@media (max-width: 800px) {
+  .question-form {
+    position: static;
+    padding-bottom: 8px;
+  }
 }

@@ -87,7 +87,7 @@ function submitOnEnter(event) {
 }
 
 function submitSuggestedQuestion(event) {
-  questionForm.elements.text.value = event.target.textContent;
+  questionForm.elements.text.value = event.currentTarget.textContent;
   questionForm.requestSubmit();
 }
 

@@ -18,7 +18,6 @@
   --accent: #d1261c;
   --on-accent: #ffffff;
   --accent-text: #bd2118;
-  --accent-fill: #fdecea;
   --warning: #8a5200;
   --warning-fill: #fff2d6;
   --success: #13733a;
@@ -42,7 +41,6 @@
     --text-subtle: #9fa8b5;
     --accent: #db2f24;
     --accent-text: #ff7d72;
-    --accent-fill: #3a1815;
     --warning: #f7bb4f;
     --warning-fill: #362a10;
     --success: #55d187;
@@ -119,18 +117,6 @@ input:is([type='checkbox'], [type='radio']) {
   min-height: 0;
   margin: 0;
   accent-color: var(--accent);
-}
-
-::file-selector-button {
-  margin-right: 12px;
-  padding: 6px 12px;
-  border: 0;
-  border-radius: 8px;
-  background: var(--surface-inset);
-  color: inherit;
-  font: inherit;
-  font-weight: 600;
-  cursor: pointer;
 }
 
 textarea {

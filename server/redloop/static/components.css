@@ -1,4 +1,4 @@
-/* The rows, chips and controls that office pages share. */
+/* The rows, chips and cards that office pages share. */
 
 a.card,
 a.row {
@@ -67,10 +67,6 @@ a.row[aria-current] {
   width: 14px;
   height: 14px;
 }
-.chip.accent {
-  background: var(--accent-fill);
-  color: var(--accent-text);
-}
 .chip.info {
   background: var(--info-fill);
   color: var(--info);
@@ -119,32 +115,6 @@ a.row[aria-current] {
   background: #0f121699;
 }
 
-fieldset {
-  min-width: 0;
-  margin: 0;
-  padding: 0;
-  border: 0;
-}
-legend {
-  margin-bottom: 4px;
-  padding: 0;
-}
-.choices {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(200px, 100%), 1fr));
-  gap: 8px;
-  margin-top: 10px;
-}
-.choice {
-  display: flex;
-  align-items: center;
-  gap: 12px;
-  padding: 10px 14px;
-  border: 1px solid var(--border);
-  border-radius: 12px;
-  line-height: 1.25;
-  cursor: pointer;
-}
 .copyable {
   padding: 14px;
   border-radius: 12px;

@@ -59,6 +59,7 @@ tbody tr {
 }
 progress {
   width: 100%;
+  height: 20px;
   accent-color: var(--accent);
 }
 

@@ -12,9 +12,6 @@
 .device-filters .field:first-child {
   flex: 3 1 260px;
 }
-.device-upload .field-error {
-  white-space: pre-line;
-}
 .notice .button {
   background: var(--surface);
 }
@@ -82,4 +79,43 @@ a.review-group[aria-current] {
   width: 200px;
   padding: 0;
   accent-color: var(--text);
+}
+
+/* Each row wraps: the label on one line, and the other cells below it. */
+@media (max-width: 700px) {
+  .device-table thead,
+  .device-table td:empty {
+    display: none;
+  }
+  .device-table tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    gap: 4px 12px;
+    padding: 12px 16px;
+  }
+  .device-table tr:first-child {
+    border-top: 0;
+  }
+  .device-table tbody :is(th, td) {
+    height: auto;
+    padding: 0;
+  }
+  .device-table tbody th {
+    flex-basis: 100%;
+    order: -1;
+  }
+  .device-table td {
+    color: var(--text-subtle);
+    font-size: 14px;
+  }
+  .device-table tr:has(.row-action) {
+    position: relative;
+    padding-right: 68px;
+  }
+  .device-table .row-action {
+    position: absolute;
+    top: 2px;
+    right: 0;
+  }
 }

@@ -1,3 +1,5 @@
+document.querySelector('[aria-invalid]')?.focus();
+
 // A double click on a submit button would create the record twice.
 document.addEventListener('click', (event) => {
   const button = event.target.closest('button');
@@ -6,11 +8,20 @@ document.addEventListener('click', (event) => {
   }
 });
 
+const uploadProgress = document.createElement('progress');
+uploadProgress.ariaLabel = 'Uploading';
+
 let submittedForm = null;
 
 document.addEventListener('submit', (event) => {
   submittedForm = event.target;
+  // A large file takes minutes, during which the browser keeps showing this page.
+  if (submittedForm.enctype === 'multipart/form-data') {
+    submittedForm.append(uploadProgress);
+  }
 });
+
+window.addEventListener('pageshow', () => uploadProgress.remove());
 
 window.addEventListener('beforeunload', (event) => {
   const hasUnsavedText = [...document.querySelectorAll('textarea[data-confirm-discard]')].some(

@@ -62,6 +62,9 @@ h3.label {
   align-items: center;
   gap: 12px;
 }
+.page-header > .actions:not(:has(*)) {
+  display: none;
+}
 .split {
   display: flex;
   align-items: center;
@@ -198,49 +201,5 @@ h3.label {
 @media (max-width: 1100px) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
-  }
-}
-
-@media (max-width: 800px) {
-  .office {
-    display: block;
-    background: var(--background);
-  }
-  .office > main {
-    padding: 20px 16px 40px;
-  }
-  .sidebar {
-    position: static;
-    flex-flow: row wrap;
-    align-items: center;
-    justify-content: space-between;
-    gap: 4px;
-    height: auto;
-    padding: 8px 12px;
-    background: #0f1216;
-  }
-  .sidebar nav {
-    display: flex;
-    flex-wrap: wrap;
-    order: 1;
-    width: 100%;
-  }
-  .sidebar nav .icon,
-  .account span {
-    display: none;
-  }
-  .account {
-    margin-top: 0;
-  }
-  .sidebar nav a {
-    padding: 0 10px;
-    font-size: 14px;
-  }
-  .tabs {
-    column-gap: 20px;
-    font-size: 15px;
-  }
-  a.row > span.icon-tile {
-    display: none;
   }
 }

@@ -10,11 +10,6 @@
 .sheet-thumbnail + .row {
   border-top: 1px solid var(--border);
 }
-.upload-form input[type='file'] {
-  width: 100%;
-  padding: 40px 24px;
-  border: 2px dashed var(--border);
-}
 
 .review-page {
   display: grid;
@@ -36,6 +31,7 @@
 .review-actions {
   position: sticky;
   bottom: 0;
+  gap: 8px;
   padding: 12px 0;
   background: var(--background);
 }
@@ -48,5 +44,8 @@ html:has(.review-actions) {
   .review-page,
   .review-fields {
     grid-template-columns: minmax(0, 1fr);
+  }
+  .review-actions > .button {
+    padding-inline: 12px;
   }
 }

@@ -9,9 +9,9 @@
   <svg class="icon" aria-hidden="true"><use href="/static/icons.svg#{{ name }}"/></svg>
 {%- endmacro %}
 
-{# `tone` is accent, info, success or warning. #}
-{% macro render_chip(text, tone="") -%}
-  <span class="chip {{ tone }}">{% if tone == "warning" %}{{ render_icon("warning") }}{% endif %}{{ text }}</span>
+{# `tone` is info, success or warning. A warning always has an icon. #}
+{% macro render_chip(text, tone="", icon="") -%}
+  <span class="chip {{ tone }}">{% if icon or tone == "warning" %}{{ render_icon(icon or "warning") }}{% endif %}{{ text }}</span>
 {%- endmacro %}
 
 {# The body of a `call` block is the next action. #}

@@ -14,10 +14,11 @@
     <meta name="viewport" content="width=device-width, initial-scale=1">
     <title>{% block title %}{% endblock %}{% block title_suffix %}{% endblock %} · Redloop</title>
     <link rel="icon" href="/static/mark.svg">
-    {% for name in ["base", "office", "components", "content", "phases"] %}
+    {% for name in ["base", "office", "components", "forms", "content", "phases", "narrow"] %}
       <link rel="stylesheet" href="/static/{{ name }}.css">
     {% endfor %}
     <script type="module" src="/static/forms.js"></script>
+    <script type="module" src="/static/navigation.js"></script>
     {% block head %}{% endblock %}
   </head>
   <body class="office">
@@ -30,7 +31,7 @@
         {% endfor %}
       </nav>
       <form class="account" method="post" action="/office/sign-out">
-        <p><strong>{{ actor.name }}</strong><span>{{ ROLE_NAMES[actor.role] }} · {{ company.name }}</span></p>
+        <p><strong>{{ actor.name }}</strong><span>{{ ROLE_NAMES[actor.role] }}</span></p>
         <button aria-label="Sign out" title="Sign out">{{ render_icon("sign-out") }}</button>
       </form>
     </header>

@@ -1,5 +1,5 @@
 {# assistant.js replaces the content of each `data-part` element as the answer grows. #}
-{% from "macros/elements.html" import render_chip, render_icon %}
+{% from "macros/elements.html" import format_count, render_chip, render_icon %}
 {% set url = "/office/assistant/" ~ answer.conversation_id ~ "/messages/" ~ answer.id %}
 {% set is_streaming = answer.status == "streaming" %}
 <article class="answer" aria-label="Answer"{% if is_streaming %} aria-busy="true" data-stream-url="{{ url }}/stream"{% endif %}>
@@ -8,7 +8,7 @@
       {{ render_icon("sparkles") }}
       <span data-part="duration">
         {%- if answer.thinking_seconds is not none -%}
-          Thought for {{ answer.thinking_seconds }} second{{ "" if answer.thinking_seconds == 1 else "s" }}
+          Thought for {{ format_count(answer.thinking_seconds, "second") }}
         {%- else -%}
           Thinking{{ "…" if is_streaming else "" }}
         {%- endif -%}
@@ -22,8 +22,7 @@
     {% if answer.web_search == "failed" %}
       <p>{{ render_chip("Couldn’t search the web", "warning") }}</p>
     {% elif answer.web_search == "succeeded" %}
-      {% set source_count = answer.sources|length %}
-      <p><span class="chip info">{{ render_icon("globe") }}Searched the web{% if source_count %} · {{ source_count }} source{{ "" if source_count == 1 else "s" }}{% endif %}</span></p>
+      <p>{{ render_chip("Searched the web" ~ (" · " ~ format_count(answer.sources|length, "source") if answer.sources else ""), "info", "globe") }}</p>
     {% endif %}
     {% if answer.sources %}
       <div class="card flush">

@@ -44,7 +44,7 @@
         {% if not detail %}
           {% call render_empty_state("sparkles", "Ask about code, devices or panels", "It knows your company’s standards and AHJ notes. In Advanced mode it also reads a project’s plans.") %}
             {% for text in suggested_questions %}
-              <button type="button" class="button suggested-question">{{ text }}</button>
+              <button type="button" class="button suggested-question">{{ text }}{{ render_icon("chevron-right") }}</button>
             {% endfor %}
           {% endcall %}
         {% endif %}

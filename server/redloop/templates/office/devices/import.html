@@ -14,11 +14,11 @@
     <div class="notice">
       {{ render_icon("warning") }}
       <p class="row-body">This project has no floor plans yet, so its devices would come in unplaced.</p>
-      <a class="button small" href="{{ project_url }}/plans">Add plans first</a>
+      <a class="button small" href="{{ project_url }}/plans/import">Upload plans first</a>
     </div>
   {% endif %}
   <div class="columns">
-    <form class="card stack device-upload" method="post" enctype="multipart/form-data">
+    <form class="card stack" method="post" enctype="multipart/form-data">
       <h2>Import devices</h2>
       <p>Each label is looked up on the floor plans and pinned where it’s printed. You review the result before anything is saved.</p>
       {{ render_input("file", "Device list", type="file", accept=".csv,.tsv,.txt,.xlsx", hint="CSV or XLSX, up to 10 MB and 20,000 rows.") }}

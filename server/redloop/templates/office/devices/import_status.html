@@ -1,12 +1,12 @@
 {% extends "office/project_layout.html" %}
 {% from "macros/elements.html" import render_empty_state %}
 {% block title %}Import devices{% endblock %}
-{% block head %}{% if device_import.status == "locating" %}<meta http-equiv="refresh" content="1">{% endif %}{% endblock %}
+{% block head %}{% if device_import.status == "locating" %}<script type="module" src="/static/job-progress.js"></script>{% endif %}{% endblock %}
 {% block actions %}{% endblock %}
 {% block content %}
   {% if device_import.status == "locating" %}
     {% call render_empty_state("search", "Finding the labels", "Looking up " ~ device_import.file_name ~ " on the floor plans. The review opens when it’s ready.") %}
-      <div><progress aria-label="Finding the labels"></progress></div>
+      <div id="job-progress"><progress aria-label="Finding the labels"></progress></div>
     {% endcall %}
   {% elif device_import.status == "failed" %}
     {% call render_empty_state("warning", "The plans couldn’t be searched", "Nothing was changed. Try again, and tell your admin if it keeps happening.") %}

@@ -1,5 +1,5 @@
 {% extends "office/devices/layout.html" %}
-{% from "macros/elements.html" import render_chip, render_empty_state, render_icon %}
+{% from "macros/elements.html" import format_count, render_chip, render_empty_state, render_icon %}
 {% from "macros/paging.html" import render_paging %}
 {% set group_cards = {"placed": ("Placed", "pin"), "ambiguous": ("Ambiguous", "warning"), "not_found": ("Not found", "search")} %}
 {% set reasons = {
@@ -12,7 +12,7 @@
 {% block actions %}
   <a class="button" href="{{ project_url }}/devices">Cancel</a>
   <form method="post" action="{{ path }}">
-    <button class="button primary">{{ render_icon("check") }}Save {{ "{:,}".format(device_count) }} {{ "device" if device_count == 1 else "devices" }}</button>
+    <button class="button primary">{{ render_icon("check") }}Save {{ format_count(device_count, "device") }}</button>
   </form>
 {% endblock %}
 {% block content %}

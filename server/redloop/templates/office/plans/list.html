@@ -1,6 +1,6 @@
 {% extends "office/plans/layout.html" %}
-{% from "macros/elements.html" import render_chip, render_empty_state, render_icon %}
-{% from "office/plans/macros.html" import format_count, format_file_names, render_thumbnail %}
+{% from "macros/elements.html" import format_count, render_chip, render_empty_state, render_icon %}
+{% from "office/plans/macros.html" import format_file_names, render_thumbnail %}
 {% set STATUS_CHIPS = {"rendering": ("Preparing sheets", ""), "ready": ("Ready to review", "info"), "failed": ("Failed", "warning")} %}
 {% block title %}Plans{% endblock %}
 {% block actions %}

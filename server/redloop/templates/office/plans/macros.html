@@ -1,8 +1,5 @@
+{% from "macros/elements.html" import format_count %}
 {% set KIND_OPTIONS = [("floor_plan", "Floor plan"), ("other", "Other (riser, details)")] %}
-
-{% macro format_count(count, noun) -%}
-  {{ "{:,}".format(count) }} {{ noun }}{{ "" if count == 1 else "s" }}
-{%- endmacro %}
 
 {% macro format_file_names(plan_import) -%}
   {{ plan_import.file_names[0] }}

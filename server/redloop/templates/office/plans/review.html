@@ -1,7 +1,7 @@
 {% extends "office/plans/layout.html" %}
-{% from "macros/elements.html" import render_chip, render_confirmed_action %}
+{% from "macros/elements.html" import format_count, render_chip, render_confirmed_action %}
 {% from "macros/fields.html" import render_input, render_select with context %}
-{% from "office/plans/macros.html" import KIND_OPTIONS, format_count, render_thumbnail %}
+{% from "office/plans/macros.html" import KIND_OPTIONS, render_thumbnail %}
 {% block title %}Review sheets{% endblock %}
 {% block content %}
   <div>

@@ -1,7 +1,7 @@
 {% extends "office/plans/layout.html" %}
-{% from "macros/elements.html" import render_confirmed_action %}
+{% from "macros/elements.html" import format_count, render_confirmed_action %}
 {% from "macros/fields.html" import render_input, render_select with context %}
-{% from "office/plans/macros.html" import KIND_OPTIONS, format_count %}
+{% from "office/plans/macros.html" import KIND_OPTIONS %}
 {% block title %}{{ sheet.sheet_number }}{% endblock %}
 {% block content %}
   {% set sheet_url = project_url ~ "/plans/sheets/" ~ sheet.id %}

@@ -4,7 +4,7 @@
 {% block title %}Upload plans{% endblock %}
 {% block content %}
   <div class="columns">
-    <form class="card stack upload-form" method="post" enctype="multipart/form-data">
+    <form class="card stack" method="post" enctype="multipart/form-data">
       <h2>Upload plans</h2>
       {{ render_input("files", "Plan files", type="file", multiple="multiple", accept=".pdf,.png,.jpg,.jpeg,.webp,.heic",
         hint="PDF, PNG, JPEG, WebP or HEIC. Up to " ~ max_megabytes ~ " MB and " ~ max_page_count ~ " pages in all.") }}

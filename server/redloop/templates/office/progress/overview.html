@@ -25,7 +25,7 @@
       </div>
     {% else %}
       {% call render_empty_state("map", "No floor plans yet", "Once the plans and the device list are in, each device shows its phase here.") %}
-        {% if is_manager %}<a class="button primary" href="{{ project_url }}/plans">{{ render_icon("upload") }}Upload plans</a>{% endif %}
+        {% if is_manager %}<a class="button primary" href="{{ project_url }}/plans/import">{{ render_icon("upload") }}Upload plans</a>{% endif %}
       {% endcall %}
     {% endif %}
     <div class="stack">

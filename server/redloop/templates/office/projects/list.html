@@ -16,8 +16,8 @@
           </div>
           {{ render_phase_bar(summary.phase_counts) }}
           <div class="actions">
-            {{ render_chip(format_count(summary.open_rfi_count, "open RFI"), "accent" if summary.open_rfi_count else "") }}
-            {{ render_chip(format_count(summary.open_task_count, "open task")) }}
+            {{ render_chip(format_count(summary.open_rfi_count, "open RFI"), "warning" if summary.open_rfi_count else "", "flag") }}
+            {{ render_chip(format_count(summary.open_task_count, "open task"), icon="check") }}
           </div>
         </a>
       {% endfor %}

@@ -1,2 +1,2 @@
 {% from "macros/elements.html" import render_chip %}
-{{ render_chip(rfi.status|capitalize, {"open": "accent", "answered": "success"}.get(rfi.status, "")) }}
+{{ render_chip(*{"open": ("Open", "warning", "flag"), "answered": ("Answered", "success", "check"), "closed": ("Closed",)}[rfi.status]) }}

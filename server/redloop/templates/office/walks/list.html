@@ -1,8 +1,7 @@
 {% extends "office/project_layout.html" %}
-{% from "macros/elements.html" import render_chip, render_empty_state %}
+{% from "macros/elements.html" import render_empty_state %}
 {% from "macros/paging.html" import render_paging %}
 {% from "macros/records.html" import render_record_row with context %}
-{% set status_chips = {"capturing": ("In progress", ""), "uploading": ("Uploading", "info"), "drafting": ("Drafting", "info"), "ready": ("Ready", "success"), "failed": ("Draft failed", "warning"), "sent": ("Sent to PM", "")} %}
 {% block title %}Walks{% endblock %}
 {% block actions %}{% endblock %}
 {% block content %}
@@ -10,7 +9,7 @@
     <div class="card flush">
       {% for walk, entry in walks %}
         {% call render_record_row(project_url ~ "/" ~ entry.path, entry.title, walk.author_name ~ " · " ~ dates.format_timestamp(entry.at), entry.icon, entry.photo_id) %}
-          {{ render_chip(*status_chips[walk.status]) }}
+          {% include "office/walks/status.html" %}
         {% endcall %}
       {% endfor %}
     </div>

@@ -1,6 +1,6 @@
 {# The email's report template has inline styles, which the content security policy forbids. #}
 {% extends "office/project_layout.html" %}
-{% from "macros/elements.html" import render_chip, render_icon %}
+{% from "macros/elements.html" import render_icon %}
 {% from "macros/records.html" import render_photo with context %}
 {% block title %}{{ view.document.title }}{% endblock %}
 {% block actions %}<a class="button primary" href="/office/walks/{{ walk.id }}/report.pdf">{{ render_icon("download") }}Download PDF</a>{% endblock %}
@@ -29,8 +29,9 @@
     </article>
     <div class="stack">
       <p class="card actions subtle">
-        {% if walk.sent_at %}{{ render_chip("Sent") }}To {{ walk.recipient_name }} · {{ dates.format_timestamp(walk.sent_at) }}
-        {% else %}{{ render_chip("Ready", "success") }}Not sent yet, so it may still change.{% endif %}
+        {% include "office/walks/status.html" %}
+        {% if walk.sent_at %}To {{ walk.recipient_name }} · {{ dates.format_timestamp(walk.sent_at) }}
+        {% else %}Not sent yet, so it may still change.{% endif %}
       </p>
       {% if segments %}
         <section class="card stack compact">

@@ -1,0 +1,56 @@
+/* The form controls that only office pages have. */
+
+select {
+  padding-right: 40px;
+  background: var(--surface) url('select-arrow.svg') right 12px center / 20px no-repeat;
+  text-overflow: ellipsis;
+  appearance: none;
+}
+input[type='file'] {
+  padding: 32px 16px;
+  border-style: dashed;
+  background: var(--background);
+  cursor: pointer;
+}
+::file-selector-button {
+  margin-right: 12px;
+  padding: 6px 12px;
+  border: 1px solid var(--border);
+  border-radius: 8px;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  font-weight: 600;
+  cursor: pointer;
+}
+
+.field-error {
+  white-space: pre-line;
+}
+
+fieldset {
+  min-width: 0;
+  margin: 0;
+  padding: 0;
+  border: 0;
+}
+legend {
+  margin-bottom: 4px;
+  padding: 0;
+}
+.choices {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(200px, 100%), 1fr));
+  gap: 8px;
+  margin-top: 10px;
+}
+.choice {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+  padding: 10px 14px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  line-height: 1.25;
+  cursor: pointer;
+}
