@@ -60,6 +60,9 @@ def run_dev_server(
         migrate_database(database_url)
         host = find_lan_address() if lan else "localhost"
         settings = build_dev_settings(database_url, host, port, preview_url, data_directory)
+        if temporary_database:
+            # An end-to-end test needs the URL to run a `redloop` command on this database.
+            (data_directory / "database-url").write_text(database_url)
         app = create_dev_app(settings, preview_url)
         if preview_directory:
             app.frontend("/", directory=preview_directory, fallback="index.html")

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -47,6 +48,16 @@ export class DevServer {
     await fetch(`${this.url}/dev`, {
       method: 'POST',
       body: new URLSearchParams(names.map((name) => [name, 'on'])),
+    });
+  }
+
+  /** Runs `redloop` on this server's database and returns its standard output. */
+  async runCommand(...commandArguments: string[]) {
+    const databaseUrl = await readFile(path.join(this.dataDirectory, 'database-url'), 'utf8');
+    return execFileSync('poetry', ['-P', 'server', 'run', 'redloop', ...commandArguments], {
+      cwd: ROOT_DIRECTORY,
+      env: { ...process.env, DATABASE_URL: databaseUrl, PUBLIC_URL: this.url },
+      encoding: 'utf8',
     });
   }
 

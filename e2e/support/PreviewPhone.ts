@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 
 export const TEST_PASSWORD = 'redloop-dev-password';
+export const ADMIN_EMAIL = 'erin@northline.example';
+export const PM_EMAIL = 'dana@northline.example';
 export const LEAD_EMAIL = 'luis@northline.example';
 export const TECH_EMAIL = 'sam@northline.example';
 

@@ -30,6 +30,7 @@ async function writeScreenshot(page: Page, name: string) {
   const options = {
     path: path.join(ROOT_DIRECTORY, 'screenshots', `${name}.png`),
     animations: 'disabled',
+    fullPage: true,
   } as const;
   let previousImage = await page.screenshot(options);
   for (let captureCount = 1; captureCount < MAX_CAPTURE_COUNT; captureCount += 1) {

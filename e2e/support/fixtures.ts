@@ -1,16 +1,18 @@
 import { test as baseTest } from '@playwright/test';
 
 import { DevServer } from './DevServer';
+import { DESKTOP_VIEWPORT, OfficeBrowser } from './OfficeBrowser';
 import { PreviewPhone } from './PreviewPhone';
 import { WAIT_TIMEOUT_MS } from '../../dev/topology/waitUntil';
 
-interface Phones {
+interface Clients {
   phone: PreviewPhone;
   /** Shares no storage with `phone`. */
   otherPhone: PreviewPhone;
+  office: OfficeBrowser;
 }
 
-export const test = baseTest.extend<Phones, { server: DevServer }>({
+export const test = baseTest.extend<Clients, { server: DevServer }>({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from it.
     async ({}, provide) => {
@@ -34,5 +36,11 @@ export const test = baseTest.extend<Phones, { server: DevServer }>({
     await phone.launchApp();
     await provide(phone);
     await phone.page.context().close();
+  },
+
+  office: async ({ browser }, provide) => {
+    const page = await browser.newPage({ viewport: DESKTOP_VIEWPORT });
+    await provide(new OfficeBrowser(page));
+    await page.close();
   },
 });
