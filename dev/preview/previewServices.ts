@@ -7,7 +7,7 @@ import { browserPermissions } from './browserPermissions';
 import { browserSecureStorage } from './browserSecureStorage';
 import { browserShareSheet } from './browserShareSheet';
 import SampleCamera from './SampleCamera';
-import { takeSamplePhoto } from './samplePhotos';
+import { isSamplePhoto, takeSamplePhoto } from './samplePhotos';
 import { samplePositionTracker } from './samplePositionTracker';
 import { sampleRecorder } from './sampleRecorder';
 import { createDeviceServices, type DeviceServices } from '../../src/services/deviceServices';
@@ -30,6 +30,11 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
     networkMonitor: createBrowserNetworkMonitor(serverUrl),
     permissions: browserPermissions,
     photoPicker: { ...deviceServices.photoPicker, takePhoto: async () => [takeSamplePhoto()] },
+    // The samples are small JPEGs already, and a busy browser takes seconds to encode a canvas.
+    photoResizer: {
+      resizePhoto: async (uri) =>
+        isSamplePhoto(uri) ? uri : deviceServices.photoResizer.resizePhoto(uri),
+    },
     positionTracker: samplePositionTracker,
     secureStorage: browserSecureStorage,
     wakeLock: { acquireLock: () => () => undefined },

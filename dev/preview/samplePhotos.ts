@@ -15,3 +15,7 @@ let takenCount = 0;
 export function takeSamplePhoto(): string {
   return photoUris[takenCount++ % photoUris.length] ?? '';
 }
+
+export function isSamplePhoto(uri: string): boolean {
+  return photoUris.includes(uri);
+}
