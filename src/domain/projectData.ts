@@ -5,11 +5,15 @@ export interface ProjectData extends ProjectRecord, ProjectCollections {
   cursor: string;
 }
 
-export type CollectionName = keyof ProjectCollections;
-export type CollectionRecord<Name extends CollectionName> = ProjectCollections[Name][number];
+type CollectionName = keyof ProjectCollections;
+type CollectionRecord<Name extends CollectionName> = ProjectCollections[Name][number];
 
 /** Sorts a record that the server has not numbered yet after all that it has. */
 export const PENDING_SEQUENCE = Number.MAX_SAFE_INTEGER;
+
+export function isPendingRecord({ sequence }: { sequence: number }): boolean {
+  return sequence === PENDING_SEQUENCE;
+}
 
 /** Builds a changed copy of a project. It copies each changed collection once, and no other. */
 export class ProjectBuilder {

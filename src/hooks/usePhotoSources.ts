@@ -1,13 +1,14 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useAsyncAction } from './useAsyncAction';
 import { usePhotoImport } from './usePhotoImport';
-import { useServices } from '../context/AppContext';
+import { useServices, useWorkspace } from '../context/AppContext';
 import { MAX_ATTACHED_PHOTO_COUNT } from '../domain/limits';
 
 interface PhotoSources {
   takePhoto: () => void;
   pickPhotos: () => void;
+  removePhoto: (mediaId: string) => void;
   isImporting: boolean;
   isCameraDenied: boolean;
 }
@@ -20,15 +21,27 @@ export function usePhotoSources(
   onChange: (photoKeys: string[]) => void,
 ): PhotoSources {
   const { permissions, photoPicker } = useServices();
+  const { syncEngine } = useWorkspace();
   const importPhoto = usePhotoImport();
+  const importedIdsRef = useRef(new Set<string>());
   const [isCameraDenied, setIsCameraDenied] = useState(false);
   const remainingCount = MAX_ATTACHED_PHOTO_COUNT - photoKeys.length;
 
   async function attachPhotos(sourceUris: string[]): Promise<void> {
     let nextPhotoKeys = photoKeys;
     for (const sourceUri of sourceUris.slice(0, remainingCount)) {
-      nextPhotoKeys = [...nextPhotoKeys, await importPhoto(sourceUri)];
+      const mediaId = await importPhoto(sourceUri);
+      importedIdsRef.current.add(mediaId);
+      nextPhotoKeys = [...nextPhotoKeys, mediaId];
       onChange(nextPhotoKeys);
+    }
+  }
+
+  function removePhoto(mediaId: string): void {
+    onChange(photoKeys.filter((photoKey) => photoKey !== mediaId));
+    // A photo that the form opened with may belong to a saved record. A leftover file loses nothing.
+    if (importedIdsRef.current.has(mediaId)) {
+      syncEngine.discardMedia({ id: mediaId, kind: 'photo' }).catch(() => undefined);
     }
   }
 
@@ -51,5 +64,5 @@ export function usePhotoSources(
   const recoverOnMount = useEffectEvent(recoverPhotos);
   useEffect(() => void recoverOnMount(), []);
 
-  return { takePhoto, pickPhotos, isImporting: isTaking || isPicking, isCameraDenied };
+  return { takePhoto, pickPhotos, removePhoto, isImporting: isTaking || isPicking, isCameraDenied };
 }

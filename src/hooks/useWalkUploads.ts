@@ -7,7 +7,7 @@ import { useWorkspace } from '../context/AppContext';
 import type { ProjectData } from '../domain/projectData';
 import { listWalkMedia } from '../domain/walks/walks';
 
-export interface WalkUploads {
+interface WalkUploads {
   /** The walk's photos and narration segments. */
   totalCount: number;
   /** Those whose file the server does not have yet. */

@@ -4,7 +4,9 @@ import { buildMediaUrl } from '../api/endpoints/media';
 import { useServices, useWorkspace } from '../context/AppContext';
 import { buildMediaPath } from '../storage/storagePaths';
 
-export type PhotoSize = 'thumbnail' | 'display';
+type PhotoSize = 'thumbnail' | 'display';
+
+export const FILE_QUERY_NAME = 'file-uri';
 
 const RETRY_INTERVAL_MS = 10_000;
 
@@ -19,7 +21,7 @@ export function useOfflineFileUri(url: string): UseQueryResult<string> {
   const { offlineFiles } = useWorkspace();
   return useQuery<string>({
     ...FILE_QUERY_OPTIONS,
-    queryKey: ['files', url],
+    queryKey: [FILE_QUERY_NAME, url],
     queryFn: () => offlineFiles.loadFileUri(url),
   });
 }
@@ -31,7 +33,7 @@ export function usePhotoUri(mediaId: string, size: PhotoSize): UseQueryResult<st
   const url = buildMediaUrl(mediaId, size);
   return useQuery<string>({
     ...FILE_QUERY_OPTIONS,
-    queryKey: ['files', url],
+    queryKey: [FILE_QUERY_NAME, url],
     async queryFn() {
       const localUri = await fileStore.getFileUri(buildMediaPath(userId, mediaId, 'photo'));
       return localUri ?? (size === 'thumbnail' ? offlineFiles : viewedFiles).loadFileUri(url);

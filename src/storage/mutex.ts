@@ -1,4 +1,4 @@
-export type RunExclusively = <Result>(task: () => Promise<Result>) => Promise<Result>;
+type RunExclusively = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
 /** Runs tasks one at a time, in call order. A failed task does not affect the next. */
 export function createMutex(): RunExclusively {

@@ -8,7 +8,7 @@ export interface QueueTransport<Content> {
   listEntityIds(content: Content): string[];
 }
 
-export interface QueueEnvironment {
+interface QueueEnvironment {
   canSend(): boolean;
   /** Called when nothing is left to send, if the server answered at least one item. */
   onDrained(): void;

@@ -6,11 +6,10 @@ import { limitRecentArticles } from '../domain/wikiArticles';
 import { createMutex } from '../storage/mutex';
 
 /**
- * The wiki's titles and recently viewed articles on this phone. Failed writes are ignored, so that
- * a phone with full storage can still read the wiki online.
+ * The recently viewed articles on this phone. Failed writes are ignored, so that a phone with full
+ * storage can still read the wiki online.
  */
 export class WikiCache {
-  readonly listQuery: PersistedQuery<WikiArticleSummary[]>;
   /** Most recently viewed first. */
   readonly recentQuery: PersistedQuery<WikiArticleRecord[]>;
 
@@ -20,7 +19,6 @@ export class WikiCache {
     private readonly http: HttpClient,
     recordCache: RecordCache,
   ) {
-    this.listQuery = recordCache.getPersistedQuery('wiki-list');
     this.recentQuery = recordCache.getPersistedQuery('wiki-recent');
   }
 
@@ -28,7 +26,6 @@ export class WikiCache {
   async pullList(): Promise<WikiArticleSummary[]> {
     const summaries = await searchWikiArticles(this.http, '');
     const listedIds = new Set(summaries.map(({ id }) => id));
-    await this.listQuery.saveData(summaries).catch(() => undefined);
     await this.updateRecentArticles((articles) => articles.filter(({ id }) => listedIds.has(id)));
     return summaries;
   }

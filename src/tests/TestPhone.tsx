@@ -1,12 +1,14 @@
 import { act, render, screen } from '@testing-library/react-native';
+import type { AppStateStatus } from 'react-native';
 
-import App from '../../App';
-import { createSessionStore } from '../auth/sessionStore';
 import { createFakeServices } from './fakes/fakeServices';
-import { advanceTime } from './interactions';
+import { advanceTime, openProjectTab } from './interactions';
 import { buildProject } from './records/projects';
 import { LEAD } from './records/users';
 import { InMemoryServer } from './server/InMemoryServer';
+import App from '../../App';
+import { createSessionStore } from '../auth/sessionStore';
+import type { ProjectData } from '../domain/projectData';
 
 /** The real App on fake device services, talking to an in-memory server. */
 export class TestPhone {
@@ -33,6 +35,11 @@ export class TestPhone {
     await this.launchApp();
   }
 
+  async changeAppState(state: AppStateStatus) {
+    act(() => this.services.appLifecycle.changeState(state));
+    await advanceTime();
+  }
+
   async setOnline(isOnline: boolean) {
     this.server.isOffline = !isOnline;
     act(() => this.services.networkMonitor.setOnline(isOnline));
@@ -44,5 +51,15 @@ export async function launchSignedIn(...options: ConstructorParameters<typeof Te
   const phone = new TestPhone(...options);
   await phone.storeSession();
   await phone.launchApp();
+  return phone;
+}
+
+export async function launchOnProjectTab(
+  tabName: string,
+  fields: Partial<ProjectData> = {},
+  user = LEAD,
+) {
+  const phone = await launchSignedIn({ user, projects: [buildProject(fields)] });
+  await openProjectTab(tabName);
   return phone;
 }

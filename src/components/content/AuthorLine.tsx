@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import AppText from './AppText';
 import UserAvatar from './UserAvatar';
 import { spacing } from '../../theme/tokens';
-import StatusChip from '../status/StatusChip';
+import WaitingChip from '../status/WaitingChip';
 
 interface Props {
   name: string;
@@ -23,7 +23,7 @@ export default function AuthorLine({ name, detail, isWaiting, children }: Props)
         <AppText variant="bodyStrong">{name}</AppText>
         <AppText variant="secondary">{detail}</AppText>
       </View>
-      {isWaiting && <StatusChip label="Waiting" icon="time-outline" />}
+      {isWaiting && <WaitingChip />}
       {children}
     </View>
   );

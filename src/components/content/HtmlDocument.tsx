@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useServices } from '../../context/AppContext';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useLinkOpener } from '../../hooks/useLinkOpener';
 
 interface Props {
   html: string;
@@ -10,10 +10,7 @@ interface Props {
 
 /** A read-only page whose links open in the system browser. */
 export default function HtmlDocument({ html, label }: Props): ReactNode {
-  const { HtmlView, systemBrowser } = useServices();
-  const [openLink] = useAsyncAction(
-    (url: string) => systemBrowser.openLink(url),
-    'Link not opened',
-  );
+  const { HtmlView } = useServices();
+  const openLink = useLinkOpener();
   return <HtmlView html={html} label={label} onLinkPress={openLink} />;
 }

@@ -3,9 +3,7 @@ import { ScrollView, Text, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import AppText from './AppText';
-import { getErrorMessage } from '../../api/errorMessages';
-import { useServices } from '../../context/AppContext';
-import { showWarningNotice } from '../../hooks/notices';
+import { useLinkOpener } from '../../hooks/useLinkOpener';
 import { useMarkdownStyles } from '../../theme/markdownStyles';
 
 /** Replaces a run of plain text, to link words in it for example. */
@@ -23,13 +21,7 @@ const parser = MarkdownIt().disable(['image', 'reference']);
 
 function MarkdownBlock({ source, renderText }: Props): ReactNode {
   const styles = useMarkdownStyles();
-  const { systemBrowser } = useServices();
-
-  function openLink(url: string): void {
-    systemBrowser
-      .openLink(url)
-      .catch((error: unknown) => showWarningNotice('Link not opened', getErrorMessage(error)));
-  }
+  const openLink = useLinkOpener();
 
   const rules: RenderRules = {
     textgroup: (node, children, [parent]) => (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import PhotoImage from './PhotoImage';
@@ -9,7 +9,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { fixedColors, radius, spacing } from '../../theme/tokens';
 import ActionButton from '../buttons/ActionButton';
 import TouchTarget from '../buttons/TouchTarget';
-import AppIcon from '../content/AppIcon';
+import AppIcon, { type IconName } from '../content/AppIcon';
 import AppText from '../content/AppText';
 import TileGrid from '../layout/TileGrid';
 import NoticeCard from '../status/NoticeCard';
@@ -17,50 +17,49 @@ import NoticeCard from '../status/NoticeCard';
 interface Props {
   photoKeys: string[];
   onChange: (photoKeys: string[]) => void;
+  /** The form must not be saved during an import, which would omit the remaining photos. */
+  onImportingChange: (isImporting: boolean) => void;
 }
 
 /** The photo field of a form. */
-export default function PhotoAttachments({ photoKeys, onChange }: Props): ReactNode {
+export default function PhotoAttachments({
+  photoKeys,
+  onChange,
+  onImportingChange,
+}: Props): ReactNode {
   const styles = useStyles();
   const { permissions } = useServices();
-  const { takePhoto, pickPhotos, isImporting, isCameraDenied } = usePhotoSources(
+  const { takePhoto, pickPhotos, removePhoto, isImporting, isCameraDenied } = usePhotoSources(
     photoKeys,
     onChange,
   );
   const canAdd = photoKeys.length < MAX_ATTACHED_PHOTO_COUNT;
+
+  useEffect(() => onImportingChange(isImporting), [isImporting, onImportingChange]);
+
+  function renderSource(label: string, icon: IconName, onPress: () => void): ReactNode {
+    return (
+      <TouchTarget label={label} disabled={isImporting} onPress={onPress} style={styles.source}>
+        <AppIcon name={icon} size={26} />
+      </TouchTarget>
+    );
+  }
+
   return (
     <View style={styles.field}>
       <AppText variant="label">
         {canAdd ? 'Photos' : `Photos · limit of ${MAX_ATTACHED_PHOTO_COUNT} reached`}
       </AppText>
       <TileGrid columnCount={4}>
-        {canAdd && (
-          <TouchTarget
-            label="Take a photo"
-            disabled={isImporting}
-            onPress={takePhoto}
-            style={styles.source}
-          >
-            <AppIcon name="camera-outline" size={26} />
-          </TouchTarget>
-        )}
-        {canAdd && (
-          <TouchTarget
-            label="Choose from library"
-            disabled={isImporting}
-            onPress={pickPhotos}
-            style={styles.source}
-          >
-            <AppIcon name="images-outline" size={26} />
-          </TouchTarget>
-        )}
+        {canAdd && renderSource('Take a photo', 'camera-outline', takePhoto)}
+        {canAdd && renderSource('Choose from library', 'images-outline', pickPhotos)}
         {photoKeys.map((mediaId, index) => (
           <View key={mediaId}>
             <PhotoImage mediaId={mediaId} style={styles.square} />
             <TouchTarget
               label={`Remove photo ${index + 1}`}
               disabled={isImporting}
-              onPress={() => onChange(photoKeys.filter((key) => key !== mediaId))}
+              onPress={() => removePhoto(mediaId)}
               style={styles.removeTarget}
             >
               <View style={styles.removeBadge}>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import ErrorState from './ErrorState';
-import SkeletonList from './SkeletonList';
+import LoadingState from './LoadingState';
 import { useWorkspace } from '../../context/AppContext';
 import { useSyncState } from '../../hooks/useSyncState';
 
@@ -13,8 +12,7 @@ interface Props {
 export default function FirstPullState({ isReadingFile }: Props): ReactNode {
   const { syncEngine } = useWorkspace();
   const pullError = useSyncState((state) => state.pullError);
-  if (isReadingFile || pullError === null) {
-    return <SkeletonList />;
-  }
-  return <ErrorState error={pullError} onRetry={() => syncEngine.syncNow()} />;
+  return (
+    <LoadingState error={isReadingFile ? null : pullError} onRetry={() => syncEngine.syncNow()} />
+  );
 }

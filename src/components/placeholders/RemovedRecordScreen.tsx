@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import EmptyState from './EmptyState';
+import RemovedState from './RemovedState';
 import ScreenFrame from '../layout/ScreenFrame';
 import ScreenHeader from '../layout/ScreenHeader';
 
@@ -13,11 +13,7 @@ export default function RemovedRecordScreen({ title }: Props): ReactNode {
   return (
     <ScreenFrame>
       <ScreenHeader title={title} />
-      <EmptyState
-        icon="trash-outline"
-        title="No longer here"
-        message="Someone removed this from the project. Go back to see the rest."
-      />
+      <RemovedState reason="Someone removed this from the project." />
     </ScreenFrame>
   );
 }

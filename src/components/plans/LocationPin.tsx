@@ -11,7 +11,7 @@ interface Props {
 /** In sheet pixels, as the server draws it into an RFI's snapshot. */
 export const PIN_SIZE = { width: 60, height: 88 };
 
-/** Its tip is at the center of its box, so centering it on a spot points at that spot. */
+/** Its tip is at the center of its box, so centering it on a point points at that point. */
 export default function LocationPin({ height = 44 }: Props): ReactNode {
   const width = (height * PIN_SIZE.width) / PIN_SIZE.height;
   return (

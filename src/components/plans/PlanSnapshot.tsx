@@ -24,7 +24,7 @@ interface Props {
   target: SnapshotTarget;
   /** A thumbnail is not a control, so that it can sit inside a row. */
   variant?: keyof typeof VARIANTS;
-  /** Centered on the spot, in place of the red pin. */
+  /** Centered on the point, in place of the red pin. */
   pin?: ReactNode;
 }
 

@@ -1,6 +1,5 @@
 import type { QuestionInput } from '../../api/generated/schema';
-
-export const MAX_ASSISTANT_SHEET_COUNT = 5;
+import { MAX_ASSISTANT_SHEET_COUNT } from '../limits';
 
 export type QuestionScope = Pick<QuestionInput, 'mode' | 'projectId' | 'sheetIds'>;
 

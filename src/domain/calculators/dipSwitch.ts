@@ -44,7 +44,7 @@ export function toggleSwitch(address: number, dipSwitch: DipSwitch): number {
 }
 
 /** "Switches 1, 3 and 6 on". */
-export function describeSwitches(switches: DipSwitch[]): string {
+export function formatSwitches(switches: DipSwitch[]): string {
   const numbers = switches.filter(({ isOn }) => isOn).map(({ number }) => number);
   const lastNumber = numbers.pop();
   if (lastNumber === undefined) {

@@ -6,11 +6,12 @@ import type {
   MarkerEventRecord,
   Phase,
 } from '../../api/generated/schema';
-import { getPhaseRank, PHASE_LABELS, PHASES } from '../markers/phases';
+import { calculatePhaseStep } from '../markers/markerEvents';
+import { PHASE_LABELS, PHASES } from '../markers/phases';
 import { sortBySequence } from '../projectData';
 import { joinDetails } from '../text';
 
-export interface PhaseAdvanceCount {
+interface PhaseAdvanceCount {
   phase: Phase;
   markerCount: number;
 }
@@ -60,7 +61,7 @@ export function countPhaseAdvances(events: MarkerEventRecord[], date: string): P
   );
   const markerIdsByPhase = new Map(PHASES.map((phase) => [phase, new Set<string>()]));
   for (const { markerId, fromPhase, toPhase } of sortBySequence(dayEvents)) {
-    const step = getPhaseRank(toPhase) - getPhaseRank(fromPhase);
+    const step = calculatePhaseStep({ fromPhase, toPhase });
     if (step > 0 && toPhase) {
       markerIdsByPhase.get(toPhase)?.add(markerId);
     } else if (step < 0 && fromPhase) {

@@ -5,14 +5,11 @@ import type {
   MarkerRecord,
   Phase,
 } from '../../api/generated/schema';
+import type { NoteContent } from '../notes';
 import { sortBySequence } from '../projectData';
 
 type PhaseChange = Pick<MarkerEventInput, 'fromPhase' | 'toPhase'>;
 type PhaseState = Pick<MarkerRecord, 'phase' | 'lastRollbackEventId'>;
-
-export type MarkerNote = Pick<MarkerEventInput, 'note' | 'photoKeys'>;
-
-export const EMPTY_NOTE: MarkerNote = { note: '', photoKeys: [] };
 
 /** 1 for an advance, -1 for a step-back and 0 for a note. */
 export function calculatePhaseStep({ fromPhase, toPhase }: PhaseChange): number {
@@ -23,7 +20,7 @@ export function calculatePhaseStep({ fromPhase, toPhase }: PhaseChange): number 
 export function buildEventInput(
   marker: MarkerRecord,
   toPhase: Phase | null,
-  { id, at, note, photoKeys }: MarkerNote & { id: string; at: string },
+  { id, at, note, photoKeys }: NoteContent & { id: string; at: string },
 ): MarkerEventInput {
   const { id: markerId, phase: fromPhase, lastRollbackEventId } = marker;
   return {

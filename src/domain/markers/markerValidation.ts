@@ -1,26 +1,19 @@
-import type { MarkerNote } from './markerEvents';
+import { getFailureMessage } from '../../api/errorMessages';
 import type { MarkerRecord } from '../../api/generated/schema';
-import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
-
-export function getNoteError({ note, photoKeys }: MarkerNote): string | undefined {
-  return note.trim() === '' && photoKeys.length === 0
-    ? 'Write a note or add a photo first.'
-    : getLengthError(note, MAX_TEXT_LENGTH);
-}
+import { getRequiredTextError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 
 export function getRollbackReasonError(reason: string): string | undefined {
-  return reason.trim() === ''
-    ? 'Give a reason, so the crew knows what to redo.'
-    : getLengthError(reason, MAX_TEXT_LENGTH);
+  return getRequiredTextError(
+    reason,
+    MAX_TEXT_LENGTH,
+    'Give a reason, so the crew knows what to redo.',
+  );
 }
 
 export function getNewLabelError(label: string, markers: MarkerRecord[]): string | undefined {
   const lowercaseLabel = label.trim().toLowerCase();
-  if (lowercaseLabel === '') {
-    return 'Enter the device’s label.';
-  }
   if (markers.some((marker) => marker.label.toLowerCase() === lowercaseLabel)) {
-    return 'This job already has a device with that label.';
+    return getFailureMessage('label_conflict');
   }
-  return getLengthError(label, MAX_TITLE_LENGTH);
+  return getRequiredTextError(label, MAX_TITLE_LENGTH, 'Enter the device’s label.');
 }

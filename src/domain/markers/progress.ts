@@ -1,5 +1,6 @@
 import type { MarkerRecord, Phase, PhaseCounts, ProjectSummary } from '../../api/generated/schema';
 import type { ProjectData } from '../projectData';
+import { countOpenTasks } from '../tasks/taskStatus';
 
 export const PHASE_COUNT_KEYS: Record<Phase, keyof PhaseCounts> = {
   box_set: 'boxSet',
@@ -34,7 +35,7 @@ export function summarizeProject(project: ProjectData): ProjectSummary {
     siteCity: project.siteCity,
     cursor: project.cursor,
     openRfiCount: project.rfis.filter((rfi) => rfi.status === 'open').length,
-    openTaskCount: project.tasks.filter((task) => !task.done).length,
+    openTaskCount: countOpenTasks(project.tasks),
     phaseCounts: countPhases(project.markers),
   };
 }

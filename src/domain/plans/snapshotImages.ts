@@ -1,7 +1,7 @@
 import { listTilesInRegion, type SheetTile, type TiledRevision } from './sheetTiles';
 import { calculateVisibleRegion, type Point, type Size } from './zoom';
 
-// The server's snapshot is 1000 x 600 sheet pixels, centered on the spot.
+// The server's snapshot is 1000 x 600 sheet pixels, centered on the point.
 const SERVER_SNAPSHOT_BOUNDS = { left: -500, top: -300, width: 1000, height: 600 };
 
 /** The images that cover `crop` around `target`, positioned in sheet pixels from `target`. */

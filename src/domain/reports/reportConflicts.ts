@@ -10,7 +10,7 @@ export interface ReportPart {
   photos?: ReportPhoto[];
 }
 
-export interface ReportDifference {
+interface ReportDifference {
   id: string;
   label: string;
   /** Undefined for a section that only the other version has. */

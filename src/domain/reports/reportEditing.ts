@@ -1,5 +1,5 @@
 import type { ReportDocument, ReportSection, WalkMediaRecord } from '../../api/generated/schema';
-import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
+import { getLengthError, getRequiredTextError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 
 export function createSection(id: string, heading = ''): ReportSection {
   return { id, heading, text: '', photos: [], narration: null };
@@ -93,7 +93,7 @@ export function trimReport(document: ReportDocument): ReportDocument {
 }
 
 export function getReportTitleError(title: string): string | undefined {
-  return title.trim() === '' ? 'Give the report a title.' : getLengthError(title, MAX_TITLE_LENGTH);
+  return getRequiredTextError(title, MAX_TITLE_LENGTH, 'Give the report a title.');
 }
 
 /** Names the first part that the server would refuse. */

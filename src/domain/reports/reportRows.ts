@@ -2,7 +2,7 @@ import type { ReportPhoto, ReportSection } from '../../api/generated/schema';
 
 export const REPORT_COLUMN_COUNT = 2;
 
-export interface ReportRow {
+interface ReportRow {
   id: string;
   type: 'text' | 'photos';
   section: ReportSection;

@@ -1,3 +1,4 @@
+import { getFailureMessage } from '../../api/errorMessages';
 import type { UserProfile, WalkRecord } from '../../api/generated/schema';
 import { isSupervisor } from '../roles';
 
@@ -33,7 +34,7 @@ export function getSendDisabledReason(
   { user, hasPm, isOnline, hasUnsavedEdits }: SendConditions,
 ): string | undefined {
   if (!hasPm) {
-    return 'This project has no PM. Ask your office to set one.';
+    return getFailureMessage('pm_missing');
   }
   if (!isSupervisor(user)) {
     return 'Only a lead or PM can send a report.';
@@ -45,4 +46,8 @@ export function getSendDisabledReason(
     return "You're offline";
   }
   return hasUnsavedEdits ? 'Finish your edits before you send.' : undefined;
+}
+
+export function getRecipientName(walk: WalkRecord): string {
+  return walk.recipientName ?? 'the PM';
 }

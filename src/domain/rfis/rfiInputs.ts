@@ -1,5 +1,5 @@
 import type { RfiPosition, SheetRecord } from '../../api/generated/schema';
-import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
+import { getRequiredTextError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../limits';
 import { isPlaced, type SnapshotTarget } from '../plans/sheetPositions';
 
 /** Adds the revision that this phone shows. Null if `target` is on none of `sheets`. */
@@ -15,14 +15,9 @@ export function buildRfiPosition(
 }
 
 export function getSubjectError(subject: string): string | undefined {
-  return subject.trim() ? getLengthError(subject, MAX_TITLE_LENGTH) : 'Give the RFI a subject.';
+  return getRequiredTextError(subject, MAX_TITLE_LENGTH, 'Give the RFI a subject.');
 }
 
 export function getQuestionError(question: string): string | undefined {
-  return question.trim() ? getLengthError(question, MAX_TEXT_LENGTH) : 'Write your question.';
-}
-
-export function getResponseError(text: string, photoKeys: string[]): string | undefined {
-  const hasContent = text.trim() !== '' || photoKeys.length > 0;
-  return hasContent ? getLengthError(text, MAX_TEXT_LENGTH) : 'Write a response or add a photo.';
+  return getRequiredTextError(question, MAX_TEXT_LENGTH, 'Write your question.');
 }

@@ -1,7 +1,12 @@
 import { parseISO } from 'date-fns';
 
 import type { RfiEmailRecord, RfiResponseRecord } from '../../api/generated/schema';
-import { PENDING_SEQUENCE, type ProjectData, sortBySequence } from '../projectData';
+import {
+  isPendingRecord,
+  PENDING_SEQUENCE,
+  type ProjectData,
+  sortBySequence,
+} from '../projectData';
 
 type ThreadEntry = RfiResponseRecord | RfiEmailRecord;
 
@@ -29,6 +34,6 @@ export function countMissingPhotos(project: ProjectData, rfiId: string): number 
 }
 
 function getSortKey(entry: ThreadEntry): number {
-  const isPending = !isEmailEntry(entry) && entry.sequence === PENDING_SEQUENCE;
+  const isPending = !isEmailEntry(entry) && isPendingRecord(entry);
   return isPending ? PENDING_SEQUENCE : parseISO(entry.createdAt).getTime();
 }

@@ -2,7 +2,7 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 
 import type { TaskRecord } from '../../api/generated/schema';
 
-export interface TaskGroup {
+interface TaskGroup {
   title: string;
   items: TaskRecord[];
 }

@@ -16,3 +16,12 @@ export function formatTaskStatus({ doneAt, dueDate }: TaskRecord): string {
   }
   return isToday(parseISO(dueDate)) ? 'Due today' : `Due ${formatDay(dueDate)}`;
 }
+
+/** A done task stays in its group for the rest of the day, so that a wrong tap is easy to undo. */
+export function isOpenOrDoneToday(task: TaskRecord): boolean {
+  return !task.done || (task.doneAt !== null && isToday(parseISO(task.doneAt)));
+}
+
+export function countOpenTasks(tasks: TaskRecord[]): number {
+  return tasks.filter((task) => !task.done).length;
+}

@@ -2,8 +2,6 @@ import { sortByCaptureTime } from './walks';
 import type { ProjectData } from '../projectData';
 import { containsAllWords } from '../text';
 
-export const MAX_WALK_PHOTO_COUNT = 200;
-export const MAX_WALK_NARRATION_SECONDS = 60 * 60;
 export const NARRATION_SEGMENT_SECONDS = 2 * 60;
 /** Narration starts by itself, so less than this, with no photo, does not make a walk. */
 export const MIN_WALK_NARRATION_SECONDS = 5;

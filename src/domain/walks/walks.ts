@@ -29,8 +29,8 @@ export function sortByCaptureTime(walkMedia: WalkMediaRecord[]): WalkMediaRecord
   );
 }
 
-export function listPhotoIds(walkMedia: WalkMediaRecord[]): string[] {
-  return walkMedia.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
+export function listPhotoIds(media: Pick<WalkMediaRecord, 'id' | 'kind'>[]): string[] {
+  return media.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
 }
 
 export function sumNarrationSeconds(walkMedia: WalkMediaRecord[]): number {

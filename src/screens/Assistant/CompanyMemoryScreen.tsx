@@ -10,8 +10,7 @@ import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import GroupedList from '../../components/lists/GroupedList';
 import EmptyState from '../../components/placeholders/EmptyState';
-import ErrorState from '../../components/placeholders/ErrorState';
-import SkeletonList from '../../components/placeholders/SkeletonList';
+import LoadingState from '../../components/placeholders/LoadingState';
 import { useCurrentUser } from '../../context/AppContext';
 import { formatRelativeDay } from '../../domain/dates';
 import { isSupervisor } from '../../domain/roles';
@@ -23,7 +22,7 @@ export default function CompanyMemoryScreen(): ReactNode {
   const user = useCurrentUser();
   const { data: memories, error, refetchData } = useCompanyMemory();
   const [isAdding, setIsAdding] = useState(false);
-  const placeholder = error ? <ErrorState error={error} onRetry={refetchData} /> : <SkeletonList />;
+
   return (
     <ScreenFrame>
       <ScreenHeader title="Company memory" subtitle="What the assistant remembers" />
@@ -44,7 +43,7 @@ export default function CompanyMemoryScreen(): ReactNode {
           }
         />
       ) : (
-        placeholder
+        <LoadingState error={error} onRetry={refetchData} />
       )}
       {isSupervisor(user) && (
         <BottomBar>

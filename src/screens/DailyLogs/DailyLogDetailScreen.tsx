@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import WeatherIcon from './components/WeatherIcon';
-import { useIsLogWaiting } from './hooks/useIsLogWaiting';
 import ActionButton from '../../components/buttons/ActionButton';
 import ButtonRow from '../../components/buttons/ButtonRow';
 import DeleteButton from '../../components/buttons/DeleteButton';
@@ -23,6 +22,7 @@ import SyncChip from '../../components/status/SyncChip';
 import { useCurrentUser, useWorkspace } from '../../context/AppContext';
 import { formatRelativeDay } from '../../domain/dates';
 import { canDeleteRecord } from '../../domain/roles';
+import { useHasUnsentOperation } from '../../hooks/useSyncState';
 import type { ProjectScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 
@@ -34,7 +34,7 @@ function DailyLogDetailScreen({
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { syncEngine } = useWorkspace();
-  const isWaiting = useIsLogWaiting(logId);
+  const isWaiting = useHasUnsentOperation(logId);
   const log = project.dailyLogs.find(({ id }) => id === logId);
   if (!log) {
     return <RemovedRecordScreen title="Daily log" />;

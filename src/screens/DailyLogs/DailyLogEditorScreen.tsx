@@ -36,6 +36,7 @@ function DailyLogEditorScreen({
   const { DatePicker, generateId } = useServices();
   const { syncEngine, userId } = useWorkspace();
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const [isImporting, setIsImporting] = useState(false);
   const log = project.dailyLogs.find(({ id }) => id === params.logId);
   const { values, status, updateValues, deleteDraft } = useFormDraft<DailyLogContent>(
     `daily-log/${params.logId ?? project.id}`,
@@ -103,6 +104,7 @@ function DailyLogEditorScreen({
         <PhotoAttachments
           photoKeys={photoKeys}
           onChange={(value) => updateValues({ photoKeys: value })}
+          onImportingChange={setIsImporting}
         />
         {status && (
           <ActionButton
@@ -116,7 +118,7 @@ function DailyLogEditorScreen({
         <ActionButton
           label="Save"
           isDisabled={disabledReason !== undefined}
-          isBusy={isSaving}
+          isBusy={isSaving || isImporting}
           onPress={saveLog}
         />
       </BottomBar>

@@ -17,10 +17,11 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScrollContent from '../../components/layout/ScrollContent';
 import withProject from '../../components/layout/withProject';
 import RemovedRecordScreen from '../../components/placeholders/RemovedRecordScreen';
-import SpotPicker from '../../components/plans/SpotPicker';
+import PositionPicker from '../../components/plans/PositionPicker';
 import SyncChip from '../../components/status/SyncChip';
 import { useWorkspace } from '../../context/AppContext';
-import { EMPTY_NOTE, listTimelineEvents } from '../../domain/markers/markerEvents';
+import { listTimelineEvents } from '../../domain/markers/markerEvents';
+import { EMPTY_NOTE } from '../../domain/notes';
 import { isPlaced } from '../../domain/plans/sheetPositions';
 import { joinDetails } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
@@ -62,7 +63,7 @@ function MarkerDetailScreen({
   }
   if (openForm === 'position') {
     return (
-      <SpotPicker
+      <PositionPicker
         title={marker.label}
         confirmLabel="Put pin here"
         sheets={project.sheets}

@@ -2,19 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import NewDeviceSheet from './components/NewDeviceSheet';
-import SheetView, { type SpotPurpose } from './components/SheetView';
+import SheetView, { type PositionPurpose } from './components/SheetView';
 import { useMarkerAdvance } from './hooks/useMarkerAdvance';
 import { useMarkerSelection } from './hooks/useMarkerSelection';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import withProject from '../../components/layout/withProject';
 import NoPlansState from '../../components/plans/NoPlansState';
-import SpotPicker from '../../components/plans/SpotPicker';
+import PositionPicker from '../../components/plans/PositionPicker';
 import SyncChip from '../../components/status/SyncChip';
 import { READING_SCALE, selectSheet } from '../../domain/plans/sheets';
 import type { ProjectScreenProps, SheetPosition } from '../../navigation/routes';
 
-const PICKER_TEXTS: Record<SpotPurpose, { title: string; confirmLabel: string }> = {
+const PICKER_TEXTS: Record<PositionPurpose, { title: string; confirmLabel: string }> = {
   rfi: { title: 'Raise an RFI', confirmLabel: 'Raise RFI here' },
   device: { title: 'Add a device', confirmLabel: 'Add device here' },
 };
@@ -29,15 +29,15 @@ function PlanScreen({
   const [sheetId, setSheetId] = useState(focus?.sheetId ?? params.sheetId);
   // The plan and the picker replace each other, and each opens where the other was.
   const [viewpoint, setViewpoint] = useState(focus && { ...focus, scale: READING_SCALE });
-  const [spotPurpose, setSpotPurpose] = useState<SpotPurpose>();
+  const [positionPurpose, setPositionPurpose] = useState<PositionPurpose>();
   const [newDevicePosition, setNewDevicePosition] = useState<SheetPosition>();
   const sheet = selectSheet(project.sheets, sheetId);
 
-  function confirmSpot(position: SheetPosition): void {
-    setSpotPurpose(undefined);
+  function confirmPosition(position: SheetPosition): void {
+    setPositionPurpose(undefined);
     setSheetId(position.sheetId);
     setViewpoint({ ...position, scale: READING_SCALE });
-    if (spotPurpose === 'rfi') {
+    if (positionPurpose === 'rfi') {
       navigation.navigate('NewRfi', { projectId: project.id, position });
     } else {
       setNewDevicePosition(position);
@@ -52,14 +52,14 @@ function PlanScreen({
       </ScreenFrame>
     );
   }
-  if (spotPurpose) {
+  if (positionPurpose) {
     return (
-      <SpotPicker
-        {...PICKER_TEXTS[spotPurpose]}
+      <PositionPicker
+        {...PICKER_TEXTS[positionPurpose]}
         sheets={project.sheets}
         initialPosition={viewpoint}
-        onConfirm={confirmSpot}
-        onClose={() => setSpotPurpose(undefined)}
+        onConfirm={confirmPosition}
+        onClose={() => setPositionPurpose(undefined)}
       />
     );
   }
@@ -76,9 +76,9 @@ function PlanScreen({
         selection={selection}
         advance={advance}
         onSheetChange={setSheetId}
-        onPickSpot={(purpose, currentViewpoint) => {
+        onPickPosition={(purpose, currentViewpoint) => {
           setViewpoint({ ...currentViewpoint, sheetId: sheet.id });
-          setSpotPurpose(purpose);
+          setPositionPurpose(purpose);
         }}
       />
       {newDevicePosition && (

@@ -13,19 +13,19 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScrollContent from '../../components/layout/ScrollContent';
 import withProject from '../../components/layout/withProject';
 import PlanSnapshot from '../../components/plans/PlanSnapshot';
-import SpotPicker from '../../components/plans/SpotPicker';
+import PositionPicker from '../../components/plans/PositionPicker';
 import DraftChip from '../../components/status/DraftChip';
 import type { ProjectScreenProps } from '../../navigation/routes';
 import { spacing } from '../../theme/tokens';
 
 function NewRfiScreen({ project, params }: ProjectScreenProps<'NewRfi'>): ReactNode {
   const form = useRfiForm(project, params);
-  const questionInput = useRef<TextInput>(null);
+  const questionInputRef = useRef<TextInput>(null);
   const [isMovingPin, setIsMovingPin] = useState(false);
   const { marker, position } = form;
   if (isMovingPin || (!marker && !position)) {
     return (
-      <SpotPicker
+      <PositionPicker
         title="Pin the spot"
         confirmLabel="Use this spot"
         sheets={project.sheets}
@@ -51,11 +51,11 @@ function NewRfiScreen({ project, params }: ProjectScreenProps<'NewRfi'>): ReactN
           submitBehavior="submit"
           value={form.values.subject}
           onChangeText={(subject) => form.updateValues({ subject })}
-          onSubmitEditing={() => questionInput.current?.focus()}
+          onSubmitEditing={() => questionInputRef.current?.focus()}
           error={form.errors.subject}
         />
         <LabeledInput
-          ref={questionInput}
+          ref={questionInputRef}
           label="Question"
           placeholder="What did you find, and what do you need to know?"
           multiline

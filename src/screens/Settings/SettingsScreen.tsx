@@ -35,7 +35,7 @@ export default function SettingsScreen(): ReactNode {
   const user = useCurrentUser();
   const { data: storageUsage } = useStorageUsage();
   const { data: hardware } = useQuery({
-    queryKey: ['biometricHardware'],
+    queryKey: ['biometric-hardware'],
     queryFn: () => biometrics.findHardware(),
   });
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);

@@ -11,11 +11,11 @@ import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScrollContent from '../../components/layout/ScrollContent';
 import ListRow from '../../components/lists/ListRow';
 import RowGroup from '../../components/lists/RowGroup';
-import ErrorState from '../../components/placeholders/ErrorState';
-import SkeletonList from '../../components/placeholders/SkeletonList';
+import LoadingState from '../../components/placeholders/LoadingState';
 import { useServices, useWorkspace } from '../../context/AppContext';
 import { formatByteCount } from '../../domain/text';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { FILE_QUERY_NAME } from '../../query/useFileUri';
 import { deleteUploadedFiles, type StorageUsage } from '../../sync/storageUsage';
 
 const CATEGORIES: { key: keyof StorageUsage; icon: IconName; title: string; subtitle: string }[] = [
@@ -48,7 +48,7 @@ export default function StorageScreen(): ReactNode {
   const [freeStorage, isFreeing] = useAsyncAction(async () => {
     await deleteUploadedFiles(fileStore, workspace);
     // These queries hold URIs of the deleted files.
-    void queryClient.resetQueries({ queryKey: ['files'] });
+    void queryClient.resetQueries({ queryKey: [FILE_QUERY_NAME] });
     await refetch();
   }, 'Nothing freed');
 
@@ -58,7 +58,7 @@ export default function StorageScreen(): ReactNode {
         title="Storage"
         subtitle={usage && `${formatByteCount(usage.total)} on this phone`}
       />
-      {!usage && (error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonList />)}
+      {!usage && <LoadingState error={error} onRetry={refetch} />}
       {usage && (
         <>
           <ScrollContent>

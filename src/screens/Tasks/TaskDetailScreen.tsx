@@ -17,7 +17,7 @@ import RemovedRecordScreen from '../../components/placeholders/RemovedRecordScre
 import StatusChip from '../../components/status/StatusChip';
 import SyncChip from '../../components/status/SyncChip';
 import { formatDayAndTime } from '../../domain/dates';
-import { PENDING_SEQUENCE, sortBySequence } from '../../domain/projectData';
+import { isPendingRecord, sortBySequence } from '../../domain/projectData';
 import { formatTaskStatus, isTaskOverdue } from '../../domain/tasks/taskStatus';
 import { formatCount } from '../../domain/text';
 import type { ProjectScreenProps } from '../../navigation/routes';
@@ -58,7 +58,7 @@ function TaskDetailScreen({ project, params }: ProjectScreenProps<'TaskDetail'>)
             <AuthorLine
               name={comment.userName}
               detail={formatDayAndTime(comment.at)}
-              isWaiting={comment.sequence === PENDING_SEQUENCE}
+              isWaiting={isPendingRecord(comment)}
             />
             <AppText selectable>{comment.text}</AppText>
           </ContentCard>

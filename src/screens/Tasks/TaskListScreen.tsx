@@ -1,8 +1,6 @@
-import { isToday, parseISO } from 'date-fns';
 import { type ReactNode, useState } from 'react';
 
 import TaskRow from './components/TaskRow';
-import type { TaskRecord } from '../../api/generated/schema';
 import SegmentedControl from '../../components/forms/SegmentedControl';
 import ProjectHeader from '../../components/layout/ProjectHeader';
 import ScreenFrame from '../../components/layout/ScreenFrame';
@@ -12,6 +10,7 @@ import ListToolbar from '../../components/lists/ListToolbar';
 import EmptyState from '../../components/placeholders/EmptyState';
 import { useCurrentUser } from '../../context/AppContext';
 import { groupDoneTasks, groupTasksByDueDate } from '../../domain/tasks/taskGroups';
+import { countOpenTasks, isOpenOrDoneToday } from '../../domain/tasks/taskStatus';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
 type TaskFilter = 'mine' | 'everyone' | 'done';
@@ -59,15 +58,6 @@ function TaskListScreen({ project }: ProjectScreenProps<'Tasks'>): ReactNode {
       />
     </ScreenFrame>
   );
-}
-
-// A task stays in its group for the rest of the day, so that a wrong tap is easy to take back.
-function isOpenOrDoneToday(task: TaskRecord): boolean {
-  return !task.done || (task.doneAt !== null && isToday(parseISO(task.doneAt)));
-}
-
-function countOpenTasks(tasks: TaskRecord[]): number {
-  return tasks.filter((task) => !task.done).length;
 }
 
 export default withProject(TaskListScreen);

@@ -6,8 +6,8 @@ import { useViewedArticle } from './hooks/useViewedArticle';
 import { getFailureCode } from '../../api/RequestError';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
-import EmptyState from '../../components/placeholders/EmptyState';
 import ErrorState from '../../components/placeholders/ErrorState';
+import RemovedState from '../../components/placeholders/RemovedState';
 import SkeletonList from '../../components/placeholders/SkeletonList';
 import StatusChip from '../../components/status/StatusChip';
 import { formatDay } from '../../domain/dates';
@@ -23,11 +23,7 @@ export default function WikiArticleScreen({ route }: Props): ReactNode {
     return (
       <ScreenFrame>
         <ScreenHeader title="Wiki" />
-        <EmptyState
-          icon="trash-outline"
-          title="No longer here"
-          message="Your office removed this article. Go back to see the rest."
-        />
+        <RemovedState reason="Your office removed this article." />
       </ScreenFrame>
     );
   }

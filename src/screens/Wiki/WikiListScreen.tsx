@@ -7,19 +7,18 @@ import SearchField from '../../components/forms/SearchField';
 import CompanyHeader from '../../components/layout/CompanyHeader';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ListToolbar from '../../components/lists/ListToolbar';
-import ErrorState from '../../components/placeholders/ErrorState';
-import SkeletonList from '../../components/placeholders/SkeletonList';
+import LoadingState from '../../components/placeholders/LoadingState';
 
 export default function WikiListScreen(): ReactNode {
-  const { summaries, recentArticles, isLoading, error, refreshList } = useArticleList();
+  const { data: summaries, recentArticles, error, refetchData } = useArticleList();
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
 
   function renderContent(): ReactNode {
     if (!summaries) {
-      return isLoading ? <SkeletonList /> : <ErrorState error={error} onRetry={refreshList} />;
+      return <LoadingState error={error} onRetry={refetchData} />;
     }
-    const listProps = { summaries, recentArticles, onRefresh: refreshList };
+    const listProps = { summaries, recentArticles, onRefresh: refetchData };
     return query ? (
       <ArticleMatches query={query} {...listProps} />
     ) : (

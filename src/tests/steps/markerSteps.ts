@@ -1,21 +1,18 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { MarkerEventBatch } from '../../api/generated/schema';
 import type { ProjectData } from '../../domain/projectData';
-import { advanceTime, enterText, openProjectTab, pressButton } from '../interactions';
+import { advanceTime, enterText, pressButton } from '../interactions';
 import { buildMarker } from '../records/markers';
-import { buildProject } from '../records/projects';
 import { buildSheet } from '../records/sheets';
 import { LEAD } from '../records/users';
-import { launchSignedIn, type TestPhone } from '../TestPhone';
+import { launchOnProjectTab, type TestPhone } from '../TestPhone';
 
 export const UNDO_DELAY_MS = 5_000;
 
-export async function launchOnMarkersTab(fields: Partial<ProjectData> = {}, user = LEAD) {
-  const project = buildProject({ sheets: [buildSheet()], markers: [buildMarker()], ...fields });
-  const phone = await launchSignedIn({ user, projects: [project] });
-  await openProjectTab('Markers');
-  return phone;
+export function launchOnMarkersTab(fields: Partial<ProjectData> = {}, user = LEAD) {
+  const records = { sheets: [buildSheet()], markers: [buildMarker()], ...fields };
+  return launchOnProjectTab('Markers', records, user);
 }
 
 export async function launchOnMarkerDetail(...options: Parameters<typeof launchOnMarkersTab>) {
@@ -32,12 +29,6 @@ export async function launchOnPlan(...options: Parameters<typeof launchOnMarkers
 
 export function searchMarkers(query: string) {
   return enterText('Label, room or circuit', query);
-}
-
-export async function chooseSheet(sheetId: string) {
-  await pressButton(/^Sheet:/);
-  fireEvent(screen.getByLabelText('Sheet options'), 'valueChange', sheetId);
-  await pressButton('Choose');
 }
 
 /** Waits out the undo delay, and returns the events of each request that reached the server. */

@@ -1,16 +1,13 @@
 import type { ProjectData } from '../../domain/projectData';
-import { openProjectTab, pressButton } from '../interactions';
-import { buildProject } from '../records/projects';
+import { pressButton } from '../interactions';
 import { buildRfi } from '../records/rfis';
 import { buildSheet } from '../records/sheets';
 import { LEAD } from '../records/users';
-import { launchSignedIn } from '../TestPhone';
+import { launchOnProjectTab } from '../TestPhone';
 
-export async function launchOnRfisTab(fields: Partial<ProjectData> = {}, user = LEAD) {
-  const project = buildProject({ sheets: [buildSheet()], rfis: [buildRfi()], ...fields });
-  const phone = await launchSignedIn({ user, projects: [project] });
-  await openProjectTab('RFIs');
-  return phone;
+export function launchOnRfisTab(fields: Partial<ProjectData> = {}, user = LEAD) {
+  const records = { sheets: [buildSheet()], rfis: [buildRfi()], ...fields };
+  return launchOnProjectTab('RFIs', records, user);
 }
 
 export async function launchOnRfiDetail(...options: Parameters<typeof launchOnRfisTab>) {

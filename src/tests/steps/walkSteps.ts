@@ -1,4 +1,4 @@
-import { advanceTime, openProjectTab, pressButton } from '../interactions';
+import { openProjectTab, pressButton, waitForStatusPoll } from '../interactions';
 
 export async function startWalk() {
   await openProjectTab('Walks');
@@ -13,6 +13,6 @@ export async function takePhotos(photoCount: number) {
 
 /** The in-memory server's report is ready on the second poll. */
 export async function waitForReport() {
-  await advanceTime(3_000);
-  await advanceTime(3_000);
+  await waitForStatusPoll();
+  await waitForStatusPoll();
 }

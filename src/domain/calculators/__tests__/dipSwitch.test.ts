@@ -1,4 +1,4 @@
-import { describeSwitches, listSwitches, parseAddress, toggleSwitch } from '../dipSwitch';
+import { formatSwitches, listSwitches, parseAddress, toggleSwitch } from '../dipSwitch';
 
 test.each([
   [37, 8, 'left', 'Switches 1, 3 and 6 on'],
@@ -11,7 +11,7 @@ test.each([
   (address, switchCount, lowestValueSide, expected) => {
     const switches = listSwitches(address, { switchCount, lowestValueSide });
 
-    expect(describeSwitches(switches)).toBe(expected);
+    expect(formatSwitches(switches)).toBe(expected);
   },
 );
 

@@ -27,11 +27,9 @@ test('reconnecting fetches the missed text', async () => {
 });
 
 test('foregrounding fetches the missed text', async () => {
-  const { services } = await launchWithMissedEvent();
+  const phone = await launchWithMissedEvent();
 
-  act(() => services.appLifecycle.changeState('active'));
-
-  await advanceTime();
+  await phone.changeAppState('active');
   expect(screen.getByText('Turn on 1, 3')).toBeOnTheScreen();
 });
 

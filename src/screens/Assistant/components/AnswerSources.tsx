@@ -6,9 +6,8 @@ import AppIcon from '../../../components/content/AppIcon';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import StatusChip from '../../../components/status/StatusChip';
-import { useServices } from '../../../context/AppContext';
 import { formatCount, joinDetails } from '../../../domain/text';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useLinkOpener } from '../../../hooks/useLinkOpener';
 import { spacing } from '../../../theme/tokens';
 
 interface Props {
@@ -16,8 +15,7 @@ interface Props {
 }
 
 export default function AnswerSources({ answer: { mode, sources, webSearch } }: Props): ReactNode {
-  const { systemBrowser } = useServices();
-  const [openSource] = useAsyncAction(systemBrowser.openLink, 'Not opened');
+  const openLink = useLinkOpener();
   const sourceCount = sources.length > 0 && formatCount(sources.length, 'source');
   if (webSearch === 'not_used' && mode === 'standard') {
     return null;
@@ -45,7 +43,7 @@ export default function AnswerSources({ answer: { mode, sources, webSearch } }: 
               title={title}
               subtitle={URL.canParse(url) ? new URL(url).hostname : url}
               trailing={<AppIcon name="open-outline" size={18} color="textSubtle" />}
-              onPress={() => openSource(url)}
+              onPress={() => openLink(url)}
             />
           ))}
         </RowGroup>

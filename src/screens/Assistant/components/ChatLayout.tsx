@@ -11,7 +11,7 @@ import SegmentedControl from '../../../components/forms/SegmentedControl';
 import ListRow from '../../../components/lists/ListRow';
 import ListToolbar from '../../../components/lists/ListToolbar';
 import RowGroup from '../../../components/lists/RowGroup';
-import { MAX_ASSISTANT_SHEET_COUNT } from '../../../domain/assistant/questionScope';
+import { MAX_ASSISTANT_SHEET_COUNT } from '../../../domain/limits';
 import { sortSheets } from '../../../domain/plans/sheets';
 import type { ProjectData } from '../../../domain/projectData';
 import { useAssistantAvailability, useAssistantInvalidation } from '../../../query/useAssistant';
@@ -67,7 +67,7 @@ export default function ChatLayout({ form, onAsk, onStop, children }: Props): Re
           <RowGroup>
             <ListRow
               title={project?.name ?? 'Pick a project'}
-              subtitle={describeSheets(project, scope.sheetIds)}
+              subtitle={formatSheets(project, scope.sheetIds)}
               leading={<AppIcon name="map-outline" color="accentText" />}
               hasChevron
               onPress={() => setIsPickerOpen(true)}
@@ -96,7 +96,7 @@ export default function ChatLayout({ form, onAsk, onStop, children }: Props): Re
   );
 }
 
-function describeSheets(project: ProjectData | undefined, sheetIds: string[]): string {
+function formatSheets(project: ProjectData | undefined, sheetIds: string[]): string {
   const sheets = sortSheets(project?.sheets.filter(({ id }) => sheetIds.includes(id)) ?? []);
   const sheetNumbers = sheets.map(({ sheetNumber }) => sheetNumber).join(', ');
   return sheetNumbers || `Pick up to ${MAX_ASSISTANT_SHEET_COUNT} sheets`;

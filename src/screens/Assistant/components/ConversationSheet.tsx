@@ -9,7 +9,7 @@ import FieldError from '../../../components/forms/FieldError';
 import LabeledInput from '../../../components/forms/LabeledInput';
 import BottomSheet from '../../../components/layout/BottomSheet';
 import { useWorkspace } from '../../../context/AppContext';
-import { getLengthError, MAX_TITLE_LENGTH } from '../../../domain/limits';
+import { getRequiredTextError, MAX_TITLE_LENGTH } from '../../../domain/limits';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useAssistantInvalidation } from '../../../query/useAssistant';
 import { useRequestAction } from '../hooks/useRequestAction';
@@ -29,7 +29,7 @@ export default function ConversationSheet({ conversation, onClose }: Props): Rea
   );
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const title = values.title.trim();
-  const titleError = title === '' ? 'Write a name first.' : getLengthError(title, MAX_TITLE_LENGTH);
+  const titleError = getRequiredTextError(title, MAX_TITLE_LENGTH, 'Write a name first.');
 
   async function completeChange(): Promise<void> {
     await invalidateConversationList();

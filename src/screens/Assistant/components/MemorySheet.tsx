@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { addCompanyMemory } from '../../../api/endpoints/assistant';
 import type { MemoryKind } from '../../../api/generated/schema';
@@ -13,9 +13,10 @@ import BottomSheet from '../../../components/layout/BottomSheet';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import { useServices, useWorkspace } from '../../../context/AppContext';
-import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';
+import { getRequiredTextError, MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { showSuccessNotice } from '../../../hooks/notices';
 import { useFormDraft } from '../../../hooks/useFormDraft';
+import { useValidation } from '../../../hooks/useValidation';
 import { useAssistantInvalidation } from '../../../query/useAssistant';
 import { useRequestAction } from '../hooks/useRequestAction';
 
@@ -45,13 +46,12 @@ export default function MemorySheet({ draftKey, lines = [], onClose }: Props): R
   const { http } = useWorkspace();
   const { invalidateCompanyMemory } = useAssistantInvalidation();
   const { values, updateValues, deleteDraft } = useFormDraft(draftKey, INITIAL_DRAFT);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
   const text = values.text.trim();
-  const error = text === '' ? 'Write it down first.' : getLengthError(text, MAX_TEXT_LENGTH);
+  const error = getRequiredTextError(text, MAX_TEXT_LENGTH, 'Write it down first.');
+  const [validateForm, areErrorsShown] = useValidation(!error);
 
   const [saveMemory, isSaving, saveError] = useRequestAction(async () => {
-    setHasSubmitted(true);
-    if (error) {
+    if (!validateForm()) {
       return;
     }
     const id = values.id ?? generateId();
@@ -86,7 +86,7 @@ export default function MemorySheet({ draftKey, lines = [], onClose }: Props): R
         multiline
         value={values.text}
         onChangeText={(nextText) => updateValues({ text: nextText, id: null })}
-        error={hasSubmitted ? error : undefined}
+        error={areErrorsShown ? error : undefined}
       />
       <AppText variant="secondary">The assistant uses this in everyone’s answers.</AppText>
       {text === '' && lines.length > 0 && (

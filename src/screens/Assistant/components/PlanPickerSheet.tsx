@@ -10,11 +10,8 @@ import SearchField from '../../../components/forms/SearchField';
 import BottomSheet from '../../../components/layout/BottomSheet';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
-import {
-  MAX_ASSISTANT_SHEET_COUNT,
-  type QuestionScope,
-  toggleSheetId,
-} from '../../../domain/assistant/questionScope';
+import { type QuestionScope, toggleSheetId } from '../../../domain/assistant/questionScope';
+import { MAX_ASSISTANT_SHEET_COUNT } from '../../../domain/limits';
 import { sortSheets } from '../../../domain/plans/sheets';
 import type { ProjectData } from '../../../domain/projectData';
 import { containsAllWords } from '../../../domain/text';

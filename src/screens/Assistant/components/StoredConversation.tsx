@@ -9,9 +9,8 @@ import type { MessageRecord } from '../../../api/generated/schema';
 import { getFailureCode } from '../../../api/RequestError';
 import IconButton from '../../../components/buttons/IconButton';
 import ScreenHeader from '../../../components/layout/ScreenHeader';
-import EmptyState from '../../../components/placeholders/EmptyState';
-import ErrorState from '../../../components/placeholders/ErrorState';
-import SkeletonList from '../../../components/placeholders/SkeletonList';
+import LoadingState from '../../../components/placeholders/LoadingState';
+import RemovedState from '../../../components/placeholders/RemovedState';
 import { useCurrentUser } from '../../../context/AppContext';
 import { findStreamingAnswer } from '../../../domain/assistant/answerStream';
 import { listSavableLines } from '../../../domain/assistant/companyMemory';
@@ -96,15 +95,9 @@ function ConversationPlaceholder({
   onRetry: () => Promise<unknown>;
 }): ReactNode {
   if (getFailureCode(error) === 'not_found') {
-    return (
-      <EmptyState
-        icon="trash-outline"
-        title="No longer here"
-        message="This conversation was deleted. Go back to see the rest."
-      />
-    );
+    return <RemovedState reason="This conversation was deleted." />;
   }
-  return error ? <ErrorState error={error} onRetry={onRetry} /> : <SkeletonList />;
+  return <LoadingState error={error} onRetry={onRetry} />;
 }
 
 const styles = StyleSheet.create({ headerButton: { marginRight: -spacing.medium } });

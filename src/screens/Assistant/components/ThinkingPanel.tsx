@@ -24,7 +24,7 @@ export default function ThinkingPanel({ answer, onExpand }: Props): ReactNode {
   const thinking = answer.thinking.trim();
   const isThinking = answer.status === 'streaming' && answer.text === '';
   const isExpanded = isExpandedByUser ?? (isThinking || thinking.length <= MAX_EXPANDED_LENGTH);
-  const title = isThinking ? 'Thinking…' : describeDuration(answer.thinkingSeconds);
+  const title = isThinking ? 'Thinking…' : formatDuration(answer.thinkingSeconds);
 
   function togglePanel(): void {
     setIsExpandedByUser(!isExpanded);
@@ -60,7 +60,7 @@ export default function ThinkingPanel({ answer, onExpand }: Props): ReactNode {
   );
 }
 
-function describeDuration(seconds: number | null): string {
+function formatDuration(seconds: number | null): string {
   return seconds ? `Thought for ${formatCount(seconds, 'second')}` : 'Thinking';
 }
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
 
-import IconButton from '../../../components/buttons/IconButton';
 import AppText from '../../../components/content/AppText';
 import FieldError from '../../../components/forms/FieldError';
+import Stepper from '../../../components/forms/Stepper';
 import ContentCard from '../../../components/layout/ContentCard';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { BUTTON_HEIGHT, HEADING_FONT, radius, spacing } from '../../../theme/tokens';
@@ -30,30 +30,25 @@ export default function AddressStepper({
         Address
       </AppText>
       <View style={styles.row}>
-        <IconButton
-          icon="remove"
-          label="Previous address"
-          isDisabled={address === 0}
-          onPress={() => onChangeText(String(address - 1))}
-          style={styles.button}
-        />
-        <TextInput
-          aria-label="Address"
-          inputMode="numeric"
-          returnKeyType="done"
-          selectTextOnFocus
-          maxFontSizeMultiplier={1.2}
-          value={text}
-          onChangeText={onChangeText}
-          style={styles.input}
-        />
-        <IconButton
-          icon="add"
-          label="Next address"
-          isDisabled={address === maxAddress || error !== undefined}
-          onPress={() => onChangeText(String(address + 1))}
-          style={styles.button}
-        />
+        <Stepper
+          value={address}
+          maxValue={error ? address : maxAddress}
+          decrementLabel="Previous address"
+          incrementLabel="Next address"
+          buttonStyle={styles.button}
+          onChange={(nextAddress) => onChangeText(String(nextAddress))}
+        >
+          <TextInput
+            aria-label="Address"
+            inputMode="numeric"
+            returnKeyType="done"
+            selectTextOnFocus
+            maxFontSizeMultiplier={1.2}
+            value={text}
+            onChangeText={onChangeText}
+            style={styles.input}
+          />
+        </Stepper>
       </View>
       <FieldError message={error} />
     </ContentCard>

@@ -92,7 +92,7 @@ export default function BatteryCalculator(): ReactNode {
       </RowGroup>
       <FormulaCard
         formula={`(standby A × ${STANDBY_HOURS} h + alarm A × minutes ÷ 60) × factor`}
-        calculation={load && size && describeCalculation(load, size)}
+        calculation={load && size && formatCalculation(load, size)}
         notes={NOTES}
       />
     </>
@@ -108,7 +108,7 @@ function summarizeSize(size: BatterySize | undefined): ResultSummary {
     : { tone: 'warning', text: 'Above the common sizes. Ask the panel’s maker.' };
 }
 
-function describeCalculation(load: BatteryLoad, size: BatterySize): string {
+function formatCalculation(load: BatteryLoad, size: BatterySize): string {
   const standby = `${load.standbyAmps} × ${STANDBY_HOURS}`;
   const alarm = `${load.alarmAmps} × ${load.alarmMinutes} ÷ 60`;
   const factor = SAFETY_FACTORS[load.edition].toFixed(2);

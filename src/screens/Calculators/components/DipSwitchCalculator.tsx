@@ -7,7 +7,7 @@ import SwitchBank from './SwitchBank';
 import SectionLabel from '../../../components/content/SectionLabel';
 import RowGroup from '../../../components/lists/RowGroup';
 import {
-  describeSwitches,
+  formatSwitches,
   getMaxAddress,
   listSwitches,
   parseAddress,
@@ -40,7 +40,7 @@ export default function DipSwitchCalculator(): ReactNode {
       />
       {!error && (
         <>
-          <SectionLabel title={describeSwitches(switches)} />
+          <SectionLabel title={formatSwitches(switches)} />
           <SwitchBank
             switches={switches}
             onToggle={(dipSwitch) =>

@@ -101,7 +101,7 @@ export default function VoltageDropCalculator(): ReactNode {
       </RowGroup>
       <FormulaCard
         formula="Drop = A × 2 × one-way ft × ohms ÷ 1,000"
-        calculation={circuit && drop && describeCalculation(circuit, drop)}
+        calculation={circuit && drop && formatCalculation(circuit, drop)}
         notes={NOTES}
       />
     </>
@@ -117,7 +117,7 @@ function summarizeDrop(drop: VoltageDrop | undefined, minimumVolts?: number): Re
     : { tone: 'warning', text: `Fail: below the ${minimumVolts} V minimum` };
 }
 
-function describeCalculation(circuit: NotificationCircuit, drop: VoltageDrop): string {
+function formatCalculation(circuit: NotificationCircuit, drop: VoltageDrop): string {
   const factors = [circuit.amps, 2, circuit.oneWayFeet, OHMS_PER_1000_FEET[circuit.gauge]];
   return `${factors.map(formatQuantity).join(' × ')} ÷ 1,000 = ${drop.dropVolts.toFixed(2)}\u00a0V`;
 }

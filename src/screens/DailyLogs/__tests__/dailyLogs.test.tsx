@@ -1,12 +1,18 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { ProjectData } from '../../../domain/projectData';
-import { advanceTime, enterText, openProjectTab, pressButton } from '../../../tests/interactions';
+import {
+  chooseOption,
+  enterText,
+  openProjectTab,
+  pressButton,
+  waitForPull,
+} from '../../../tests/interactions';
 import { buildDailyLog } from '../../../tests/records/dailyLogs';
 import { buildMarkerEvent } from '../../../tests/records/markers';
 import { buildProject } from '../../../tests/records/projects';
 import { LEAD, TECH } from '../../../tests/records/users';
-import { launchSignedIn } from '../../../tests/TestPhone';
+import { launchOnProjectTab, launchSignedIn } from '../../../tests/TestPhone';
 
 async function openNewLog() {
   await openProjectTab('Logs');
@@ -20,9 +26,8 @@ async function launchOnNewLog(fields: Partial<ProjectData> = {}) {
 }
 
 async function launchOnLog({ user = LEAD, authorId = LEAD.id } = {}) {
-  const projects = [buildProject({ dailyLogs: [buildDailyLog({ authorId })] })];
-  const phone = await launchSignedIn({ user, projects });
-  await openProjectTab('Logs');
+  const dailyLogs = [buildDailyLog({ authorId })];
+  const phone = await launchOnProjectTab('Logs', { dailyLogs }, user);
   await pressButton(/^Yesterday/);
   return phone;
 }
@@ -63,10 +68,7 @@ test('Save sends each field and uploads the photos', async () => {
 test('a picked condition keeps the typed temperature', async () => {
   await launchOnNewLog();
   await enterText('Weather', 'Clear, 28°F');
-  await pressButton(/^Conditions/);
-  fireEvent(screen.getByLabelText('Conditions options'), 'valueChange', 'Light snow');
-
-  await pressButton('Choose');
+  await chooseOption('Conditions', 'Light snow');
 
   expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Light snow, 28°F');
 });
@@ -102,6 +104,22 @@ test('unsaved notes and photos survive a restart', async () => {
   expect(screen.getByRole('button', { name: 'Remove photo 1' })).toBeOnTheScreen();
 });
 
+test('a photo removed in a discarded edit is still uploaded', async () => {
+  const phone = await launchOnNewLog();
+  await phone.setOnline(false);
+  await pressButton('Take a photo');
+  await pressButton('Save');
+  await pressButton(/^Today/);
+  await pressButton('Edit log');
+  await pressButton('Remove photo 1');
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  await phone.setOnline(true);
+
+  expect(phone.server.project.mediaFiles).toHaveLength(1);
+});
+
 test('Discard draft returns to the saved log', async () => {
   await launchOnLog();
   await pressButton('Edit log');
@@ -128,7 +146,7 @@ test('an edit to a log that a teammate deleted meanwhile is saved as a new log',
   await pressButton('Edit log');
   await enterText('Notes', 'Lift was late.');
   server.project.dailyLogs = [];
-  await advanceTime(30_000);
+  await waitForPull();
 
   await pressButton('Save');
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import BorderlessInput from './BorderlessInput';
 import FieldFrame from './FieldFrame';
-import IconButton from '../../../components/buttons/IconButton';
+import Stepper from '../../../components/forms/Stepper';
 import { MAX_CREW_COUNT } from '../../../domain/limits';
 
 interface Props {
@@ -14,28 +14,24 @@ interface Props {
 export default function CrewField({ value, onChange }: Props): ReactNode {
   return (
     <FieldFrame label="Crew">
-      <IconButton
-        icon="remove"
-        label="Decrease crew"
-        isDisabled={value === 0}
-        onPress={() => onChange(value - 1)}
-      />
-      <BorderlessInput
-        aria-label="Crew count"
-        inputMode="numeric"
-        selectTextOnFocus
-        maxLength={String(MAX_CREW_COUNT).length}
-        maxFontSizeMultiplier={1.4}
-        value={String(value)}
-        onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
-        style={styles.count}
-      />
-      <IconButton
-        icon="add"
-        label="Increase crew"
-        isDisabled={value >= MAX_CREW_COUNT}
-        onPress={() => onChange(value + 1)}
-      />
+      <Stepper
+        value={value}
+        maxValue={MAX_CREW_COUNT}
+        decrementLabel="Decrease crew"
+        incrementLabel="Increase crew"
+        onChange={onChange}
+      >
+        <BorderlessInput
+          aria-label="Crew count"
+          inputMode="numeric"
+          selectTextOnFocus
+          maxLength={String(MAX_CREW_COUNT).length}
+          maxFontSizeMultiplier={1.4}
+          value={String(value)}
+          onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
+          style={styles.count}
+        />
+      </Stepper>
     </FieldFrame>
   );
 }

@@ -7,12 +7,12 @@ import type { DailyLogRecord } from '../../../api/generated/schema';
 import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppText from '../../../components/content/AppText';
 import PhotoImage from '../../../components/photos/PhotoImage';
-import StatusChip from '../../../components/status/StatusChip';
+import WaitingChip from '../../../components/status/WaitingChip';
 import { formatLogConditions } from '../../../domain/dailyLogs/dailyLogs';
 import { formatRelativeDay } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
+import { useHasUnsentOperation } from '../../../hooks/useSyncState';
 import { spacing } from '../../../theme/tokens';
-import { useIsLogWaiting } from '../hooks/useIsLogWaiting';
 
 interface Props {
   projectId: string;
@@ -21,7 +21,7 @@ interface Props {
 
 export default function LogRow({ projectId, log }: Props): ReactNode {
   const navigation = useNavigation();
-  const isWaiting = useIsLogWaiting(log.id);
+  const isWaiting = useHasUnsentOperation(log.id);
   const date = parseISO(log.date);
   const conditions = formatLogConditions(log);
   const [firstPhotoId] = log.photoKeys;
@@ -43,7 +43,7 @@ export default function LogRow({ projectId, log }: Props): ReactNode {
       <View style={styles.text}>
         <View style={styles.authorRow}>
           <AppText variant="bodyStrong">{log.authorName}</AppText>
-          {isWaiting && <StatusChip label="Waiting" icon="time-outline" />}
+          {isWaiting && <WaitingChip />}
         </View>
         <AppText variant="secondary" numberOfLines={1}>
           {conditions}

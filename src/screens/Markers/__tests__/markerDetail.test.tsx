@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, openProjectTab, pressButton } from '../../../tests/interactions';
+import {
+  advanceTime,
+  enterText,
+  openProjectTab,
+  pressButton,
+  waitForPull,
+} from '../../../tests/interactions';
 import { buildMarker, buildMarkerEvent } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import {
@@ -114,7 +120,7 @@ test('a step that a teammate reports during typing is not followed by the next s
   const phone = await launchOnMarkerDetail();
   await writeNote('Box is set');
   phone.server.project.markers = [buildMarker({ phase: 'box_set' })];
-  await advanceTime(30_000);
+  await waitForPull();
 
   await pressButton('Save and advance');
 
@@ -195,7 +201,7 @@ test('a lead places an unplaced marker on a plan', async () => {
   expect(screen.getByRole('button', { name: 'Open plan FA-102' })).toBeOnTheScreen();
 });
 
-test('going back from the spot picker returns to the marker', async () => {
+test('going back from the position picker returns to the marker', async () => {
   await launchOnMarkerDetail();
   await pressButton('Move pin');
 

@@ -1,11 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton, pressControl } from '../../../tests/interactions';
+import { advanceTime, chooseOption, pressButton, pressControl } from '../../../tests/interactions';
 import { buildMarkers } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import { buildSheet } from '../../../tests/records/sheets';
 import {
-  chooseSheet,
   launchOnMarkersTab,
   searchMarkers,
   waitForEventBatches,
@@ -49,7 +48,7 @@ test.each([
     markers: buildMarkers(3, (index) => ({ ...positions[index] })),
   });
 
-  await chooseSheet(sheet);
+  await chooseOption('Sheet', sheet);
 
   expect(listLabels()).toEqual(expectedLabels);
 });

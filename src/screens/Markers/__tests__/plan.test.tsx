@@ -1,12 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
+import {
+  advanceTime,
+  chooseOption,
+  enterText,
+  pressButton,
+  pressControl,
+  waitForPull,
+} from '../../../tests/interactions';
 import { buildMarkers } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import { buildSheet } from '../../../tests/records/sheets';
 import { TECH } from '../../../tests/records/users';
-import { chooseSheet, launchOnPlan, waitForEventBatches } from '../../../tests/steps/markerSteps';
+import { launchOnPlan, waitForEventBatches } from '../../../tests/steps/markerSteps';
 
 async function pressAndAnimate(name: string | RegExp, pressCount = 1) {
   for (let index = 0; index < pressCount; index += 1) {
@@ -75,7 +82,7 @@ test('another sheet does not show the pins of the first', async () => {
     sheets: [buildSheet(), buildSheet({ id: 'sheet-2', sheetNumber: 'FA-103' })],
   });
 
-  await chooseSheet('sheet-2');
+  await chooseOption('Sheet', 'sheet-2');
 
   expect(screen.getByLabelText('Plan FA-103')).toBeOnTheScreen();
   expect(screen.queryByLabelText(/^L2D004/)).toBeNull();
@@ -142,7 +149,7 @@ test('a sheet that could not be downloaded says so', async () => {
   server.refuseRoute('GET /sheet-revisions/:id/overview', 503, 'service_unavailable');
   server.project.sheets = [buildSheet({ revisionId: 'revision-2' })];
 
-  await advanceTime(30_000);
+  await waitForPull();
 
   expect(screen.getByText('Plan not on this phone yet')).toBeOnTheScreen();
 });

@@ -13,7 +13,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Filters, followed by "Select", which a second tap in the same spot extends to everything. */
+/** Filters, followed by "Select", which a second tap in the same point extends to everything. */
 export default function FilterRow({
   selection,
   selectAllLabel,

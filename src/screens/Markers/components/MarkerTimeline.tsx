@@ -8,9 +8,10 @@ import ContentCard from '../../../components/layout/ContentCard';
 import PhotoGrid from '../../../components/photos/PhotoGrid';
 import PhaseRing from '../../../components/status/PhaseRing';
 import StatusChip from '../../../components/status/StatusChip';
+import WaitingChip from '../../../components/status/WaitingChip';
 import { formatDayAndTime } from '../../../domain/dates';
 import { calculatePhaseStep, formatEventTitle } from '../../../domain/markers/markerEvents';
-import { PENDING_SEQUENCE } from '../../../domain/projectData';
+import { isPendingRecord } from '../../../domain/projectData';
 import { joinDetails } from '../../../domain/text';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { spacing } from '../../../theme/tokens';
@@ -39,9 +40,7 @@ export default function MarkerTimeline({ events }: Props): ReactNode {
               <View style={styles.title}>
                 <AppText variant="bodyStrong">{formatEventTitle(event)}</AppText>
                 {event.isSuperseded && <StatusChip label="Superseded" />}
-                {event.sequence === PENDING_SEQUENCE && (
-                  <StatusChip label="Waiting" icon="time-outline" />
-                )}
+                {isPendingRecord(event) && <WaitingChip />}
               </View>
               <AppText variant="secondary">
                 {joinDetails(event.userName, formatDayAndTime(event.at))}

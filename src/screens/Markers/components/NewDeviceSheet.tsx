@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import ActionButton from '../../../components/buttons/ActionButton';
 import LabeledInput from '../../../components/forms/LabeledInput';
@@ -10,6 +10,7 @@ import type { ProjectData } from '../../../domain/projectData';
 import { showSuccessNotice } from '../../../hooks/notices';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormDraft } from '../../../hooks/useFormDraft';
+import { useValidation } from '../../../hooks/useValidation';
 import type { SheetPosition } from '../../../navigation/routes';
 
 interface Props {
@@ -39,7 +40,9 @@ export default function NewDeviceSheet({ project, position, onClose }: Props): R
     `new-device/${project.id}`,
     EMPTY_DEVICE,
   );
-  const [hasFailedValidation, setHasFailedValidation] = useState(false);
+  const [validateForm, areErrorsShown] = useValidation(
+    FIELDS.every(({ name }) => !getFieldError(name)),
+  );
 
   function getFieldError(name: keyof typeof EMPTY_DEVICE): string | undefined {
     return name === 'label'
@@ -48,9 +51,7 @@ export default function NewDeviceSheet({ project, position, onClose }: Props): R
   }
 
   const [saveDevice, isSaving] = useAsyncAction(async () => {
-    const hasError = FIELDS.some(({ name }) => getFieldError(name));
-    setHasFailedValidation(hasError);
-    if (hasError) {
+    if (!validateForm()) {
       return;
     }
     const payload = {
@@ -81,7 +82,7 @@ export default function NewDeviceSheet({ project, position, onClose }: Props): R
           autoCorrect={false}
           value={values[name]}
           onChangeText={(text) => updateValues({ [name]: text })}
-          error={hasFailedValidation ? getFieldError(name) : undefined}
+          error={areErrorsShown ? getFieldError(name) : undefined}
         />
       ))}
     </BottomSheet>

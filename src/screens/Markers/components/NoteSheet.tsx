@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import NoteFormSheet, { type NoteAction } from './NoteFormSheet';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import type { MarkerNote } from '../../../domain/markers/markerEvents';
-import { getNoteError } from '../../../domain/markers/markerValidation';
+import NoteFormSheet, { type NoteAction } from '../../../components/forms/NoteFormSheet';
+import { getNoteError, type NoteContent } from '../../../domain/notes';
 import type { FormDraft } from '../../../hooks/useFormDraft';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';
 import { useMarkerEvents } from '../hooks/useMarkerEvents';
@@ -11,7 +10,7 @@ import { useMarkerEvents } from '../hooks/useMarkerEvents';
 interface Props {
   projectId: string;
   marker: MarkerRecord;
-  draft: FormDraft<MarkerNote>;
+  draft: FormDraft<NoteContent>;
   advance: MarkerAdvance;
   onClose: () => void;
 }
@@ -39,7 +38,7 @@ export default function NoteSheet({
       title="Add a note"
       inputLabel="Your note"
       draft={draft}
-      error={getNoteError(draft.values)}
+      error={getNoteError(draft.values, 'Write a note or add a photo first.')}
       actions={markerWhenOpened.phase === 'done' ? [noteAction] : [noteAction, advanceAction]}
       onClose={onClose}
     />

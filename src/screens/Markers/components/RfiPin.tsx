@@ -19,7 +19,7 @@ interface Props {
 
 const STEM_HEIGHT = 16;
 
-/** A flag that stands above its spot, so that a marker at the same spot can still be tapped. */
+/** A flag that stands above its point, so that a marker at the same point can still be tapped. */
 function RfiPin({ zoom, projectId, rfi }: Props): ReactNode {
   const navigation = useNavigation();
   return (

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from 'react';
 
-import NoteFormSheet from './NoteFormSheet';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import { EMPTY_NOTE } from '../../../domain/markers/markerEvents';
+import NoteFormSheet from '../../../components/forms/NoteFormSheet';
 import { getRollbackReasonError } from '../../../domain/markers/markerValidation';
 import { getPhaseLabel, getPreviousPhase } from '../../../domain/markers/phases';
+import { EMPTY_NOTE } from '../../../domain/notes';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 import { useMarkerEvents } from '../hooks/useMarkerEvents';
 

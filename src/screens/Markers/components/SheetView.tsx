@@ -27,7 +27,7 @@ import { spacing } from '../../../theme/tokens';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 
-export type SpotPurpose = 'rfi' | 'device';
+export type PositionPurpose = 'rfi' | 'device';
 
 interface Props {
   project: ProjectData;
@@ -36,7 +36,7 @@ interface Props {
   selection: MarkerSelection;
   advance: MarkerAdvance;
   onSheetChange: (sheetId: string) => void;
-  onPickSpot: (purpose: SpotPurpose, viewpoint: Viewpoint) => void;
+  onPickPosition: (purpose: PositionPurpose, viewpoint: Viewpoint) => void;
 }
 
 const CLUSTER_ZOOM_FACTOR = 3.4;
@@ -49,7 +49,7 @@ export default function SheetView({
   selection,
   advance,
   onSheetChange,
-  onPickSpot,
+  onPickPosition,
 }: Props): ReactNode {
   const user = useCurrentUser();
   const [zoom, setFrame] = useZoom({ content: sheet, initialViewpoint });
@@ -72,8 +72,8 @@ export default function SheetView({
   );
 
   // These buttons replace Advance, so the second half of a double tap on it would reach them.
-  function pickSpot(purpose: SpotPurpose): void {
-    advance.tapGuard.runUnlessRepeated(() => onPickSpot(purpose, getViewpoint(zoom)));
+  function pickPosition(purpose: PositionPurpose): void {
+    advance.tapGuard.runUnlessRepeated(() => onPickPosition(purpose, getViewpoint(zoom)));
   }
 
   function selectVisibleMarkers(): void {
@@ -121,14 +121,14 @@ export default function SheetView({
               label="Raise RFI"
               icon="flag-outline"
               variant="secondary"
-              onPress={() => pickSpot('rfi')}
+              onPress={() => pickPosition('rfi')}
             />
             {canCorrectMarkers(user) && (
               <ActionButton
                 label="Add device"
                 icon="add"
                 variant="secondary"
-                onPress={() => pickSpot('device')}
+                onPress={() => pickPosition('device')}
               />
             )}
           </ButtonRow>

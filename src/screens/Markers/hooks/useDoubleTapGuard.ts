@@ -10,13 +10,13 @@ const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** A save ends within milliseconds, so ignoring taps only while it runs would miss a double tap. */
 export function useDoubleTapGuard(): DoubleTapGuard {
-  const tappedAtMs = useRef(-Infinity);
+  const tappedAtMsRef = useRef(-Infinity);
   return {
     recordTap() {
-      tappedAtMs.current = performance.now();
+      tappedAtMsRef.current = performance.now();
     },
     runUnlessRepeated(action) {
-      if (performance.now() - tappedAtMs.current >= DOUBLE_TAP_INTERVAL_MS) {
+      if (performance.now() - tappedAtMsRef.current >= DOUBLE_TAP_INTERVAL_MS) {
         action();
       }
     },

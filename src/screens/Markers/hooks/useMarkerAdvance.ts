@@ -7,13 +7,13 @@ import type { MarkerEventInput, MarkerRecord } from '../../../api/generated/sche
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { MAX_MARKER_EVENT_BATCH_SIZE } from '../../../domain/limits';
 import { formatAdvanceTarget, summarizeAdvance } from '../../../domain/markers/markerAdvance';
-import { EMPTY_NOTE, type MarkerNote } from '../../../domain/markers/markerEvents';
 import { getNextPhase } from '../../../domain/markers/phases';
+import { EMPTY_NOTE, type NoteContent } from '../../../domain/notes';
 import { showWarningNotice } from '../../../hooks/notices';
 
 export interface MarkerAdvance {
   /** Moves each marker that is not done by one phase. If it rejects, none has moved. */
-  advanceMarkers: (markers: MarkerRecord[], note?: MarkerNote) => Promise<void>;
+  advanceMarkers: (markers: MarkerRecord[], note?: NoteContent) => Promise<void>;
   /** Describes the latest advance for as long as it can be undone. */
   undoMessage: string | undefined;
   undoAdvance: () => Promise<void>;
@@ -24,7 +24,7 @@ export interface MarkerAdvance {
 interface UndoableAdvance {
   message: string;
   operationIds: string[];
-  note: MarkerNote | undefined;
+  note: NoteContent | undefined;
 }
 
 const UNDO_DELAY_MS = 5_000;
@@ -32,7 +32,7 @@ const UNDO_DELAY_MS = 5_000;
 /** `restoreNote` gets back the note of an advance that is undone. */
 export function useMarkerAdvance(
   projectId: string,
-  restoreNote?: (note: MarkerNote) => void,
+  restoreNote?: (note: NoteContent) => void,
 ): MarkerAdvance {
   const { haptics } = useServices();
   const { operations } = useWorkspace().syncEngine;
@@ -64,7 +64,7 @@ export function useMarkerAdvance(
     return operationIds;
   }
 
-  async function advanceMarkers(markers: MarkerRecord[], note?: MarkerNote): Promise<void> {
+  async function advanceMarkers(markers: MarkerRecord[], note?: NoteContent): Promise<void> {
     const events = markers.flatMap((marker) => {
       const nextPhase = getNextPhase(marker.phase);
       return nextPhase ? createEvent(marker, nextPhase, note ?? EMPTY_NOTE) : [];

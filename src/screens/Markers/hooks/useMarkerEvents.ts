@@ -1,10 +1,11 @@
 import type { MarkerEventInput, MarkerRecord, Phase } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { buildEventInput, type MarkerNote } from '../../../domain/markers/markerEvents';
+import { buildEventInput } from '../../../domain/markers/markerEvents';
+import type { NoteContent } from '../../../domain/notes';
 
 interface MarkerEvents {
-  createEvent: (marker: MarkerRecord, toPhase: Phase | null, note: MarkerNote) => MarkerEventInput;
+  createEvent: (marker: MarkerRecord, toPhase: Phase | null, note: NoteContent) => MarkerEventInput;
   /** Resolves to the id of the one operation that holds `events`. */
   saveEvents: (events: MarkerEventInput[], undoDelayMs?: number) => Promise<string>;
 }

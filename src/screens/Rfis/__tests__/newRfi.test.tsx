@@ -94,7 +94,7 @@ test('an unsaved RFI survives a restart', async () => {
   expect(screen.getByLabelText('Subject')).toHaveDisplayValue('Beam in the way');
 });
 
-test('going back from the first spot picker returns to the list', async () => {
+test('going back from the first position picker returns to the list', async () => {
   await launchOnRfisTab();
   await pressButton('New RFI');
 

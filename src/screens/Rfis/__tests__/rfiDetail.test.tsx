@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildMediaDirectory } from '../../../storage/storagePaths';
 import { enterText, openProjectTab, pressButton, pressControl } from '../../../tests/interactions';
 import { buildRfiResponse } from '../../../tests/records/rfis';
-import { TECH } from '../../../tests/records/users';
+import { LEAD, TECH } from '../../../tests/records/users';
 import { launchOnRfiDetail } from '../../../tests/steps/rfiSteps';
 
 const buildTechResponse = () =>
@@ -17,6 +18,27 @@ test('a response of only a photo is sent with its file', async () => {
 
   const [photo] = server.project.mediaFiles;
   expect(server.project.rfiResponses).toMatchObject([{ text: '', photoKeys: [photo.id] }]);
+});
+
+test('a response cannot be saved while a photo is importing', async () => {
+  const { services } = await launchOnRfiDetail();
+  services.photoResizer.resizePhoto = () => new Promise(() => undefined);
+  await pressButton('Respond');
+  await enterText('Your response', 'See the photo.');
+
+  await pressButton('Choose from library');
+
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
+test('removing a new photo from a response deletes its file', async () => {
+  const { services } = await launchOnRfiDetail();
+  await pressButton('Respond');
+  await pressButton('Take a photo');
+
+  await pressButton('Remove photo 1');
+
+  expect(services.fileStore.listPaths(buildMediaDirectory(LEAD.id))).toEqual([]);
 });
 
 test('a response of only whitespace is rejected', async () => {

@@ -2,7 +2,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
 import type { RfiEmailRecord } from '../../../api/generated/schema';
-import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  waitForPull,
+  waitForStatusPoll,
+} from '../../../tests/interactions';
 import { buildRfiEmail, buildRfiResponse } from '../../../tests/records/rfis';
 import type { InMemoryServer } from '../../../tests/server/InMemoryServer';
 import { launchOnRfiDetail } from '../../../tests/steps/rfiSteps';
@@ -82,7 +88,7 @@ test('the thread follows a queued email to sent', async () => {
   await pressButton('Send');
   server.project.rfiEmails[0].status = 'sent';
 
-  await advanceTime(3_000);
+  await waitForStatusPoll();
 
   expect(screen.getByText('Emailed to Priya Nair')).toBeOnTheScreen();
 });
@@ -141,7 +147,7 @@ describe('with a photo that the server lacks', () => {
     const { server } = await launchOnAddressedEmail({ rfiResponses });
     server.project.mediaFiles.push({ id: 'photo-1', kind: 'photo' });
 
-    await advanceTime(30_000);
+    await waitForPull();
 
     expect(getSendButton()).toBeEnabled();
   });

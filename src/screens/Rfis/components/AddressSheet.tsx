@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import ActionButton from '../../../components/buttons/ActionButton';
 import LabeledInput from '../../../components/forms/LabeledInput';
@@ -9,6 +9,7 @@ import {
   getRecipientCountError,
   splitAddresses,
 } from '../../../domain/rfis/recipients';
+import { useValidation } from '../../../hooks/useValidation';
 import { useEmailDraft } from '../hooks/useEmailDraft';
 
 interface Props {
@@ -18,14 +19,13 @@ interface Props {
 
 export default function AddressSheet({ rfiId, onClose }: Props): ReactNode {
   const { values, updateValues } = useEmailDraft(rfiId);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
   const addresses = splitAddresses(values.addressText);
   const recipients = deduplicateAddresses([...values.recipients, ...addresses]);
   const error = getAddressError(addresses) ?? getRecipientCountError(recipients);
+  const [validateForm, areErrorsShown] = useValidation(!error);
 
   function addAddresses(): void {
-    setHasSubmitted(true);
-    if (!error) {
+    if (validateForm()) {
       const typedAddresses = [...values.typedAddresses, ...addresses];
       updateValues({ recipients, typedAddresses, addressText: '' });
       onClose();
@@ -49,7 +49,7 @@ export default function AddressSheet({ rfiId, onClose }: Props): ReactNode {
         value={values.addressText}
         onChangeText={(addressText) => updateValues({ addressText })}
         onSubmitEditing={addAddresses}
-        error={hasSubmitted ? error : undefined}
+        error={areErrorsShown ? error : undefined}
       />
     </BottomSheet>
   );

@@ -10,7 +10,7 @@ import ContentCard from '../../../components/layout/ContentCard';
 import PhotoGrid from '../../../components/photos/PhotoGrid';
 import { useCurrentUser, useWorkspace } from '../../../context/AppContext';
 import { formatDayAndTime } from '../../../domain/dates';
-import { PENDING_SEQUENCE } from '../../../domain/projectData';
+import { isPendingRecord } from '../../../domain/projectData';
 import { canDeleteRecord } from '../../../domain/roles';
 import { spacing } from '../../../theme/tokens';
 
@@ -34,7 +34,7 @@ export default function ResponseCard({ projectId, response }: Props): ReactNode 
       <AuthorLine
         name={response.userName}
         detail={formatDayAndTime(response.at)}
-        isWaiting={response.sequence === PENDING_SEQUENCE}
+        isWaiting={isPendingRecord(response)}
       >
         {canDeleteRecord(user, response.userId) && (
           <IconButton

@@ -1,13 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import ActionButton from '../../../components/buttons/ActionButton';
-import LabeledInput from '../../../components/forms/LabeledInput';
-import BottomSheet from '../../../components/layout/BottomSheet';
-import PhotoAttachments from '../../../components/photos/PhotoAttachments';
+import NoteFormSheet from '../../../components/forms/NoteFormSheet';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { getResponseError } from '../../../domain/rfis/rfiInputs';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { EMPTY_NOTE, getNoteError, type NoteContent } from '../../../domain/notes';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 
 interface Props {
@@ -16,45 +12,25 @@ interface Props {
   onClose: () => void;
 }
 
-const EMPTY_RESPONSE = { text: '', photoKeys: [] as string[] };
-
 export default function ResponseSheet({ projectId, rfiId, onClose }: Props): ReactNode {
   const { generateId } = useServices();
   const { syncEngine } = useWorkspace();
-  const draft = useFormDraft(`rfi-response/${rfiId}`, EMPTY_RESPONSE);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const { text, photoKeys } = draft.values;
-  const error = getResponseError(text, photoKeys);
+  const draft = useFormDraft(`rfi-response/${rfiId}`, EMPTY_NOTE);
 
-  const [saveResponse, isSaving] = useAsyncAction(async () => {
-    setHasSubmitted(true);
-    if (error) {
-      return;
-    }
-    const response = { id: generateId(), text: text.trim(), photoKeys, at: getCurrentTimestamp() };
+  function saveResponse({ note, photoKeys }: NoteContent): Promise<string> {
+    const response = { id: generateId(), text: note, photoKeys, at: getCurrentTimestamp() };
     const payload = { rfiId, response };
-    await syncEngine.saveOperation({ type: 'addRfiResponse', projectId, payload });
-    onClose();
-    await draft.deleteDraft();
-  });
+    return syncEngine.saveOperation({ type: 'addRfiResponse', projectId, payload });
+  }
 
   return (
-    <BottomSheet
+    <NoteFormSheet
       title="Respond"
+      inputLabel="Your response"
+      draft={draft}
+      error={getNoteError(draft.values, 'Write a response or add a photo.')}
+      actions={[{ label: 'Save', saveNote: saveResponse }]}
       onClose={onClose}
-      footer={<ActionButton label="Save" isBusy={isSaving} onPress={saveResponse} />}
-    >
-      <LabeledInput
-        label="Your response"
-        multiline
-        value={text}
-        onChangeText={(nextText) => draft.updateValues({ text: nextText })}
-        error={hasSubmitted ? error : undefined}
-      />
-      <PhotoAttachments
-        photoKeys={photoKeys}
-        onChange={(nextPhotoKeys) => draft.updateValues({ photoKeys: nextPhotoKeys })}
-      />
-    </BottomSheet>
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 
 import EmailCard from './EmailCard';
 import ResponseCard from './ResponseCard';
@@ -8,25 +8,20 @@ import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
 import { isEmailEntry, listThreadEntries } from '../../../domain/rfis/rfiThread';
 import { formatCount, joinDetails } from '../../../domain/text';
-import { useIsOnline } from '../../../hooks/useSyncState';
+import { useStatusPolling } from '../../../query/useStatusPolling';
 
 interface Props {
   project: ProjectData;
   rfiId: string;
 }
 
-const POLL_INTERVAL_MS = 3_000;
-
 export default function RfiThread({ project, rfiId }: Props): ReactNode {
   const { syncEngine } = useWorkspace();
   const entries = listThreadEntries(project, rfiId);
   const emails = entries.filter(isEmailEntry);
   const responseCount = entries.length - emails.length;
-  const isPolling = useIsOnline() && emails.some(({ status }) => status === 'queued');
-  useEffect(() => {
-    const timer = isPolling ? setInterval(syncEngine.pullChanges, POLL_INTERVAL_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [isPolling, syncEngine]);
+  const hasQueuedEmail = emails.some(({ status }) => status === 'queued');
+  useStatusPolling(rfiId, hasQueuedEmail, syncEngine.pullChanges);
 
   const counts = joinDetails(
     responseCount > 0 && formatCount(responseCount, 'response'),

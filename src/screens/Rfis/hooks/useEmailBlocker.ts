@@ -1,15 +1,10 @@
-import { useStore } from 'zustand';
-
 import type { IconName } from '../../../components/content/AppIcon';
-import { useWorkspace } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
 import { countMissingPhotos } from '../../../domain/rfis/rfiThread';
 import { formatCount } from '../../../domain/text';
-import { useIsOnline } from '../../../hooks/useSyncState';
-import { getDefinition } from '../../../sync/operations/operation';
-import { isUnsent } from '../../../sync/queueItem';
+import { useHasUnsentOperation, useIsOnline } from '../../../hooks/useSyncState';
 
-export interface EmailBlocker {
+interface EmailBlocker {
   icon: IconName;
   title: string;
   message: string;
@@ -18,11 +13,7 @@ export interface EmailBlocker {
 /** Why the server cannot build the RFI's email yet, or null. */
 export function useEmailBlocker(project: ProjectData, rfiId: string): EmailBlocker | null {
   const isOnline = useIsOnline();
-  const hasUnsentOperation = useStore(useWorkspace().syncEngine.operations.store, ({ items }) =>
-    items
-      .filter(isUnsent)
-      .some(({ content }) => getDefinition(content).listEntityIds(content.payload).includes(rfiId)),
-  );
+  const hasUnsentOperation = useHasUnsentOperation(rfiId);
   const missingPhotoCount = countMissingPhotos(project, rfiId);
   if (!isOnline) {
     return {

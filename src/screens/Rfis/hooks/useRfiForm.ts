@@ -12,6 +12,7 @@ import {
 } from '../../../domain/rfis/rfiInputs';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useFormDraft } from '../../../hooks/useFormDraft';
+import { useValidation } from '../../../hooks/useValidation';
 import type { RootRoutes, SheetPosition } from '../../../navigation/routes';
 import type { DraftStatus } from '../../../storage/draftStore';
 
@@ -42,15 +43,14 @@ export function useRfiForm(project: ProjectData, params: RootRoutes['NewRfi']): 
   const { syncEngine } = useWorkspace();
   const draft = useFormDraft(`new-rfi/${markerId ?? projectId}`, EMPTY_RFI);
   const [pickedPosition, setPickedPosition] = useState(params.position ?? draft.values.position);
-  const [hasSubmitted, setHasSubmitted] = useState(false);
   const marker = project.markers.find(({ id }) => id === markerId);
   const position = buildRfiPosition(project.sheets, marker ?? pickedPosition);
   const { subject, question } = draft.values;
   const errors = { subject: getSubjectError(subject), question: getQuestionError(question) };
+  const [validateForm, areErrorsShown] = useValidation(!errors.subject && !errors.question);
 
   const [saveRfi, isSaving] = useAsyncAction(async () => {
-    setHasSubmitted(true);
-    if (errors.subject || errors.question) {
+    if (!validateForm()) {
       return;
     }
     const rfi = {
@@ -80,7 +80,7 @@ export function useRfiForm(project: ProjectData, params: RootRoutes['NewRfi']): 
     marker,
     position,
     values: draft.values,
-    errors: hasSubmitted ? errors : {},
+    errors: areErrorsShown ? errors : {},
     draftStatus: draft.status,
     isSaving,
     updateValues: (fields) => draft.updateValues({ position: pickedPosition, ...fields }),

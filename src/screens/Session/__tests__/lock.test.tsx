@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, openProjectTab, pressButton } from '../../../tests/interactions';
 import { launchWithLock } from '../../../tests/steps/lockSteps';
@@ -66,12 +66,11 @@ test.each([
   ['background', 4, false],
   ['inactive', 10, false],
 ] as const)('returning from %s after %i min locks: %s', async (appState, minutes, isLocked) => {
-  const { appLifecycle, biometrics } = (await launchWithLock()).services;
-  act(() => appLifecycle.changeState(appState));
+  const phone = await launchWithLock();
+  await phone.changeAppState(appState);
   await advanceTime(minutes * 60_000);
 
-  act(() => appLifecycle.changeState('active'));
-  await advanceTime();
+  await phone.changeAppState('active');
 
-  expect(biometrics.isPrompting).toBe(isLocked);
+  expect(phone.services.biometrics.isPrompting).toBe(isLocked);
 });

@@ -5,20 +5,11 @@ import {
   buildMediaDirectory,
   buildMediaPath,
 } from '../../../storage/storagePaths';
-import { openProjectTab, pressButton, pressControl } from '../../../tests/interactions';
+import { pressButton, pressControl } from '../../../tests/interactions';
 import { buildProject } from '../../../tests/records/projects';
-import { buildTask } from '../../../tests/records/tasks';
 import { LEAD, TECH } from '../../../tests/records/users';
+import { launchWithUnsentWork } from '../../../tests/steps/taskSteps';
 import { launchSignedIn, type TestPhone } from '../../../tests/TestPhone';
-
-async function launchWithUnsentWork() {
-  const phone = await launchSignedIn({ projects: [buildProject({ tasks: [buildTask()] })] });
-  await phone.setOnline(false);
-  await openProjectTab('Tasks');
-  await pressControl('checkbox', 'Firestop sleeves');
-  await pressButton('Back');
-  return phone;
-}
 
 async function signOut() {
   await pressButton('Settings');
@@ -79,6 +70,7 @@ test('freeing space deletes uploaded media and keeps unsent media', async () => 
 
 test('signing out warns with the count of unsent items', async () => {
   await launchWithUnsentWork();
+  await pressButton('Back');
   await pressButton('Settings');
 
   await pressButton('Sign out');
@@ -97,6 +89,7 @@ test('signing out clears the tokens and the caches', async () => {
 
 test('the next user neither sees nor sends unsent work', async () => {
   const phone = await launchWithUnsentWork();
+  await pressButton('Back');
   await signOut();
 
   await signInAs(phone, TECH);
@@ -107,6 +100,7 @@ test('the next user neither sees nor sends unsent work', async () => {
 
 test('unsent work is sent when its author signs in again', async () => {
   const phone = await launchWithUnsentWork();
+  await pressButton('Back');
   await signOut();
 
   await signInAs(phone, LEAD);

@@ -9,7 +9,7 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
   const { fileStore } = useServices();
   const workspace = useWorkspace();
   return useQuery({
-    queryKey: ['storageUsage'],
+    queryKey: ['storage-usage'],
     queryFn: () => measureStorageUsage(fileStore, workspace),
     enabled: useIsFocused(),
   });

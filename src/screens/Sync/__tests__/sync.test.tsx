@@ -1,14 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, openProjectTab, pressButton } from '../../../tests/interactions';
-import { buildProject } from '../../../tests/records/projects';
+import { advanceTime, enterText, pressButton } from '../../../tests/interactions';
 import { buildTask } from '../../../tests/records/tasks';
-import { launchSignedIn } from '../../../tests/TestPhone';
+import { launchOnProjectTab } from '../../../tests/TestPhone';
 
 async function launchWithFailedComment(status = 410, code = 'record_deleted') {
-  const { server } = await launchSignedIn({ projects: [buildProject({ tasks: [buildTask()] })] });
+  const { server } = await launchOnProjectTab('Tasks', { tasks: [buildTask()] });
   const restoreRoute = server.refuseRoute('POST /tasks/:id/comments', status, code);
-  await openProjectTab('Tasks');
   await pressButton(/^Firestop sleeves/);
   await pressButton('Comment');
   await enterText('Your comment', 'We need 40 more.');

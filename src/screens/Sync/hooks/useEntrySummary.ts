@@ -1,11 +1,9 @@
 import { formatTimeOrDay } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
+import { listPhotoIds } from '../../../domain/walks/walks';
 import { useProject } from '../../../query/useProject';
 import { getDefinition } from '../../../sync/operations/operation';
-import type {
-  MediaReference,
-  OperationSummary,
-} from '../../../sync/operations/operationDefinition';
+import type { OperationSummary } from '../../../sync/operations/operationDefinition';
 import type { UnsentEntry } from '../../../sync/unsentEntries';
 
 interface EntrySummary extends OperationSummary {
@@ -27,8 +25,4 @@ export function useEntrySummary(entry: UnsentEntry): EntrySummary {
     origin,
     photoIds: listPhotoIds(listMedia?.(payload) ?? []),
   };
-}
-
-function listPhotoIds(media: MediaReference[]): string[] {
-  return media.filter(({ kind }) => kind === 'photo').map(({ id }) => id);
 }

@@ -1,15 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, openProjectTab, pressButton, pressControl } from '../../../tests/interactions';
-import { buildProject } from '../../../tests/records/projects';
 import { buildTask } from '../../../tests/records/tasks';
 import { TECH } from '../../../tests/records/users';
-import { launchSignedIn } from '../../../tests/TestPhone';
+import { launchOnProjectTab } from '../../../tests/TestPhone';
 
-async function launchOnTasksTab(tasks = [buildTask()]) {
-  const phone = await launchSignedIn({ projects: [buildProject({ tasks })] });
-  await openProjectTab('Tasks');
-  return phone;
+function launchOnTasksTab(tasks = [buildTask()]) {
+  return launchOnProjectTab('Tasks', { tasks });
 }
 
 async function openCommentSheet() {

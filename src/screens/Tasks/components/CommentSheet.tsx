@@ -1,12 +1,9 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
-import ActionButton from '../../../components/buttons/ActionButton';
-import LabeledInput from '../../../components/forms/LabeledInput';
-import BottomSheet from '../../../components/layout/BottomSheet';
+import NoteFormSheet from '../../../components/forms/NoteFormSheet';
 import { useServices, useWorkspace } from '../../../context/AppContext';
 import { getCurrentTimestamp } from '../../../domain/dates';
-import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';
-import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { EMPTY_NOTE, getNoteError, type NoteContent } from '../../../domain/notes';
 import { useFormDraft } from '../../../hooks/useFormDraft';
 
 interface Props {
@@ -18,42 +15,23 @@ interface Props {
 export default function CommentSheet({ projectId, taskId, onClose }: Props): ReactNode {
   const { generateId } = useServices();
   const { syncEngine } = useWorkspace();
-  const { values, updateValues, deleteDraft } = useFormDraft(`task-comment/${taskId}`, {
-    text: '',
-  });
-  const [hasSubmitted, setHasSubmitted] = useState(false);
-  const text = values.text.trim();
-  const error = text === '' ? 'Write a comment first.' : getLengthError(text, MAX_TEXT_LENGTH);
+  const draft = useFormDraft(`task-comment/${taskId}`, EMPTY_NOTE);
 
-  const [saveComment, isSaving] = useAsyncAction(async () => {
-    setHasSubmitted(true);
-    if (error) {
-      return;
-    }
-    const comment = { id: generateId(), text, at: getCurrentTimestamp() };
-    await syncEngine.saveOperation({
-      type: 'addTaskComment',
-      projectId,
-      payload: { taskId, comment },
-    });
-    onClose();
-    await deleteDraft();
-  });
+  function saveComment({ note }: NoteContent): Promise<string> {
+    const comment = { id: generateId(), text: note, at: getCurrentTimestamp() };
+    const payload = { taskId, comment };
+    return syncEngine.saveOperation({ type: 'addTaskComment', projectId, payload });
+  }
 
   return (
-    <BottomSheet
+    <NoteFormSheet
       title="Add a comment"
+      inputLabel="Your comment"
+      draft={draft}
+      error={getNoteError(draft.values, 'Write a comment first.')}
+      canAttachPhotos={false}
+      actions={[{ label: 'Save', saveNote: saveComment }]}
       onClose={onClose}
-      footer={<ActionButton label="Save" isBusy={isSaving} onPress={saveComment} />}
-    >
-      <LabeledInput
-        label="Your comment"
-        multiline
-        autoFocus
-        value={values.text}
-        onChangeText={(nextText) => updateValues({ text: nextText })}
-        error={hasSubmitted ? error : undefined}
-      />
-    </BottomSheet>
+    />
   );
 }

@@ -1,14 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
-import type { AppStateStatus } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import { advanceTime, pressButton } from '../../../tests/interactions';
 import { startWalk, takePhotos } from '../../../tests/steps/walkSteps';
-import { launchSignedIn, type TestPhone } from '../../../tests/TestPhone';
-
-async function changeAppState({ services }: TestPhone, state: AppStateStatus) {
-  act(() => services.appLifecycle.changeState(state));
-  await advanceTime();
-}
+import { launchSignedIn } from '../../../tests/TestPhone';
 
 test('a walk starts with narration on and the screen awake', async () => {
   const { services } = await launchSignedIn();
@@ -38,7 +32,7 @@ test.each(['camera', 'microphone'] as const)(
     await startWalk();
     phone.services.permissions.deniedNames.clear();
 
-    await changeAppState(phone, 'active');
+    await phone.changeAppState('active');
 
     expect(screen.getByText('Recording 0:00')).toBeOnTheScreen();
   },
@@ -60,7 +54,7 @@ test('backgrounding saves the open segment', async () => {
   await startWalk();
   await advanceTime(10_000);
 
-  await changeAppState(phone, 'background');
+  await phone.changeAppState('background');
 
   expect(phone.server.project.walkMedia).toMatchObject([{ kind: 'audio' }]);
   expect(phone.services.audioRecorder.isOpen).toBe(false);
@@ -69,9 +63,9 @@ test('backgrounding saves the open segment', async () => {
 test('returning from the background starts a new segment', async () => {
   const phone = await launchSignedIn();
   await startWalk();
-  await changeAppState(phone, 'background');
+  await phone.changeAppState('background');
 
-  await changeAppState(phone, 'active');
+  await phone.changeAppState('active');
 
   expect(phone.services.audioRecorder.isOpen).toBe(true);
 });

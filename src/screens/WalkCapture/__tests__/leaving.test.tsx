@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, pressButton } from '../../../tests/interactions';
+import { advanceTime, pressButton, waitForPull } from '../../../tests/interactions';
 import { startWalk, takePhotos } from '../../../tests/steps/walkSteps';
 import { launchSignedIn } from '../../../tests/TestPhone';
 
@@ -47,7 +47,7 @@ test('capture stops when a teammate deletes the walk', async () => {
   await takePhotos(1);
 
   server.project.walks = [];
-  await advanceTime(30_000);
+  await waitForPull();
 
   expect(screen.getByText('This walk is closed')).toBeOnTheScreen();
   expect(services.audioRecorder.isOpen).toBe(false);

@@ -6,10 +6,7 @@ import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppIcon, { type IconName } from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import { useServices } from '../../../context/AppContext';
-import {
-  MAX_WALK_NARRATION_SECONDS,
-  MAX_WALK_PHOTO_COUNT,
-} from '../../../domain/walks/walkCapture';
+import { MAX_WALK_NARRATION_SECONDS, MAX_WALK_PHOTO_COUNT } from '../../../domain/limits';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import type { PermissionGrants } from '../hooks/useCapturePermissions';

@@ -8,8 +8,8 @@ import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppIcon from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import PhotoImage from '../../../components/photos/PhotoImage';
+import { MAX_WALK_PHOTO_COUNT } from '../../../domain/limits';
 import type { ProjectData } from '../../../domain/projectData';
-import { MAX_WALK_PHOTO_COUNT } from '../../../domain/walks/walkCapture';
 import { fixedColors, radius, spacing } from '../../../theme/tokens';
 
 interface Props {

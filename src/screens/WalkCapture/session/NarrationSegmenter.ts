@@ -1,10 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getCurrentTimestamp } from '../../../domain/dates';
-import {
-  MAX_WALK_NARRATION_SECONDS,
-  NARRATION_SEGMENT_SECONDS,
-} from '../../../domain/walks/walkCapture';
+import { MAX_WALK_NARRATION_SECONDS } from '../../../domain/limits';
+import { NARRATION_SEGMENT_SECONDS } from '../../../domain/walks/walkCapture';
 import type { AudioRecorder, RecordedAudio, Recording } from '../../../services/audioRecorder';
 import { createMutex } from '../../../storage/mutex';
 

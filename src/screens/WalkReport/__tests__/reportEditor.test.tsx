@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSection } from '../../../domain/reports/reportEditing';
-import { advanceTime, enterText, pressButton, pressControl } from '../../../tests/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  pressControl,
+  waitForPull,
+} from '../../../tests/interactions';
 import { buildReport, buildWalk, buildWalkMedia } from '../../../tests/records/walks';
 import { launchOnReport, openReport } from '../../../tests/steps/reportSteps';
 import type { TestPhone } from '../../../tests/TestPhone';
@@ -177,7 +183,7 @@ test('a teammate’s edit that arrives while typing shows beside the typed text'
   await enterText(TEXT_LABEL, 'My text.');
   saveTeammateEdit(phone);
 
-  await advanceTime(30_000);
+  await waitForPull();
 
   expect(screen.getByRole('radio', { name: /^Your version.*My text/ })).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: /^Their version.*Their text/ })).toBeOnTheScreen();

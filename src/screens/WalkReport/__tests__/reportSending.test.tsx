@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime, enterText, pressButton } from '../../../tests/interactions';
+import {
+  advanceTime,
+  enterText,
+  pressButton,
+  waitForStatusPoll,
+} from '../../../tests/interactions';
 import { TECH } from '../../../tests/records/users';
 import { buildWalk } from '../../../tests/records/walks';
 import { launchOnReport } from '../../../tests/steps/reportSteps';
@@ -25,7 +30,7 @@ test('the confirmation shows only once the server reports the email as sent', as
 
   restoreRoute();
 
-  await advanceTime(3_000);
+  await waitForStatusPoll();
   expect(screen.getByRole('heading', { name: 'Sent to Dana Whitfield' })).toBeOnTheScreen();
 });
 
@@ -47,7 +52,7 @@ test('a lost response leads to the confirmation without a second request or a wa
 
   await pressButton('Send to PM');
 
-  await advanceTime(3_000);
+  await waitForStatusPoll();
   expect(screen.getByRole('heading', { name: 'Sent to Dana Whitfield' })).toBeOnTheScreen();
   expect(screen.queryByText('Couldn’t send the report')).toBeNull();
   expect(server.listRequestBodies(SEND_LINE)).toHaveLength(1);

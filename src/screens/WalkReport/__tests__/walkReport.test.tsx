@@ -10,6 +10,7 @@ import {
   buildWalkMedia,
 } from '../../../tests/records/walks';
 import { launchOnReport, openReport } from '../../../tests/steps/reportSteps';
+import { waitForReport } from '../../../tests/steps/walkSteps';
 
 const buildFailedWalk = (draftFailureCount: number) =>
   buildUnfinishedWalk({ status: 'failed', draftFailureCount });
@@ -67,7 +68,7 @@ test('Try again drafts a failed report', async () => {
 
   await pressButton('Try again');
 
-  await advanceTime(6_000);
+  await waitForReport();
   expect(screen.getByText('Ready')).toBeOnTheScreen();
 });
 

@@ -5,7 +5,7 @@ import ActionButton from '../../../components/buttons/ActionButton';
 import ButtonRow from '../../../components/buttons/ButtonRow';
 import ConfirmSheet from '../../../components/layout/ConfirmSheet';
 import NoticeCard from '../../../components/status/NoticeCard';
-import { isReportReadOnly } from '../../../domain/reports/reportRules';
+import { getRecipientName, isReportReadOnly } from '../../../domain/reports/reportRules';
 import type { ReportDraft } from '../hooks/useReportDraft';
 
 interface Props {
@@ -34,7 +34,7 @@ const EDIT_NOTICES = {
 
 export default function ReportNotices({ walk, draft, onEdit }: Props): ReactNode {
   const [isDiscarding, setIsDiscarding] = useState(false);
-  const recipientName = walk.recipientName ?? 'the PM';
+  const recipientName = getRecipientName(walk);
   const editableNotice = draft.conflictingReport ? EDIT_NOTICES.conflict : EDIT_NOTICES.draft;
   const { title, message, action } = isReportReadOnly(walk)
     ? EDIT_NOTICES.readOnly

@@ -8,7 +8,7 @@ import AppText from '../../../components/content/AppText';
 import BottomBar from '../../../components/layout/BottomBar';
 import { useCurrentUser } from '../../../context/AppContext';
 import { formatDayAndTime } from '../../../domain/dates';
-import { getSendDisabledReason } from '../../../domain/reports/reportRules';
+import { getRecipientName, getSendDisabledReason } from '../../../domain/reports/reportRules';
 import { joinDetails } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';
 import { spacing } from '../../../theme/tokens';
@@ -24,7 +24,7 @@ interface Props {
 export default function SendBar({ walk, hasPm, hasUnsavedEdits, delivery }: Props): ReactNode {
   const user = useCurrentUser();
   const isOnline = useIsOnline();
-  const recipientName = walk.recipientName ?? 'the PM';
+  const recipientName = getRecipientName(walk);
   if (walk.status === 'sent') {
     return (
       <BottomBar>

@@ -9,6 +9,7 @@ import BottomBar from '../../../components/layout/BottomBar';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import EmptyState from '../../../components/placeholders/EmptyState';
 import { useServices } from '../../../context/AppContext';
+import { getRecipientName } from '../../../domain/reports/reportRules';
 import { formatWalkName } from '../../../domain/walks/walks';
 
 interface Props {
@@ -19,7 +20,7 @@ interface Props {
 export default function SentConfirmation({ walk, onViewReport }: Props): ReactNode {
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const title = `Sent to ${walk.recipientName ?? 'the PM'}`;
+  const title = `Sent to ${getRecipientName(walk)}`;
 
   useEffect(() => {
     haptics.playSuccess();

@@ -1,18 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import type { ProjectData } from '../../../domain/projectData';
 import { openProjectTab, pressButton, pressControl } from '../../../tests/interactions';
-import { buildProject } from '../../../tests/records/projects';
 import { TECH } from '../../../tests/records/users';
 import { buildUnfinishedWalk, buildWalkMedia } from '../../../tests/records/walks';
 import { startWalk, takePhotos, waitForReport } from '../../../tests/steps/walkSteps';
-import { launchSignedIn } from '../../../tests/TestPhone';
-
-async function launchOnWalksTab(fields: Partial<ProjectData>) {
-  const phone = await launchSignedIn({ projects: [buildProject(fields)] });
-  await openProjectTab('Walks');
-  return phone;
-}
+import { launchOnProjectTab, launchSignedIn } from '../../../tests/TestPhone';
 
 async function restartDuringOfflineWalk() {
   const phone = await launchSignedIn();
@@ -41,7 +33,7 @@ test('after a crash, Finish queues the walk with what was saved', async () => {
 });
 
 test('a walk finished later ends at its last capture', async () => {
-  const { server } = await launchOnWalksTab({
+  const { server } = await launchOnProjectTab('Walks', {
     walks: [buildUnfinishedWalk()],
     walkMedia: [buildWalkMedia({ kind: 'audio', durationSeconds: 120 })],
   });
@@ -52,7 +44,7 @@ test('a walk finished later ends at its last capture', async () => {
 });
 
 test('an unfinished walk without media can be discarded', async () => {
-  await launchOnWalksTab({ walks: [buildUnfinishedWalk()] });
+  await launchOnProjectTab('Walks', { walks: [buildUnfinishedWalk()] });
 
   await pressButton('Discard');
 
@@ -60,14 +52,14 @@ test('an unfinished walk without media can be discarded', async () => {
 });
 
 test('a teammate’s walk in progress cannot be resumed', async () => {
-  await launchOnWalksTab({ walks: [buildUnfinishedWalk({ authorId: TECH.id })] });
+  await launchOnProjectTab('Walks', { walks: [buildUnfinishedWalk({ authorId: TECH.id })] });
 
   expect(screen.getByText('In progress')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Resume' })).toBeNull();
 });
 
 test('a file that neither the server nor the phone has is pointed out', async () => {
-  await launchOnWalksTab({
+  await launchOnProjectTab('Walks', {
     walks: [buildUnfinishedWalk({ status: 'uploading', missingMediaIds: ['photo-1'] })],
     walkMedia: [buildWalkMedia()],
   });
@@ -76,7 +68,7 @@ test('a file that neither the server nor the phone has is pointed out', async ()
 });
 
 test('a report that is drafting becomes ready in the list', async () => {
-  await launchOnWalksTab({ walks: [buildUnfinishedWalk({ status: 'drafting' })] });
+  await launchOnProjectTab('Walks', { walks: [buildUnfinishedWalk({ status: 'drafting' })] });
 
   await waitForReport();
 

@@ -25,7 +25,7 @@ export function useArticleSearch(query: string): ArticleSearch {
   }, [query]);
 
   const { data, isError } = useQuery({
-    queryKey: ['wiki', 'search', debouncedQuery],
+    queryKey: ['wiki-search', debouncedQuery],
     queryFn: () => searchWikiArticles(http, debouncedQuery),
     enabled: isOnline,
     placeholderData: keepPreviousData,

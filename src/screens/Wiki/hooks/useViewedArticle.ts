@@ -18,7 +18,7 @@ export function useViewedArticle(articleId: string): ViewedArticle {
   const isOnline = useIsOnline();
   const recentArticles = useQuery(wikiCache.recentQuery.options);
   const { data, error, isLoading, refetch } = useQuery({
-    queryKey: ['wiki', 'article', articleId],
+    queryKey: ['wiki-article', articleId],
     queryFn: () => wikiCache.pullArticle(articleId),
     enabled: isOnline,
     gcTime: 0,

@@ -30,7 +30,7 @@ interface Props {
 }
 
 /** Picks a point by moving the plan under a fixed pin. Render it in place of a screen's content. */
-export default function SpotPicker(props: Props): ReactNode {
+export default function PositionPicker(props: Props): ReactNode {
   const { title, sheets, initialSheetId, initialPosition, onClose } = props;
   const [sheetId, setSheetId] = useState(initialPosition?.sheetId ?? initialSheetId);
   const sheet = selectSheet(sheets, sheetId);
@@ -41,12 +41,12 @@ export default function SpotPicker(props: Props): ReactNode {
       <ScreenHeader title={title} subtitle={sheet?.title}>
         {sheet && <SheetPicker sheets={sheets} value={sheet.id} onChange={setSheetId} />}
       </ScreenHeader>
-      {sheet ? <SheetSpot key={sheet.id} sheet={sheet} {...props} /> : <NoPlansState />}
+      {sheet ? <PickerCanvas key={sheet.id} sheet={sheet} {...props} /> : <NoPlansState />}
     </ScreenFrame>
   );
 }
 
-function SheetSpot({
+function PickerCanvas({
   sheet,
   initialPosition,
   confirmLabel,
@@ -60,7 +60,7 @@ function SheetSpot({
         : undefined,
     canCenterEdges: true,
   });
-  const [confirmSpot, isConfirming] = useAsyncAction(async () => {
+  const [confirmPosition, isConfirming] = useAsyncAction(async () => {
     const { x, y } = getViewpoint(zoom);
     await onConfirm({ sheetId: sheet.id, x, y });
   });
@@ -77,7 +77,7 @@ function SheetSpot({
           label={confirmLabel}
           icon="checkmark"
           isBusy={isConfirming}
-          onPress={confirmSpot}
+          onPress={confirmPosition}
         />
       </BottomBar>
     </>

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import EmptyState from './EmptyState';
+
+interface Props {
+  reason: string;
+}
+
+export default function RemovedState({ reason }: Props): ReactNode {
+  return (
+    <EmptyState
+      icon="trash-outline"
+      title="No longer here"
+      message={`${reason} Go back to see the rest.`}
+    />
+  );
+}
