@@ -5,7 +5,7 @@ export interface ProjectData extends ProjectRecord, ProjectCollections {
   cursor: string;
 }
 
-type CollectionName = keyof ProjectCollections;
+export type CollectionName = keyof ProjectCollections;
 type CollectionRecord<Name extends CollectionName> = ProjectCollections[Name][number];
 
 /** Sorts a record that the server has not numbered yet after all that it has. */
