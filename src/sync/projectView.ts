@@ -1,5 +1,4 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { ProjectBuilder, type ProjectData } from '../domain/projectData';
 import { getDefinition, type Operation, type PendingOp } from './operations/operation';
@@ -7,6 +6,7 @@ import type { OperationAuthor } from './operations/operationDefinition';
 
 interface MemoizedView {
   project: ProjectData;
+  pendingOps: PendingOp[];
   operations: Operation[];
   view: ProjectData;
 }
@@ -32,15 +32,22 @@ function applyOperations(
 export function createProjectViewSelector(author: OperationAuthor): ProjectViewSelector {
   const memoizedViews = new Map<string, MemoizedView>();
   return (project, pendingOps) => {
+    const previous = memoizedViews.get(project.id);
+    if (previous?.project === project && previous.pendingOps === pendingOps) {
+      return previous.view;
+    }
     const operations = pendingOps
       .filter((item) => item.content.projectId === project.id && item.status !== 'refused')
       .map((item) => item.content);
-    const previous = memoizedViews.get(project.id);
-    if (previous?.project === project && shallow(previous.operations, operations)) {
-      return previous.view;
-    }
-    const view = replaceEqualDeep(previous?.view, applyOperations(project, operations, author));
-    memoizedViews.set(project.id, { project, operations, view });
+    // A save appends an operation, so the earlier ones need not be applied again.
+    const extendsPrevious =
+      previous?.project === project &&
+      previous.operations.every((operation, index) => operation === operations[index]);
+    const changedView = extendsPrevious
+      ? applyOperations(previous.view, operations.slice(previous.operations.length), author)
+      : applyOperations(project, operations, author);
+    const view = replaceEqualDeep(previous?.view, changedView);
+    memoizedViews.set(project.id, { project, pendingOps, operations, view });
     return view;
   };
 }

@@ -10,11 +10,15 @@ export class MarkerIndex {
   /** The matches of `query`, in natural order of their labels. */
   searchMarkers(markers: MarkerRecord[], query: string): MarkerRecord[] {
     if (markers !== this.markers && !haveSameText(markers, this.markers)) {
-      const entries = markers.map((marker, markerIndex) => {
+      const sortedMarkers = sortNaturally(
+        markers.map((marker, markerIndex) => ({ marker, markerIndex })),
+        ({ marker }) => marker.label,
+      );
+      // Keys that are built after the sort lie in memory in the order that a search reads them.
+      this.entries = sortedMarkers.map(({ marker, markerIndex }) => {
         const { tokens, words } = buildSearchKeys(marker);
-        return { tokens, words, markerIndex, label: marker.label };
+        return { tokens, words, markerIndex };
       });
-      this.entries = sortNaturally(entries, (entry) => entry.label);
     }
     this.markers = markers;
     return searchEntries(this.entries, query)

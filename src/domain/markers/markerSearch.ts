@@ -35,10 +35,21 @@ export function buildSearchKeys(marker: MarkerRecord): SearchKeys {
 export function searchEntries<Entry extends SearchKeys>(entries: Entry[], query: string): Entry[] {
   const phrases = formatTokens(query).match(/ \S+( \d+)*/g) ?? [];
   const terms = phrases.map((phrase) => phrase.replace(/\d$/, '$& '));
-  const exactMatches = entries.filter(({ tokens }) => terms.every((term) => tokens.includes(term)));
+  const exactMatches = filterByTerms(entries, 'tokens', terms);
   if (exactMatches.length > 0) {
     return exactMatches;
   }
   const prefixes = formatWords(query).match(/ \S+/g) ?? [];
-  return entries.filter(({ words }) => prefixes.every((prefix) => words.includes(prefix)));
+  return filterByTerms(entries, 'words', prefixes);
+}
+
+function filterByTerms<Entry extends SearchKeys>(
+  entries: Entry[],
+  key: keyof SearchKeys,
+  terms: string[],
+): Entry[] {
+  return terms.reduce(
+    (matches, term) => matches.filter((entry) => entry[key].includes(term)),
+    entries,
+  );
 }
