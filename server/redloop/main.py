@@ -1,5 +1,6 @@
 """The API's production entry: `uvicorn redloop.main:app`."""
 
+import gc
 import sys
 
 from uvicorn.config import STARTUP_FAILURE
@@ -21,3 +22,6 @@ except SystemExit as error:
     sys.exit(STARTUP_FAILURE)
 app = create_app(settings, create_integrations(settings))
 app.add_middleware(RequestLogMiddleware)
+
+# Otherwise each full garbage collection scans the imported modules, and pauses every request.
+gc.freeze()

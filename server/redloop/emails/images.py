@@ -1,4 +1,7 @@
+from collections.abc import Mapping
+from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
+from itertools import repeat
 from math import sqrt
 from pathlib import Path
 
@@ -9,6 +12,16 @@ MIN_IMAGE_EDGE_PIXELS = 64
 JPEG_QUALITY = 72
 # A smooth photo at JPEG_QUALITY; it gives the first size to try.
 PIXELS_PER_BYTE = 20
+DOWNSCALING_THREAD_COUNT = 4
+
+# One pool for the process bounds the memory and CPU that concurrent exports take.
+_downscaling_pool = ThreadPoolExecutor(DOWNSCALING_THREAD_COUNT)
+
+
+def downscale_images(sources: Mapping[str, Path | bytes], max_byte_count: int) -> dict[str, bytes]:
+    """`max_byte_count` applies to each image."""
+    jpegs = _downscaling_pool.map(downscale_image, sources.values(), repeat(max_byte_count))
+    return dict(zip(sources, jpegs, strict=True))
 
 
 def downscale_image(source: Path | bytes, max_byte_count: int) -> bytes:

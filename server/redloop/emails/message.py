@@ -10,7 +10,7 @@ from email.policy import SMTP
 from email.utils import make_msgid
 
 from redloop.emails.content import EmailContent, NamedAddress
-from redloop.emails.images import calculate_display_size, downscale_image
+from redloop.emails.images import calculate_display_size, downscale_images
 from redloop.errors import ErrorCode, ServiceError
 from redloop.limits import MAX_EMAIL_BYTES
 from redloop.models.base import get_current_time
@@ -42,9 +42,7 @@ def build_message(
     image_copy_count = max(1, len(content.images) * (1 + len(content.attachments)))
     max_image_bytes = int(MAX_EMAIL_BYTES * IMAGE_SHARE_OF_MESSAGE / image_copy_count)
     while max_image_bytes >= MIN_IMAGE_BYTES:
-        jpegs = {
-            key: downscale_image(source, max_image_bytes) for key, source in content.images.items()
-        }
+        jpegs = downscale_images(content.images, max_image_bytes)
         message = _assemble_message(headers, content, jpegs)
         if len(message.as_bytes()) <= MAX_EMAIL_BYTES:
             return message

@@ -19,7 +19,7 @@ from reportlab.platypus import (
     Table,
 )
 
-from redloop.emails.images import calculate_display_size, downscale_image
+from redloop.emails.images import calculate_display_size, downscale_images
 from redloop.limits import MEGABYTE
 from redloop.walks.rendering import pdf_styles as styles
 from redloop.walks.rendering.pdf_text import convert_markdown, convert_plain_text
@@ -69,8 +69,7 @@ class FittedImage(Flowable):
 
 def export_report_pdf(view: ReportView) -> bytes:
     max_photo_bytes = MAX_EXPORTED_PHOTO_BYTES // max(1, len(view.photo_paths))
-    jpegs = {key: downscale_image(path, max_photo_bytes) for key, path in view.photo_paths.items()}
-    return render_report_pdf(view, jpegs)
+    return render_report_pdf(view, downscale_images(view.photo_paths, max_photo_bytes))
 
 
 def render_report_pdf(view: ReportView, jpegs: Mapping[str, bytes]) -> bytes:
