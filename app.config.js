@@ -28,9 +28,19 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // This replaces the template's exceptions for cleartext traffic.
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false } },
+  },
   android: {
     package: APPLICATION_ID,
+    // A restore would bring back queued work that has since been sent or discarded.
+    allowBackup: false,
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_BACKGROUND },
   },
   plugins: [
@@ -49,7 +59,13 @@ module.exports = {
     ['expo-local-authentication', { faceIDPermission }],
     [
       'expo-location',
-      { locationWhenInUsePermission: 'Redloop notes where each site walk photo was taken.' },
+      {
+        locationWhenInUsePermission: 'Redloop notes where each site walk photo was taken.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        // Never requested, but the library links the motion API, so App Store Connect requires a text.
+        motionUsagePermission: 'Redloop does not read your motion or fitness activity.',
+      },
     ],
     ['expo-secure-store', { faceIDPermission }],
     [

@@ -3,8 +3,12 @@
 set -euo pipefail
 
 output_directory=build/native
-EXPO_PUBLIC_SERVER_URL=https://redloop.example expo export --platform ios --platform android \
-  --no-bytecode --source-maps --output-dir "$output_directory"
+export_options=(--platform ios --platform android --source-maps --output-dir "$output_directory")
+# The Hermes compiler has no build for Linux on Arm.
+if [[ "$(uname -sm)" == 'Linux aarch64' ]]; then
+  export_options+=(--no-bytecode)
+fi
+EXPO_PUBLIC_SERVER_URL=https://redloop.example expo export "${export_options[@]}"
 
 for source_map in "$output_directory"/_expo/static/js/{ios,android}/*.map; do
   node --input-type=commonjs - "$source_map" <<'SCRIPT'
