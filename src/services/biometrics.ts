@@ -1,5 +1,5 @@
 import * as LocalAuthentication from 'expo-local-authentication';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 export type BiometricResult = 'success' | 'failure' | 'lockout' | 'interrupted';
 
@@ -23,8 +23,19 @@ const RESULTS_BY_ERROR: Partial<
   lockout: 'lockout',
 };
 
-async function getHardwareName(): Promise<string> {
-  const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
+// LAError.notInteractive, which the library does not name: the app was not in the foreground yet.
+const NOT_INTERACTIVE_PREFIX = 'unknown: -1004';
+
+function classifyError(error: LocalAuthentication.LocalAuthenticationError): BiometricResult {
+  // Android reports its own cancellation, by a call or the screen turning off, as the user's.
+  const isSystemCancel = error === 'user_cancel' && AppState.currentState === 'background';
+  if (isSystemCancel || error.startsWith(NOT_INTERACTIVE_PREFIX)) {
+    return 'interrupted';
+  }
+  return RESULTS_BY_ERROR[error] ?? 'failure';
+}
+
+function getHardwareName(types: LocalAuthentication.AuthenticationType[]): string {
   const hasFace = types.includes(LocalAuthentication.AuthenticationType.FACIAL_RECOGNITION);
   if (Platform.OS === 'ios') {
     return hasFace ? 'Face ID' : 'Touch ID';
@@ -34,11 +45,13 @@ async function getHardwareName(): Promise<string> {
 
 export const biometrics: Biometrics = {
   async findHardware() {
-    if (!(await LocalAuthentication.hasHardwareAsync())) {
+    const types = await LocalAuthentication.supportedAuthenticationTypesAsync();
+    // `hasHardwareAsync` is false once Face ID is denied, when the lock still needs its off switch.
+    if (types.length === 0 && !(await LocalAuthentication.hasHardwareAsync())) {
       return null;
     }
     return {
-      name: await getHardwareName(),
+      name: getHardwareName(types),
       isEnrolled: await LocalAuthentication.isEnrolledAsync(),
     };
   },
@@ -51,6 +64,6 @@ export const biometrics: Biometrics = {
       cancelLabel: 'Cancel',
       fallbackLabel: '',
     });
-    return result.success ? 'success' : (RESULTS_BY_ERROR[result.error] ?? 'failure');
+    return result.success ? 'success' : classifyError(result.error);
   },
 };

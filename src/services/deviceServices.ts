@@ -21,6 +21,7 @@ import { type PhotoResizer, photoResizer } from './photoResizer';
 import { type PositionTracker, positionTracker } from './positionTracker';
 import { type SecureStorage, secureStorage } from './secureStorage';
 import { type ShareSheet, shareSheet } from './shareSheet';
+import { createSplashScreen, type SplashScreen } from './splashScreen';
 import { type SystemBrowser, systemBrowser } from './systemBrowser';
 import { type WakeLock, wakeLock } from './wakeLock';
 
@@ -49,6 +50,7 @@ export interface DeviceServices {
   positionTracker: PositionTracker;
   secureStorage: SecureStorage;
   shareSheet: ShareSheet;
+  splashScreen: SplashScreen;
   systemBrowser: SystemBrowser;
   wakeLock: WakeLock;
 }
@@ -79,6 +81,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     positionTracker,
     secureStorage,
     shareSheet,
+    splashScreen: createSplashScreen(),
     systemBrowser,
     wakeLock,
   };

@@ -29,12 +29,27 @@ function prepareDestination(path: string): File {
   return file;
 }
 
+function writeCompletely(file: File, content: string | Uint8Array): void {
+  try {
+    file.write(content);
+    // Android ignores the result of a short write of bytes, which a nearly full disk causes.
+    if (typeof content !== 'string' && file.size !== content.byteLength) {
+      throw new Error(`Wrote size=${file.size} of byteLength=${content.byteLength}`);
+    }
+  } catch (error) {
+    if (file.exists) {
+      file.delete();
+    }
+    throw error;
+  }
+}
+
 export const fileStore: FileStore = {
   readText: async (path) => findFile(path)?.text() ?? null,
 
   async writeFile(path, content) {
     const temporaryFile = prepareDestination(`${path}.tmp`);
-    temporaryFile.write(content);
+    writeCompletely(temporaryFile, content);
     temporaryFile.moveSync(new File(Paths.document, path), { overwrite: true });
   },
 

@@ -1,4 +1,4 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 
 export interface PhotoResizer {
   /** Resolves to the URI of a temporary JPEG whose longer edge is at most 2,048 pixels. */
@@ -11,18 +11,25 @@ const JPEG_QUALITY = 0.8;
 export const photoResizer: PhotoResizer = {
   async resizePhoto(sourceUri) {
     const context = ImageManipulator.manipulate(sourceUri);
-    // The decoded size has the EXIF orientation applied; the size that a camera reports may not.
-    const original = await context.renderAsync();
-    if (Math.max(original.width, original.height) > MAX_EDGE_PIXELS) {
-      const isLandscape = original.width >= original.height;
-      context.resize(isLandscape ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+    const nativeObjects: { release(): void }[] = [context];
+
+    async function renderImage(): Promise<ImageRef> {
+      const image = await context.renderAsync();
+      nativeObjects.push(image);
+      return image;
     }
-    const resized = await context.renderAsync();
+
     try {
-      return (await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+      // The decoded size has the EXIF orientation applied; the size that a camera reports may not.
+      const { width, height } = await renderImage();
+      if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+        context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+      }
+      const image = await renderImage();
+      return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
     } finally {
-      // The garbage collector does not see the native bitmaps, about 48 MB for each photo.
-      [resized, original, context].forEach((nativeObject) => nativeObject.release());
+      // The garbage collector frees native bitmaps late, and each photo takes about 48 MB.
+      nativeObjects.forEach((nativeObject) => nativeObject.release());
     }
   },
 };

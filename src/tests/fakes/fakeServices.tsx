@@ -50,6 +50,7 @@ export function createFakeServices(server: InMemoryServer) {
     positionTracker: new FakePositionTracker(),
     secureStorage: new FakeSecureStorage(),
     shareSheet: { sharePdf: jest.fn(async () => undefined) },
+    splashScreen: { hideSplash: jest.fn() },
     systemBrowser: {
       requestAuthorization: jest.fn(async () => GRANT),
       openLink: jest.fn(async () => undefined),
