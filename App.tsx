@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 
 import { createLockStore } from './src/auth/lockStore';
 import { createSessionStore } from './src/auth/sessionStore';
+import PrivacyCover from './src/components/layout/PrivacyCover';
 import NoticeHost from './src/components/status/NoticeHost';
 import { AppContext, type AppContextValue } from './src/context/AppContext';
 import SessionGate from './src/navigation/SessionGate';
@@ -53,6 +54,7 @@ export default function App({ services }: Props): ReactNode {
                 <SessionGate />
               </ErrorBoundary>
               <NoticeHost />
+              <PrivacyCover />
             </AppearanceProvider>
           </KeyboardProvider>
         </SafeAreaProvider>

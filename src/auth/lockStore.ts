@@ -17,6 +17,8 @@ interface StoredLock {
 export interface LockState extends StoredLock {
   isLoaded: boolean;
   isLocked: boolean;
+  /** True while the app is not active, since the system shows its last frame again on return. */
+  isCovered: boolean;
   loadLock(): Promise<void>;
   /** Enables the lock only after a successful prompt, which shows that the user can open it. */
   enableLock(): Promise<void>;
@@ -56,6 +58,7 @@ export function createLockStore(
       isLoaded: false,
       isEnabled: false,
       isLocked: false,
+      isCovered: false,
       failedPromptCount: 0,
 
       async loadLock() {
@@ -88,7 +91,7 @@ export function createLockStore(
         }
       },
 
-      // `inactive` is ignored, because the prompt itself causes it.
+      // `inactive` never locks, because the prompt itself causes it.
       trackAppState(appState) {
         if (appState === 'background') {
           backgroundedAt ??= Date.now();
@@ -99,6 +102,8 @@ export function createLockStore(
             set({ isLocked: true });
           }
         }
+        const { isEnabled, isLocked } = get();
+        set({ isCovered: isEnabled && !isLocked && appState !== 'active' });
       },
     };
   });

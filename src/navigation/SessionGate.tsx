@@ -5,6 +5,7 @@ import LockGate from './LockGate';
 import { MAX_FAILED_PROMPT_COUNT } from '../auth/lockStore';
 import { useLock, usePreferences, useServices, useSession } from '../context/AppContext';
 import WorkspaceProvider from '../context/WorkspaceProvider';
+import { useQueryFocus } from '../query/useQueryFocus';
 import InactiveCompanyScreen from '../screens/Session/InactiveCompanyScreen';
 import LockScreen from '../screens/Session/LockScreen';
 import SignInScreen from '../screens/Session/SignInScreen';
@@ -14,6 +15,7 @@ export default function SessionGate(): ReactNode {
   const { status, user, isCapturingWalk } = useSession((state) => state);
   const { isLocked, failedPromptCount } = useLock((state) => state);
   useSessionStart();
+  useQueryFocus();
 
   if (status === 'loading') {
     return null;

@@ -29,6 +29,8 @@ export function useTabOptions(): (tab: { route: { name: TabName } }) => BottomTa
     tabBarAccessibilityLabel: name,
     tabBarInactiveTintColor: colors.textSubtle,
     tabBarStyle: { height: TAB_BAR_HEIGHT + bottom },
+    // Five labels at a larger size would be cut off; iOS shows a large one on a long press.
+    tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
     tabBarIcon: ({ focused }) => (
       <AppIcon

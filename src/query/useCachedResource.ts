@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import type { HttpClient } from '../api/httpClient';
-import { useServices, useWorkspace } from '../context/AppContext';
+import { useWorkspace } from '../context/AppContext';
 import { useIsOnline } from '../hooks/useSyncState';
 
 export interface CachedResource<Data> {
@@ -21,7 +21,6 @@ export function useCachedResource<Data>(
   name: string,
   fetchData: (http: HttpClient, storedData: Data | null) => Promise<Data>,
 ): CachedResource<Data> {
-  const { appLifecycle } = useServices();
   const { http, recordCache } = useWorkspace();
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
@@ -40,9 +39,8 @@ export function useCachedResource<Data>(
   useEffect(() => {
     if (isFocused && isOnline) {
       void refetch({ cancelRefetch: false });
-      return appLifecycle.subscribe((state) => state === 'active' && void refetch());
     }
-  }, [appLifecycle, isFocused, isOnline, refetch]);
+  }, [isFocused, isOnline, refetch]);
 
   return {
     data: data ?? storedData ?? undefined,

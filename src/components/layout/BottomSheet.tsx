@@ -1,13 +1,16 @@
 import type { ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import BottomSheetContent from './BottomSheetContent';
+import PrivacyCover from './PrivacyCover';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { fixedColors, spacing } from '../../theme/tokens';
 import IconButton from '../buttons/IconButton';
 import AppText from '../content/AppText';
+import NoticeHost from '../status/NoticeHost';
 
 interface Props {
   title: string;
@@ -40,12 +43,12 @@ export default function BottomSheet({ title, onClose, footer, children }: Props)
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
           </View>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <BottomSheetContent>{children}</BottomSheetContent>
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <NoticeHost />
+      <PrivacyCover />
     </Modal>
   );
 }
@@ -66,6 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: spacing.gutter,
   },
   title: { flex: 1 },
-  content: { gap: spacing.medium, paddingHorizontal: spacing.gutter, paddingBottom: spacing.tight },
   footer: { gap: spacing.small, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
 }));

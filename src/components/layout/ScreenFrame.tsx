@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '../../context/AppContext';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 interface Props {
@@ -12,6 +13,9 @@ interface Props {
 export default function ScreenFrame({ children }: Props): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
+  const { splashScreen } = useServices();
+  // Whichever screen comes first replaces the splash.
+  useEffect(() => void splashScreen.hideSplash(), [splashScreen]);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top }]}>
       {children}

@@ -1,17 +1,15 @@
-import type { ComponentPropsWithRef, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import FormScrollView, { type FormScrollViewProps } from './FormScrollView';
 import { spacing } from '../../theme/tokens';
 
 /** The scrolling body of a detail screen or a form. */
-export default function ScrollContent(
-  scrollViewProps: ComponentPropsWithRef<typeof ScrollView>,
-): ReactNode {
+export default function ScrollContent(scrollViewProps: FormScrollViewProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <FormScrollView
       {...scrollViewProps}
       contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.gutter }]}
     />

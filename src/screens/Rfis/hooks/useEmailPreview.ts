@@ -20,5 +20,6 @@ export function useEmailPreview(
     enabled: isEnabled,
     // A preview embeds up to 10 MB of photos.
     gcTime: 0,
+    refetchOnWindowFocus: false,
   });
 }

@@ -1,12 +1,12 @@
 import { type RefObject, useRef } from 'react';
-import type { ScrollView } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { useCurrentUser } from '../../../context/AppContext';
 import type { ProjectData } from '../../../domain/projectData';
 import { listThreadEntries } from '../../../domain/rfis/rfiThread';
 
 interface ScrollBindings {
-  ref: RefObject<ScrollView | null>;
+  ref: RefObject<KeyboardAwareScrollViewRef | null>;
   onContentSizeChange: () => void;
 }
 
@@ -16,7 +16,7 @@ export function useScrollToOwnEntry(project: ProjectData, rfiId: string): Scroll
   const entryCount = listThreadEntries(project, rfiId).filter(
     ({ userId }) => userId === user.id,
   ).length;
-  const scrollView = useRef<ScrollView>(null);
+  const scrollView = useRef<KeyboardAwareScrollViewRef>(null);
   const previousEntryCount = useRef(entryCount);
   return {
     ref: scrollView,

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, type ScrollViewProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import CardSlice from './CardSlice';
 import OverviewFields from './OverviewFields';
@@ -10,6 +9,7 @@ import SectionFields from './SectionFields';
 import SectionSheet from './SectionSheet';
 import type { ReportDocument, ReportSection } from '../../../api/generated/schema';
 import ActionButton from '../../../components/buttons/ActionButton';
+import FormScrollView from '../../../components/layout/FormScrollView';
 import { useServices } from '../../../context/AppContext';
 import { createSection, updateSection } from '../../../domain/reports/reportEditing';
 import { listReportPhotoIds, listReportRows } from '../../../domain/reports/reportRows';
@@ -19,9 +19,6 @@ interface Props {
   document: ReportDocument;
   onChange: (document: ReportDocument) => void;
 }
-
-// Between the cursor and the keyboard: the Save bar and the formatting buttons.
-const KEYBOARD_OFFSET = 160;
 
 export default function EditableReport({ document, onChange }: Props): ReactNode {
   const { generateId } = useServices();
@@ -42,7 +39,6 @@ export default function EditableReport({ document, onChange }: Props): ReactNode
         data={listReportRows(sections)}
         windowSize={5}
         removeClippedSubviews={false}
-        keyboardShouldPersistTaps="handled"
         renderScrollComponent={renderScrollView}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
@@ -100,7 +96,7 @@ export default function EditableReport({ document, onChange }: Props): ReactNode
 }
 
 function renderScrollView(props: ScrollViewProps): ReactElement<ScrollViewProps> {
-  return <KeyboardAwareScrollView {...props} bottomOffset={KEYBOARD_OFFSET} />;
+  return <FormScrollView {...props} />;
 }
 
 const styles = StyleSheet.create({
