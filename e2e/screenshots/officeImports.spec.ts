@@ -1,4 +1,6 @@
-import { expect } from '@playwright/test';
+import { readFileSync } from 'node:fs';
+
+import { expect, type Page } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
@@ -11,6 +13,11 @@ function buildTextFile(name: string, ...lines: string[]) {
   return { name, mimeType: 'text/plain', buffer: Buffer.from(lines.join('\n')) };
 }
 
+/** Keeps the next progress page open until it is reloaded. */
+function blockProgressPolling(page: Page) {
+  return page.route('**/job-progress.js', (route) => route.abort(), { times: 1 });
+}
+
 test.beforeEach(({ office }) => office.signIn(PM_EMAIL));
 
 test('plan import, and the sheet limit of the assistant', async ({ office }) => {
@@ -20,8 +27,7 @@ test('plan import, and the sheet limit of the assistant', async ({ office }) => 
   await captureScreen(page, 'office-plan-upload');
   await office.uploadPlans(buildTextFile('truncated.pdf', '%PDF-1.7'));
   await captureScreen(page, 'office-plan-upload-error');
-  // Without its script, the progress page stays open after the job ends.
-  await page.route('**/job-progress.js', (route) => route.abort(), { times: 1 });
+  await blockProgressPolling(page);
   await office.uploadPlans([PLAN_SET_PATH, PLAN_SET_PATH]);
   await captureScreen(page, 'office-plan-progress');
   await page.reload();
@@ -44,13 +50,25 @@ test('plan import, and the sheet limit of the assistant', async ({ office }) => 
   await captureScreen(page, 'office-assistant-sheet-limit');
 });
 
+test('failed plan import', async ({ office }) => {
+  const buffer = readFileSync(getSamplePath('photos/box-set.jpg')).subarray(0, 4000);
+  await office.followLinks(/^Municipal Hangar/, 'Upload plans');
+  await office.uploadPlans({ name: 'truncated.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(office.getButton('Upload other files')).toBeVisible();
+  await captureScreen(office.page, 'office-plan-failure');
+});
+
 test('device import', async ({ office }) => {
   const { page } = office;
+  test.slow();
   await office.followLinks(/^Cedar Ridge Medical/, 'Import devices');
   await captureScreen(page, 'office-device-upload');
   await office.uploadDeviceList(buildTextFile('list.csv', 'Label,Type', 'A1,', 'A1,', ',Strobe'));
   await captureScreen(page, 'office-device-upload-error');
+  await blockProgressPolling(page);
   await office.uploadDeviceList(getSamplePath('device-list.csv'));
+  await captureScreen(page, 'office-device-progress');
+  await page.reload();
   await office.waitForReview();
   await captureScreen(page, 'office-device-review');
   await office.followLinks('Cancel', 'Import devices');

@@ -74,3 +74,12 @@ test('assistant', async ({ office, server }) => {
   await expect(office.getButton('Try again')).toBeVisible();
   await captureScreen(page, 'office-conversation-interrupted');
 });
+
+test('walk without a report', async ({ office, phone }) => {
+  await phone.signIn();
+  await phone.openProjectTab('Walks', 'Municipal Hangar 4');
+  await Promise.all([phone.page.waitForResponse(/\/walks$/), phone.pressButton('Start walk')]);
+  await office.signIn(PM_EMAIL);
+  await office.followLinks(/^Municipal Hangar 4/, 'Walks', /In progress/);
+  await captureScreen(office.page, 'office-report-pending');
+});

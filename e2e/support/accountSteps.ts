@@ -14,7 +14,7 @@ export async function createCompany(server: DevServer, adminEmail: string) {
 
 export async function waitForEmail(server: DevServer, recipient: string) {
   const findEmail = async () =>
-    (await server.listEmails()).findLast(({ to }) => to?.[0].address === recipient);
+    (await server.listEmails()).findLast(({ to }) => to?.[0]?.address === recipient);
   await expect.poll(findEmail).toBeDefined();
   return (await findEmail())!;
 }

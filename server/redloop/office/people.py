@@ -15,7 +15,7 @@ from redloop.office.page import CurrentPage, OfficePage
 
 PEOPLE_URL = "/office/people"
 ACCOUNT_ERROR_MESSAGES = {
-    ErrorCode.EMAIL_CONFLICT: "That email address isn’t available. Check People, or use another.",
+    ErrorCode.EMAIL_CONFLICT: "That email address isn’t available. Each person needs their own.",
     ErrorCode.LAST_ADMIN_REQUIRED: (
         "Your company needs an admin who can sign in. Make someone else an admin first."
     ),
@@ -44,7 +44,8 @@ def invite_user(page: CurrentPage) -> Response:
         if not is_mail_configured(page.runtime):
             return _render_new_link(page, session, user)
         password_links.enqueue_link_email(session, page.runtime, user.id)
-        return redirect_with_notice(PEOPLE_URL, f"An invitation is on its way to {user.email}.")
+        notice = f"An invitation is on its way to {user.email}. Next, add them to a project’s team."
+        return redirect_with_notice(PEOPLE_URL, notice)
     return show_people(page)
 
 

@@ -97,6 +97,8 @@ def publish_plan_import(project_id: UUID, import_id: UUID, page: CurrentPage) ->
 def discard_plan_import(project_id: UUID, import_id: UUID, page: CurrentPage) -> Response:
     with page.begin_submission() as session:
         imports.discard_plan_import(session, page.actor, import_id)
+        if "retry" in page.form.values:
+            return RedirectResponse(f"{build_plans_url(project_id)}/import", status_code=303)
         return redirect_with_notice(build_plans_url(project_id), "Upload discarded.")
     return show_plan_import(project_id, import_id, page)
 

@@ -57,9 +57,6 @@
 .sheet-choices:not(:has(*)) {
   display: none;
 }
-.answer .prose {
-  overflow-x: auto;
-}
 .answer table {
   border: 1px solid var(--border);
   border-collapse: separate;
@@ -69,7 +66,6 @@
 }
 .answer .prose :is(th, td) {
   padding: 10px 16px;
-  overflow-wrap: normal;
 }
 .answer thead th {
   color: inherit;

@@ -64,6 +64,7 @@ progress {
 }
 
 .prose {
+  overflow-x: auto;
   line-height: 1.55;
 }
 .prose :is(p, ul, ol, pre, table, blockquote) {
@@ -94,7 +95,7 @@ progress {
 }
 .prose :is(th, td) {
   padding: 8px 12px 8px 0;
-  overflow-wrap: anywhere;
+  vertical-align: top;
 }
 .multiline {
   white-space: pre-wrap;

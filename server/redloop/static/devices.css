@@ -7,7 +7,7 @@
   gap: 12px;
 }
 .device-filters .field {
-  flex: 1 1 150px;
+  flex: 1 1 138px;
 }
 .device-filters .field:first-child {
   flex: 3 1 260px;
@@ -108,6 +108,9 @@ a.review-group[aria-current] {
   .device-table td {
     color: var(--text-subtle);
     font-size: 14px;
+  }
+  .row-number::before {
+    content: 'Row ';
   }
   .device-table tr:has(.row-action) {
     position: relative;

@@ -24,6 +24,10 @@ input[type='file'] {
   cursor: pointer;
 }
 
+.markdown-source {
+  font-family: ui-monospace, monospace;
+  font-size: 14px;
+}
 .field-error {
   white-space: pre-line;
 }

@@ -29,6 +29,7 @@
   }
   .sidebar nav .icon,
   .account p,
+  .row > .icon:first-child,
   a.row > span.icon-tile {
     display: none;
   }
@@ -56,8 +57,30 @@
   .actions:has(> .button),
   .actions > .button {
     flex-grow: 1;
+    gap: 8px;
+  }
+  .actions > .button {
+    padding-inline: 12px;
+  }
+  /* A chip goes below the row's text, which it would otherwise squeeze. */
+  .row:has(> .chip) {
+    display: grid;
+    grid-template-columns: auto minmax(0, 1fr) auto;
+    gap: 6px 0;
+  }
+  .row:has(> .chip) > :is(.icon-tile, .task-toggle) {
+    grid-area: 1 / 1 / span 2;
+    margin-right: 10px;
+  }
+  .row > :is(.row-body, .chip) {
+    grid-column: 2;
+    justify-self: start;
+  }
+  .row > .chip + .icon {
+    grid-area: 1 / 3 / span 2;
   }
   .notice:has(.button),
+  article > .split,
   .split:has(> p + .button) {
     flex-wrap: wrap;
   }

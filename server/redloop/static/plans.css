@@ -31,7 +31,6 @@
 .review-actions {
   position: sticky;
   bottom: 0;
-  gap: 8px;
   padding: 12px 0;
   background: var(--background);
 }
@@ -44,8 +43,5 @@ html:has(.review-actions) {
   .review-page,
   .review-fields {
     grid-template-columns: minmax(0, 1fr);
-  }
-  .review-actions > .button {
-    padding-inline: 12px;
   }
 }

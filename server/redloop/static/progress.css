@@ -49,3 +49,18 @@
 .enlarged-plan .plan {
   width: 2048px;
 }
+
+@media (max-width: 480px) {
+  .phase-cards .card {
+    flex-basis: 130px;
+    padding: 12px;
+  }
+  .phase-cards .label {
+    letter-spacing: 0;
+    white-space: nowrap;
+  }
+  .phase-cards .phase-ring {
+    width: 28px;
+    height: 28px;
+  }
+}

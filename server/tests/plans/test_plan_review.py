@@ -149,6 +149,14 @@ def test_discard_deletes_the_files(render_plans, pm_office_client, run_queued_jo
     assert list_plan_files(settings) == []
 
 
+def test_discard_with_retry_opens_upload_form(upload_plans, pm_office_client, project):
+    progress = upload_plans(PLAN_SET)
+
+    response = pm_office_client.post(f"{progress.url}/discard", data={"retry": ""})
+
+    assert response.url.path == f"/office/projects/{project.id}/plans/import"
+
+
 def test_cancel_deletes_the_files(upload_plans, pm_office_client, run_queued_jobs, settings):
     progress = upload_plans(PLAN_SET)
 

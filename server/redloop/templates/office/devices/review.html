@@ -11,7 +11,7 @@
 {% block title %}Review devices{% endblock %}
 {% block actions %}
   <a class="button" href="{{ project_url }}/devices">Cancel</a>
-  <form method="post" action="{{ path }}">
+  <form class="actions" method="post" action="{{ path }}">
     <button class="button primary">{{ render_icon("check") }}Save {{ format_count(device_count, "device") }}</button>
   </form>
 {% endblock %}
@@ -46,7 +46,7 @@
         <tbody>
           {% for row in item_page.items %}
             <tr>
-              <td class="subtle">{{ row.device.row_number }}</td>
+              <td class="subtle row-number">{{ row.device.row_number }}</td>
               <th scope="row">{{ row.device.label }}</th>
               <td>{{ row.updated.device_type }}</td>
               <td>{{ row.updated.location }}</td>

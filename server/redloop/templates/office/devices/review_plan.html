@@ -6,7 +6,7 @@
       <img src="/office{{ sheet.image_url }}" alt="Sheet {{ sheet.sheet_number }}" width="{{ sheet.width }}" height="{{ sheet.height }}">
       <svg class="plan-overlay" role="img" aria-label="{{ shown_rows|length }} placed on this sheet">
         {% for row in shown_rows %}
-          <circle class="review-pin" cx="{{ '{:.3%}'.format(row.updated.x) }}" cy="{{ '{:.3%}'.format(row.updated.y) }}" r="5"><title>{{ row.device.label }}</title></circle>
+          <circle class="review-pin" cx="{{ '{:.3%}'.format(row.updated.x) }}" cy="{{ '{:.3%}'.format(row.updated.y) }}" r="0.8%"><title>{{ row.device.label }}</title></circle>
         {% endfor %}
       </svg>
     </div>

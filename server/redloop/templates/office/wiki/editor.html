@@ -7,7 +7,7 @@
     <form method="post" class="card stack">
       {% if article %}<input type="hidden" name="base_updated_at" value="{{ article.updated_at.isoformat() }}">{% endif %}
       {{ render_input("title", "Title", article and article.title, autocomplete="off") }}
-      {{ render_textarea("body_markdown", "Text", article.body_markdown if article else "", rows=18, hint="Markdown works: ## Heading, **bold**, - list, 1. steps, and tables.") }}
+      {{ render_textarea("body_markdown", "Text", article.body_markdown if article else "", rows=22, class="markdown-source", hint="Markdown works: ## Heading, **bold**, - list, 1. steps, and tables.") }}
       <div class="actions">
         <button class="button primary">Save article</button>
         <button class="button" name="preview" formnovalidate>Preview</button>
