@@ -50,7 +50,7 @@ test('empty pages of a new company', async ({ office, server }) => {
   await captureScreen(page, 'office-projects-empty');
   await office.followLinks('New project');
   await office.submitForm('Create project', {
-    'Project name': 'Saint Alphonsus Regional Medical Center, North Tower Renovation, Phase 2',
+    'Project name': 'Granite Valley Regional Medical Center, North Tower Renovation, Phase 2',
     'Site city': ' ',
   });
   await captureScreen(page, 'office-new-project-error');

@@ -254,6 +254,7 @@ strong {
   max-width: 420px;
   margin: 8vh auto;
   padding: 16px;
+  overflow-wrap: anywhere;
 }
 
 .account-page .button {

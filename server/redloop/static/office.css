@@ -52,6 +52,9 @@ h3.label {
   justify-content: space-between;
   gap: 12px 24px;
 }
+.page-header > :first-child {
+  flex: 1 1 280px;
+}
 .page-header .label a {
   color: inherit;
   text-underline-offset: 3px;

@@ -28,6 +28,14 @@ def test_project_manager_joins_team(admin_office_client, pm, pm_client):
     assert list_project_names(pm_client) == ["Harbor School"]
 
 
+def test_only_eligible_pm_is_preselected(admin_office_client, admin, pm, update_row):
+    update_row(pm, is_disabled=True)
+
+    response = admin_office_client.get("/office/projects/new")
+
+    assert f'<option value="{admin.id}" selected>' in response.text
+
+
 def test_pm_keeps_access_to_created_project(pm_office_client):
     assert "Project created." in pm_office_client.post("/office/projects/new", data=DETAILS).text
 

@@ -4,6 +4,7 @@
 {% from "macros/paging.html" import render_paging %}
 {% from "macros/phases.html" import PHASE_NAMES, render_phase %}
 {% block title %}Devices{% endblock %}
+{% block actions %}{% if markers or criteria.model_fields_set %}{{ super() }}{% endif %}{% endblock %}
 {% block content %}
   {% if unplaced_ids %}
     <div class="notice">
@@ -52,7 +53,7 @@
     {% endcall %}
   {% else %}
     {% call render_empty_state("pin", "No devices yet", "Once the office imports the device list, each device is pinned where its label is on the plans.") %}
-      {% if is_manager %}<a class="button" href="{{ path }}/import">{{ render_icon("upload") }}Upload a device list</a>{% endif %}
+      {% if is_manager %}<a class="button primary" href="{{ path }}/import">{{ render_icon("add") }}Import devices</a>{% endif %}
     {% endcall %}
   {% endif %}
 {% endblock %}

@@ -1,6 +1,6 @@
 {% from "macros/elements.html" import ROLE_NAMES %}
 {% from "macros/fields.html" import render_input, render_select with context %}
-{% set default_pm_id = actor.id if actor.role == "pm" else none %}
+{% set default_pm_id = actor.id if actor.role == "pm" or pm_names|length == 1 else none %}
 {% set team_user_ids = form.values.getlist("team_user_ids") if form.is_submitted else team|map(attribute="id")|map("string")|list %}
 <div class="field-row">
   {{ render_input("name", "Project name", project and project.name, autocomplete="off") }}
