@@ -1,5 +1,6 @@
 import { getNextPhase, getPhaseLabel, getPreviousPhase, PHASES } from './phases';
-import type { MarkerRecord, Phase } from '../../api/generated/schema';
+import type { MarkerEventInput, MarkerRecord, Phase } from '../../api/generated/schema';
+import { MAX_MARKER_EVENT_BATCH_SIZE } from '../limits';
 import { formatCount } from '../text';
 
 /** What advancing a selection does: each marker moves one step, and those at done stay. */
@@ -30,4 +31,22 @@ export function formatAdvanceTarget({ steps, advancingCount }: AdvanceSummary): 
   return step && steps.length === 1
     ? `${advancingCount} to ${getPhaseLabel(step.toPhase)}`
     : formatCount(advancingCount, 'marker');
+}
+
+/**
+ * One batch is one operation. The server refuses a whole batch for one unknown marker, so an event
+ * of `unsentMarkerIds`, whose creation may yet be refused, gets a batch of its own.
+ */
+export function splitEventBatches(
+  events: MarkerEventInput[],
+  unsentMarkerIds: Set<string>,
+): MarkerEventInput[][] {
+  const batches = events
+    .filter(({ markerId }) => unsentMarkerIds.has(markerId))
+    .map((event) => [event]);
+  const otherEvents = events.filter(({ markerId }) => !unsentMarkerIds.has(markerId));
+  for (let start = 0; start < otherEvents.length; start += MAX_MARKER_EVENT_BATCH_SIZE) {
+    batches.push(otherEvents.slice(start, start + MAX_MARKER_EVENT_BATCH_SIZE));
+  }
+  return batches;
 }

@@ -127,8 +127,8 @@ function MarkerDetailScreen({
   );
 }
 
-export default withProject(MarkerDetailScreen);
-
 const styles = StyleSheet.create({
   body: { flex: 1 },
 });
+
+export default withProject(MarkerDetailScreen);

@@ -113,8 +113,8 @@ function MarkerListScreen({ project }: ProjectScreenProps<'Markers'>): ReactNode
   );
 }
 
-export default withProject(MarkerListScreen);
-
 const styles = StyleSheet.create({
   list: { flex: 1 },
 });
+
+export default withProject(MarkerListScreen);

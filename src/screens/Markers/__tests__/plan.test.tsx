@@ -144,6 +144,21 @@ test('a label that the project already has is rejected in any letter case', asyn
   expect(server.project.markers).toHaveLength(1);
 });
 
+test('a refused new device does not block the advance of other markers', async () => {
+  const phone = await launchOnPlan();
+  phone.server.refuseRoute('POST /projects/:id/markers', 409, 'label_conflict');
+  await phone.setOnline(false);
+  await pressButton('Add device');
+  await saveDevice('L2D099');
+  await pressButton('Select');
+  await pressButton('Select all in view');
+  await pressButton('Advance 2 to Box set');
+
+  await phone.setOnline(true);
+
+  expect(await waitForEventBatches(phone)).toMatchObject([[{ markerId: 'marker-1' }]]);
+});
+
 test('a sheet that could not be downloaded says so', async () => {
   const { server } = await launchOnPlan();
   server.refuseRoute('GET /sheet-revisions/:id/overview', 503, 'service_unavailable');

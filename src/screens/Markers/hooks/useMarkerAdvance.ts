@@ -5,11 +5,16 @@ import { type DoubleTapGuard, useDoubleTapGuard } from './useDoubleTapGuard';
 import { useMarkerEvents } from './useMarkerEvents';
 import type { MarkerEventInput, MarkerRecord } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
-import { MAX_MARKER_EVENT_BATCH_SIZE } from '../../../domain/limits';
-import { formatAdvanceTarget, summarizeAdvance } from '../../../domain/markers/markerAdvance';
+import {
+  formatAdvanceTarget,
+  splitEventBatches,
+  summarizeAdvance,
+} from '../../../domain/markers/markerAdvance';
 import { getNextPhase } from '../../../domain/markers/phases';
 import { EMPTY_NOTE, type NoteContent } from '../../../domain/notes';
 import { showWarningNotice } from '../../../hooks/notices';
+import type { PendingOp } from '../../../sync/operations/operation';
+import { isUnsent } from '../../../sync/queueItem';
 
 export interface MarkerAdvance {
   /** Moves each marker that is not done by one phase. If it rejects, none has moved. */
@@ -50,10 +55,10 @@ export function useMarkerAdvance(
   }
 
   async function saveInBatches(events: MarkerEventInput[]): Promise<string[]> {
+    const unsentMarkerIds = findUnsentMarkerIds(operations.store.getState().items);
     const operationIds: string[] = [];
     try {
-      for (let start = 0; start < events.length; start += MAX_MARKER_EVENT_BATCH_SIZE) {
-        const batch = events.slice(start, start + MAX_MARKER_EVENT_BATCH_SIZE);
+      for (const batch of splitEventBatches(events, unsentMarkerIds)) {
         operationIds.push(await saveEvents(batch, UNDO_DELAY_MS));
       }
     } catch (error) {
@@ -93,4 +98,12 @@ export function useMarkerAdvance(
     undoAdvance,
     tapGuard,
   };
+}
+
+function findUnsentMarkerIds(pendingOps: PendingOp[]): Set<string> {
+  return new Set(
+    pendingOps
+      .filter(isUnsent)
+      .flatMap(({ content }) => (content.type === 'addMarker' ? content.payload.id : [])),
+  );
 }
