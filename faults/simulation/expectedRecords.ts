@@ -10,7 +10,7 @@ interface ExpectedRecord {
   lastFieldsByQueue: Map<string, NonNullable<RecordWrite['fields']>>;
 }
 
-export type ExpectedRecords = Map<string, ExpectedRecord>;
+type ExpectedRecords = Map<string, ExpectedRecord>;
 
 /** The state that the server must have after `operations`, by record id. */
 export function buildExpectedRecords(operations: SavedOperation[]) {

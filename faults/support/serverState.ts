@@ -8,7 +8,7 @@ interface JobRow {
   attempt: number;
 }
 
-export function listJobs(topology: Topology) {
+function listJobs(topology: Topology) {
   return topology.queryDatabase<JobRow>(
     'SELECT kind, subject_id AS "subjectId", status, attempt FROM jobs',
   );
