@@ -115,4 +115,6 @@ def _is_changed(model: type[ProjectEntity]) -> ColumnElement[bool]:
 
 def _join_json_object(json_by_key: dict[str, str]) -> str:
     """Build a JSON object from values that are already serialized."""
-    return "{" + ",".join(f'"{key}":{value}' for key, value in json_by_key.items()) + "}"
+    # One join copies each value once; a value can be several megabytes.
+    parts = [part for key, value in json_by_key.items() for part in (",", f'"{key}":', value)]
+    return "".join(["{", *parts[1:], "}"])
