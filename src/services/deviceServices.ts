@@ -4,9 +4,9 @@ import { randomUUID } from 'expo-crypto';
 
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
 import { type AssistantSocket, createAssistantSocket } from './assistantSocket';
-import { type Biometrics, biometrics } from './biometrics';
 import { type AudioPlayer, audioPlayer } from './audioPlayer';
 import { type AudioRecorder, audioRecorder } from './audioRecorder';
+import { type Biometrics, biometrics } from './biometrics';
 import CameraPreview from './CameraPreview';
 import DatePicker from './DatePicker';
 import { type FileStore, fileStore } from './fileStore';
