@@ -78,7 +78,8 @@ test('assistant', async ({ office, server }) => {
 test('walk without a report', async ({ office, phone }) => {
   await phone.signIn();
   await phone.openProjectTab('Walks', 'Municipal Hangar 4');
-  await Promise.all([phone.page.waitForResponse(/\/walks$/), phone.pressButton('Start walk')]);
+  await phone.pressButton('Start walk');
+  await Promise.all([phone.page.waitForResponse(/\/walks$/), phone.pressButton('Take photo')]);
   await office.signIn(PM_EMAIL);
   await office.followLinks(/^Municipal Hangar 4/, 'Walks', /In progress/);
   await captureScreen(office.page, 'office-report-pending');

@@ -106,6 +106,9 @@ a.row[aria-current] {
   max-width: 46ch;
   font-size: 16px;
 }
+.empty-state progress {
+  width: 200px;
+}
 .confirmation {
   width: min(440px, 100vw - 32px);
   color: inherit;

@@ -70,7 +70,7 @@
   }
   .row:has(> .chip) > :is(.icon-tile, .task-toggle) {
     grid-area: 1 / 1 / span 2;
-    margin-right: 10px;
+    margin-right: 8px;
   }
   .row > :is(.row-body, .chip) {
     grid-column: 2;
