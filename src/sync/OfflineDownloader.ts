@@ -25,18 +25,30 @@ export class OfflineDownloader {
   async downloadProjects(projects: ProjectData[]): Promise<void> {
     this.consecutiveFailureCount = 0;
     for (const project of projects) {
+      await this.findSavedFiles(project.sheets.flatMap(listSheetUrls));
       this.reportProgress(project);
     }
     for (const project of projects) {
       for (const sheet of project.sheets) {
-        await this.downloadFiles(listSheetUrls(sheet));
         this.reportProgress(project);
+        await this.downloadFiles(listSheetUrls(sheet));
       }
+      // Users go offline once the last sheet is reported, so the snapshots come before that.
+      await this.downloadFiles(listSnapshotUrls(project));
+      this.reportProgress(project);
     }
     const previewUrls = projects.flatMap(listPreviewUrls);
     await this.downloadFiles(previewUrls);
     const sheetUrls = projects.flatMap((project) => project.sheets.flatMap(listSheetUrls));
     await this.deleteUnusedFiles(new Set([...sheetUrls, ...previewUrls]));
+  }
+
+  private async findSavedFiles(urls: string[]): Promise<void> {
+    for (const url of urls.filter((candidate) => !this.savedUrls.has(candidate))) {
+      if (await this.fileCache.findFileUri(url).catch(() => null)) {
+        this.savedUrls.add(url);
+      }
+    }
   }
 
   private async downloadFiles(urls: string[]): Promise<void> {
@@ -96,10 +108,14 @@ function listSheetUrls(sheet: SheetRecord): string[] {
   return [sheet.imageUrl, ...listSheetTiles(sheet).map((tile) => tile.url)];
 }
 
-function listPreviewUrls({ rfis, mediaFiles }: ProjectData): string[] {
-  const photos = mediaFiles.filter((media) => media.kind === 'photo');
+function listSnapshotUrls({ rfis }: ProjectData): string[] {
+  return rfis.flatMap((rfi) => rfi.snapshotUrl ?? []);
+}
+
+function listPreviewUrls(project: ProjectData): string[] {
+  const photos = project.mediaFiles.filter((media) => media.kind === 'photo');
   return [
-    ...rfis.flatMap((rfi) => rfi.snapshotUrl ?? []),
+    ...listSnapshotUrls(project),
     ...photos.map((photo) => buildMediaUrl(photo.id, 'thumbnail')),
   ];
 }

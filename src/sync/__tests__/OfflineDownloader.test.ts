@@ -63,7 +63,7 @@ function createHarness(fileStore = new FakeFileStore()) {
     return store.getState().sheetDownloads[project.id];
   }
 
-  return { network, fileStore, runPass };
+  return { network, fileStore, store, runPass };
 }
 
 test('a pass saves every overview and tile, and reports the sheets as saved', async () => {
@@ -139,4 +139,30 @@ test('the files of a replaced revision are deleted', async () => {
   await runPass(buildProject({ sheets: [buildSheet({ revisionId: 'revision-3' })] }));
 
   expect(fileStore.files.size).toBe(SHEET_FILE_COUNT);
+});
+
+test('after a restart, saved sheets are never reported as missing', async () => {
+  const firstLaunch = createHarness();
+  await firstLaunch.runPass();
+  const { store, runPass } = createHarness(firstLaunch.fileStore);
+  const savedCounts = new Set();
+  store.subscribe((state) => savedCounts.add(state.sheetDownloads[PROJECT.id]?.savedCount));
+
+  await runPass();
+
+  expect([...savedCounts]).toEqual([2]);
+});
+
+test('a project is reported as saved only after its RFI snapshots', async () => {
+  const { network, store, runPass } = createHarness();
+  const latestUrls: unknown[] = [];
+  store.subscribe((state) => {
+    if (state.sheetDownloads[PROJECT.id]?.savedCount === 2) {
+      latestUrls.push(network.urls.at(-1));
+    }
+  });
+
+  await runPass({ ...PROJECT, rfis: [buildRfi()] });
+
+  expect(latestUrls).toEqual(['/rfis/rfi-1/snapshot']);
 });

@@ -5,12 +5,16 @@ import { useIsOnline, useSyncState } from '../../../hooks/useSyncState';
 
 interface Props {
   projectId: string;
+  hasRecords: boolean;
 }
 
 /** Says whether the project, with all of its sheets, opens without signal. */
-export default function DownloadChip({ projectId }: Props): ReactNode {
+export default function DownloadChip({ projectId, hasRecords }: Props): ReactNode {
   const isOnline = useIsOnline();
   const progress = useSyncState((state) => state.sheetDownloads[projectId]);
+  if (hasRecords && !progress) {
+    return <StatusChip label="Checking" icon="time-outline" />;
+  }
   if (progress && progress.savedCount === progress.totalCount) {
     return <StatusChip label="On this phone" icon="checkmark" />;
   }
@@ -18,7 +22,7 @@ export default function DownloadChip({ projectId }: Props): ReactNode {
   if (!isOnline) {
     return (
       <StatusChip
-        label={counts ? `${counts} sheets` : 'Not saved yet'}
+        label={counts ? `Plans ${counts}` : 'Not saved yet'}
         tone="warning"
         icon="cloud-offline"
       />

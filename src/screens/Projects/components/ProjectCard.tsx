@@ -61,7 +61,7 @@ export default function ProjectCard({ listedSummary }: Props): ReactNode {
           <CountLabel icon="help-circle-outline" label={rfiLabel} />
           <CountLabel icon="checkbox-outline" label={taskLabel} />
           <View style={styles.download}>
-            <DownloadChip projectId={id} />
+            <DownloadChip projectId={id} hasRecords={project !== undefined} />
           </View>
         </View>
       </ContentCard>
