@@ -7,8 +7,9 @@ import { calculateCenterRange, type Point, type Size, type Viewpoint } from '../
 interface ZoomOptions {
   /** In pixels. */
   content: Size;
-  /** Defaults to the whole content. */
   initialViewpoint?: Viewpoint;
+  /** Without `initialViewpoint`, whether all of the content shows or the content fills the frame. */
+  initialFit?: 'contain' | 'cover';
   /** Lets an edge of the content be dragged as far as the center of the frame. */
   canCenterEdges?: boolean;
 }
@@ -31,13 +32,16 @@ const MAX_SCALE = 1.5;
 export function useZoom({
   content: { width, height },
   initialViewpoint,
+  initialFit = 'contain',
   canCenterEdges = false,
 }: ZoomOptions): [zoom: Zoom, setFrame: (frame: Size) => void] {
   const windowSize = useWindowDimensions();
   // The window is the estimate until the first layout.
   const [frame, setFrame] = useState({ width: windowSize.width, height: windowSize.height });
   const fitScale = Math.min(frame.width / width, frame.height / height);
-  const magnification = useSharedValue(Math.max((initialViewpoint?.scale ?? 0) / fitScale, 1));
+  const coverScale = Math.max(frame.width / width, frame.height / height);
+  const initialScale = initialViewpoint?.scale ?? (initialFit === 'cover' ? coverScale : fitScale);
+  const magnification = useSharedValue(Math.max(initialScale / fitScale, 1));
   const centerX = useSharedValue(initialViewpoint?.x ?? 0.5);
   const centerY = useSharedValue(initialViewpoint?.y ?? 0.5);
   const zoom = useMemo(

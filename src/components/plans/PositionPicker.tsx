@@ -20,7 +20,7 @@ interface Props {
   title: string;
   confirmLabel: string;
   sheets: SheetRecord[];
-  /** Without a position, the whole of this sheet is shown. Defaults to the first floor plan. */
+  /** Without a position, the center of this sheet is shown. Defaults to the first floor plan. */
   initialSheetId?: string;
   initialPosition?: SheetPosition & { scale?: number };
   /** The caller unmounts the picker. */
@@ -58,6 +58,7 @@ function PickerCanvas({
       initialPosition?.sheetId === sheet.id
         ? { scale: READING_SCALE, ...initialPosition }
         : undefined,
+    initialFit: 'cover',
     canCenterEdges: true,
   });
   const [confirmPosition, isConfirming] = useAsyncAction(async () => {

@@ -25,6 +25,16 @@ export function hasMixedPhases({ steps, doneCount }: AdvanceSummary): boolean {
   return steps.length + Math.sign(doneCount) > 1;
 }
 
+/** "Advanced 4 to Trimmed", or "Advanced L2D004 to Trimmed" for a single marker. */
+export function formatAdvanceResult(markers: MarkerRecord[]): string {
+  const [marker] = markers;
+  const summary = summarizeAdvance(markers);
+  const [step] = summary.steps;
+  return marker && step && markers.length === 1
+    ? `Advanced ${marker.label} to ${getPhaseLabel(step.toPhase)}`
+    : `Advanced ${formatAdvanceTarget(summary)}`;
+}
+
 /** "4 to Trimmed", or "12 markers" when they go to different phases. */
 export function formatAdvanceTarget({ steps, advancingCount }: AdvanceSummary): string {
   const [step] = steps;

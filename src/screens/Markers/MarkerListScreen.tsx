@@ -18,6 +18,7 @@ import EmptyState from '../../components/placeholders/EmptyState';
 import { filterByPhase, filterBySheet, NO_FILTER } from '../../domain/markers/markerFilters';
 import { MarkerIndex } from '../../domain/markers/MarkerIndex';
 import { countPhases } from '../../domain/markers/progress';
+import { isPlaced } from '../../domain/plans/sheetPositions';
 import { formatRfiName } from '../../domain/rfis/rfiLabels';
 import type { ProjectScreenProps } from '../../navigation/routes';
 
@@ -39,8 +40,14 @@ function MarkerListScreen({ project }: ProjectScreenProps<'Markers'>): ReactNode
 
   function openPlan(): void {
     const filteredSheet = project.sheets.find(({ id }) => id === filter.sheet);
-    const sheetId = filteredSheet?.id ?? markers[0]?.sheetId ?? undefined;
-    navigation.navigate('Plan', { projectId: project.id, sheetId });
+    const [marker] = markers;
+    const sheetId = filteredSheet?.id ?? marker?.sheetId ?? undefined;
+    const isOnlyMatch = filter.query.trim() !== '' && markers.length === 1;
+    const focus =
+      isOnlyMatch && marker && isPlaced(marker)
+        ? { sheetId: marker.sheetId, x: marker.x, y: marker.y }
+        : undefined;
+    navigation.navigate('Plan', { projectId: project.id, sheetId, focus });
   }
 
   function selectAllMatches(): void {

@@ -31,6 +31,17 @@ export function searchMarkers(query: string) {
   return enterText('Label, room or circuit', query);
 }
 
+export async function pressAndAnimate(name: string | RegExp, pressCount = 1) {
+  for (let index = 0; index < pressCount; index += 1) {
+    await pressButton(name);
+    await advanceTime(500);
+  }
+}
+
+export function showWholeSheet() {
+  return pressAndAnimate('Zoom out', 2);
+}
+
 /** Waits out the undo delay, and returns the events of each request that reached the server. */
 export async function waitForEventBatches({ server }: TestPhone) {
   await advanceTime(UNDO_DELAY_MS);

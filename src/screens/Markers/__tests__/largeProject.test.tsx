@@ -7,6 +7,7 @@ import {
   launchOnMarkersTab,
   listPlanImageUris,
   searchMarkers,
+  showWholeSheet,
   UNDO_DELAY_MS,
 } from '../../../tests/steps/markerSteps';
 
@@ -55,8 +56,9 @@ test('advancing one marker renders only its row again, through to the pull', asy
 
 test('the whole sheet mounts clusters and no tiles', async () => {
   await launchLargeProject();
-
   await pressButton('Plan');
+
+  await showWholeSheet();
 
   expect(screen.getAllByLabelText(PIN_LABEL).length).toBeLessThan(250);
   expect(listPlanImageUris()).toEqual([expect.stringMatching(/overview$/)]);

@@ -225,3 +225,11 @@ test('a cold start without signal opens a timeline and tiles that were never vie
   await pressButton('Open plan FA-102');
   expect(listPlanImageUris()).toContainEqual(expect.stringMatching(/^file:.*tiles_4_2$/));
 });
+
+test('the undo bar names the marker that advanced', async () => {
+  await launchOnMarkerDetail();
+
+  await pressButton('Advance phase');
+
+  expect(screen.getByText('Advanced L2D004 to Box set')).toBeOnTheScreen();
+});

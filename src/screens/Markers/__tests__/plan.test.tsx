@@ -13,20 +13,37 @@ import { buildMarkers } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import { buildSheet } from '../../../tests/records/sheets';
 import { TECH } from '../../../tests/records/users';
-import { launchOnPlan, waitForEventBatches } from '../../../tests/steps/markerSteps';
-
-async function pressAndAnimate(name: string | RegExp, pressCount = 1) {
-  for (let index = 0; index < pressCount; index += 1) {
-    await pressButton(name);
-    await advanceTime(500);
-  }
-}
+import {
+  launchOnMarkersTab,
+  launchOnPlan,
+  pressAndAnimate,
+  searchMarkers,
+  showWholeSheet,
+  waitForEventBatches,
+} from '../../../tests/steps/markerSteps';
 
 async function saveDevice(label: string) {
   await pressButton('Add device here');
   await enterText('Label', label);
   await pressButton('Save device');
 }
+
+test('a landscape sheet opens filling the frame, with its sides out of view', async () => {
+  await launchOnPlan({ markers: buildMarkers(2, (index) => ({ x: 0.5 + index * 0.4 })) });
+
+  expect(screen.getByLabelText('D1, Not started')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('D2, Not started')).toBeNull();
+});
+
+test('the plan opens at the only match of a search', async () => {
+  await launchOnMarkersTab({ markers: buildMarkers(2, (index) => ({ x: 0.5 + index * 0.4 })) });
+  await searchMarkers('d2');
+
+  await pressButton('Plan');
+
+  expect(screen.getByLabelText('D2, Not started')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('D1, Not started')).toBeNull();
+});
 
 test('a pin opens its marker', async () => {
   await launchOnPlan();
@@ -38,6 +55,7 @@ test('a pin opens its marker', async () => {
 
 test('a cluster splits into its pins when it is tapped', async () => {
   await launchOnPlan({ markers: buildMarkers(2, (index) => ({ x: 0.5 + index * 0.03 })) });
+  await showWholeSheet();
 
   await pressAndAnimate('Group of 2 markers, 0 done');
 
@@ -56,6 +74,7 @@ test('pins selected on the plan advance together', async () => {
   const phone = await launchOnPlan({
     markers: buildMarkers(3, (index) => ({ x: 0.2 + index * 0.3 })),
   });
+  await showWholeSheet();
   await pressButton('Select');
   await pressControl('checkbox', /^D1,/);
   await pressControl('checkbox', /^D3,/);
@@ -69,6 +88,7 @@ test('pins selected on the plan advance together', async () => {
 
 test('Select all in view leaves out a marker just outside the frame', async () => {
   await launchOnPlan({ markers: buildMarkers(2, (index) => ({ x: 0.74 + index * 0.02 })) });
+  await showWholeSheet();
   await pressAndAnimate('Zoom in');
   await pressButton('Select');
 
@@ -115,6 +135,7 @@ test('a tech cannot add a device', async () => {
 
 test('a lead adds a device where a pinch has moved the center of the plan', async () => {
   const { server } = await launchOnPlan();
+  await showWholeSheet();
   await pressButton('Add device');
   // Doubles the scale around the left edge of Jest's 750 x 1334 window.
   const focalPoint = { focalX: 0, focalY: 667 };

@@ -37,6 +37,7 @@ function MarkerRow({ openRfiName, isFirst, isLast, ...targetProps }: Props): Rea
         {isSelected === undefined ? (
           <AppIcon name="chevron-forward" size={18} color="textSubtle" />
         ) : (
+          // CheckCircle would look like the phase ring of a marker that is done.
           <AppIcon
             name={isSelected ? 'checkbox' : 'square-outline'}
             size={26}

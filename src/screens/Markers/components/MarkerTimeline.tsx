@@ -45,6 +45,9 @@ export default function MarkerTimeline({ events }: Props): ReactNode {
               <AppText variant="secondary">
                 {joinDetails(event.userName, formatDayAndTime(event.at))}
               </AppText>
+              {event.isSuperseded && (
+                <AppText variant="secondary">Another update arrived first.</AppText>
+              )}
             </View>
             {event.note !== '' && <AppText selectable>{event.note}</AppText>}
             <PhotoGrid mediaIds={event.photoKeys} columnCount={3} />

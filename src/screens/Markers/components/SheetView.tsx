@@ -52,7 +52,7 @@ export default function SheetView({
   onPickPosition,
 }: Props): ReactNode {
   const user = useCurrentUser();
-  const [zoom, setFrame] = useZoom({ content: sheet, initialViewpoint });
+  const [zoom, setFrame] = useZoom({ content: sheet, initialViewpoint, initialFit: 'cover' });
   const [openCluster, setOpenCluster] = useState<MarkerCluster>();
 
   const expandCluster = useCallback(

@@ -5,11 +5,7 @@ import { type DoubleTapGuard, useDoubleTapGuard } from './useDoubleTapGuard';
 import { useMarkerEvents } from './useMarkerEvents';
 import type { MarkerEventInput, MarkerRecord } from '../../../api/generated/schema';
 import { useServices, useWorkspace } from '../../../context/AppContext';
-import {
-  formatAdvanceTarget,
-  splitEventBatches,
-  summarizeAdvance,
-} from '../../../domain/markers/markerAdvance';
+import { formatAdvanceResult, splitEventBatches } from '../../../domain/markers/markerAdvance';
 import { getNextPhase } from '../../../domain/markers/phases';
 import { EMPTY_NOTE, type NoteContent } from '../../../domain/notes';
 import { showWarningNotice } from '../../../hooks/notices';
@@ -75,7 +71,7 @@ export function useMarkerAdvance(
       return nextPhase ? createEvent(marker, nextPhase, note ?? EMPTY_NOTE) : [];
     });
     const operationIds = await saveInBatches(events);
-    const message = `Advanced ${formatAdvanceTarget(summarizeAdvance(markers))}`;
+    const message = formatAdvanceResult(markers);
     tapGuard.recordTap();
     setUndoable({ message, operationIds, note });
     haptics.playSuccess();
