@@ -10,7 +10,8 @@ import AppText from '../content/AppText';
 interface Props {
   label: string;
   onPress: () => void;
-  variant?: 'primary' | 'secondary';
+  /** `onTint` is a secondary button inside a NoticeCard. */
+  variant?: 'primary' | 'secondary' | 'onTint';
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
@@ -20,6 +21,7 @@ interface Props {
 const BUTTON_COLORS = {
   primary: { fill: 'accent', text: 'onAccent' },
   secondary: { fill: 'surfaceInset', text: 'text' },
+  onTint: { fill: 'surface', text: 'text' },
   disabled: { fill: 'surfaceInset', text: 'textSubtle' },
 } satisfies Record<string, Record<'fill' | 'text', ColorName>>;
 

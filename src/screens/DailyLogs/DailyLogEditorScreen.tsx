@@ -1,18 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import CrewField from './components/CrewField';
+import ExistingLogNotice from './components/ExistingLogNotice';
 import FieldFrame from './components/FieldFrame';
 import MarkerUpdatesCard from './components/MarkerUpdatesCard';
 import WeatherField from './components/WeatherField';
 import type { DailyLogContent } from '../../api/generated/schema';
 import ActionButton from '../../components/buttons/ActionButton';
+import DiscardDraftButton from '../../components/buttons/DiscardDraftButton';
 import AppIcon from '../../components/content/AppIcon';
 import AppText from '../../components/content/AppText';
 import LabeledInput from '../../components/forms/LabeledInput';
 import BottomBar from '../../components/layout/BottomBar';
-import ConfirmSheet from '../../components/layout/ConfirmSheet';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScrollContent from '../../components/layout/ScrollContent';
@@ -35,7 +36,7 @@ function DailyLogEditorScreen({
   const navigation = useNavigation();
   const { DatePicker, generateId } = useServices();
   const { syncEngine, userId } = useWorkspace();
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const isFocused = useIsFocused();
   const [isImporting, setIsImporting] = useState(false);
   const log = project.dailyLogs.find(({ id }) => id === params.logId);
   const { values, status, updateValues, deleteDraft } = useFormDraft<DailyLogContent>(
@@ -48,6 +49,8 @@ function DailyLogEditorScreen({
   const disabledReason = (weatherError ?? notesError) && 'Shorten the marked text to save.';
   const removalHint =
     params.logId && !log ? 'Someone deleted this log. Saving adds it again.' : null;
+  // From Save until the screen has closed, the project already holds the new log itself.
+  const isUnsaved = !log && isFocused;
 
   const [saveLog, isSaving] = useAsyncAction(async () => {
     const content = { date, weather: weather.trim(), crewCount, notes: notes.trim(), photoKeys };
@@ -66,6 +69,7 @@ function DailyLogEditorScreen({
         <DraftChip status={status} />
       </ScreenHeader>
       <ScrollContent>
+        {isUnsaved && !isSaving && <ExistingLogNotice project={project} date={date} />}
         <View style={styles.fieldRow}>
           <View style={styles.dateField}>
             <FieldFrame label="Date" icon={<AppIcon name="calendar-outline" />}>
@@ -106,13 +110,7 @@ function DailyLogEditorScreen({
           onChange={(value) => updateValues({ photoKeys: value })}
           onImportingChange={setIsImporting}
         />
-        {status && (
-          <ActionButton
-            label="Discard draft"
-            variant="secondary"
-            onPress={() => setIsDiscarding(true)}
-          />
-        )}
+        {status && <DiscardDraftButton onDiscard={deleteDraft} />}
       </ScrollContent>
       <BottomBar hint={disabledReason ?? removalHint}>
         <ActionButton
@@ -122,15 +120,6 @@ function DailyLogEditorScreen({
           onPress={saveLog}
         />
       </BottomBar>
-      {isDiscarding && (
-        <ConfirmSheet
-          title="Discard this draft?"
-          message="What you have not saved is cleared."
-          confirmLabel="Discard"
-          onConfirm={deleteDraft}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
     </ScreenFrame>
   );
 }

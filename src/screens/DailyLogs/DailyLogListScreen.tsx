@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo } from 'react';
 
 import LogRow from './components/LogRow';
+import ActionButton from '../../components/buttons/ActionButton';
 import FloatingButton from '../../components/buttons/FloatingButton';
 import ProjectHeader from '../../components/layout/ProjectHeader';
 import ScreenFrame from '../../components/layout/ScreenFrame';
@@ -14,6 +15,12 @@ import type { ProjectScreenProps } from '../../navigation/routes';
 function DailyLogListScreen({ project }: ProjectScreenProps<'Logs'>): ReactNode {
   const navigation = useNavigation();
   const groups = useMemo(() => groupLogsByMonth(project.dailyLogs), [project.dailyLogs]);
+  const newLogAction = {
+    icon: 'add',
+    label: 'New log',
+    onPress: () => navigation.navigate('DailyLogEditor', { projectId: project.id }),
+  } as const;
+
   return (
     <ScreenFrame>
       <ProjectHeader project={project} />
@@ -24,15 +31,13 @@ function DailyLogListScreen({ project }: ProjectScreenProps<'Logs'>): ReactNode 
           <EmptyState
             icon="clipboard-outline"
             title="No daily logs yet"
-            message="Tap New log to record the crew, the weather and what got done today."
-          />
+            message="Record the crew, the weather and what got done today."
+          >
+            <ActionButton {...newLogAction} />
+          </EmptyState>
         }
       />
-      <FloatingButton
-        icon="add"
-        label="New log"
-        onPress={() => navigation.navigate('DailyLogEditor', { projectId: project.id })}
-      />
+      {groups.length > 0 && <FloatingButton {...newLogAction} />}
     </ScreenFrame>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, type TextInput, View } from 'react-native';
 import LinkedMarkerRow from './components/LinkedMarkerRow';
 import { useRfiForm } from './hooks/useRfiForm';
 import ActionButton from '../../components/buttons/ActionButton';
+import DiscardDraftButton from '../../components/buttons/DiscardDraftButton';
 import TextButton from '../../components/buttons/TextButton';
 import AppText from '../../components/content/AppText';
 import LabeledInput from '../../components/forms/LabeledInput';
@@ -71,6 +72,7 @@ function NewRfiScreen({ project, params }: ProjectScreenProps<'NewRfi'>): ReactN
         </View>
         {position && <PlanSnapshot project={project} target={position} />}
         {marker && <LinkedMarkerRow marker={marker} />}
+        {form.draftStatus && <DiscardDraftButton onDiscard={form.discardDraft} />}
       </ScrollContent>
       <BottomBar>
         <ActionButton label="Raise RFI" isBusy={form.isSaving} onPress={form.saveRfi} />

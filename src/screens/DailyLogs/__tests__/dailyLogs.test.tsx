@@ -174,3 +174,20 @@ test('a tech cannot delete the log of another', async () => {
 
   expect(screen.queryByRole('button', { name: 'Delete log' })).toBeNull();
 });
+
+test('a second log for one day can be replaced by an edit of the first', async () => {
+  const dailyLogs = [buildDailyLog({ date: '2027-01-08', authorId: LEAD.id })];
+  const { server } = await launchOnNewLog({ dailyLogs });
+  await pressButton('Edit that log');
+  await enterText('Notes', 'Inspector came at 3.');
+
+  await pressButton('Save');
+
+  expect(server.project.dailyLogs).toMatchObject([{ notes: 'Inspector came at 3.' }]);
+});
+
+test('the log of another user for the same day is not offered', async () => {
+  await launchOnNewLog({ dailyLogs: [buildDailyLog({ date: '2027-01-08', authorId: TECH.id })] });
+
+  expect(screen.queryByText('Edit that log')).toBeNull();
+});

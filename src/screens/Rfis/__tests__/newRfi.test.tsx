@@ -102,3 +102,14 @@ test('going back from the first position picker returns to the list', async () =
 
   expect(screen.getByText('3 days open')).toBeOnTheScreen();
 });
+
+test('the RFI after a discarded draft starts at the picker', async () => {
+  await launchOnRfisTab();
+  await fillRfiForm();
+  await pressButton('Discard draft');
+
+  await pressButton('Discard');
+
+  await pressButton('New RFI');
+  expect(screen.getByRole('heading', { name: 'Pin the spot' })).toBeOnTheScreen();
+});

@@ -25,7 +25,7 @@ export default function EmailPreview({ preview }: Props): ReactNode {
       <NoticeCard title="Couldn’t load the preview" message={getErrorMessage(preview.error)}>
         <ActionButton
           label="Try again"
-          variant="secondary"
+          variant="onTint"
           isBusy={preview.isFetching}
           onPress={preview.refetch}
         />

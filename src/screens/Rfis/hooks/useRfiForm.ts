@@ -32,6 +32,7 @@ interface RfiForm {
   updateValues: (fields: Partial<RfiValues>) => void;
   movePin: (position: SheetPosition) => void;
   saveRfi: () => Promise<void>;
+  discardDraft: () => Promise<void>;
 }
 
 const EMPTY_RFI: RfiValues = { subject: '', question: '' };
@@ -86,5 +87,6 @@ export function useRfiForm(project: ProjectData, params: RootRoutes['NewRfi']): 
     updateValues: (fields) => draft.updateValues({ position: pickedPosition, ...fields }),
     movePin,
     saveRfi,
+    discardDraft: () => draft.deleteDraft().then(navigation.goBack),
   };
 }
