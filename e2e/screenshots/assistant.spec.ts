@@ -46,6 +46,8 @@ test('chat', async ({ phone, page }) => {
   await captureScreen(page, 'assistant');
   await phone.pressButton(/^Module address 37/);
   await expect(phone.getButton(SAVE_LABEL)).toBeVisible();
+  await phone.getText(/^Which DIP switches/).hover();
+  await page.mouse.wheel(0, -1_000);
   await captureScreen(page, 'chat');
   await phone.pressButton(SAVE_LABEL);
   await captureScreen(page, 'chat-save-line');
@@ -104,8 +106,8 @@ test('answer states and editing', async ({ phone, page }) => {
 });
 
 test('no conversations', async ({ phone, page }) => {
-  await phone.signIn(TECH_EMAIL);
   await page.route('**/conversations', (route) => route.abort());
+  await phone.signIn(TECH_EMAIL);
   await phone.openTab('Assistant');
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureScreen(page, 'assistant-error');
@@ -124,8 +126,8 @@ test('no conversations', async ({ phone, page }) => {
 });
 
 test('calculators', async ({ phone, page }) => {
-  await phone.signIn();
   await page.route('**/conversations', () => undefined);
+  await phone.signIn();
   await phone.openTab('Assistant');
   await captureScreen(page, 'assistant-loading');
   await phone.pressButton(/^Calculators/);

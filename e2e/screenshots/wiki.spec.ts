@@ -3,11 +3,12 @@ import { expect } from '@playwright/test';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
+const NO_PROJECTS_EMAIL = 'noah@northline.example';
+
 const isListUrl = (url: URL) => url.pathname === '/wiki/articles';
 
-test.beforeEach(({ phone }) => phone.signIn('noah@northline.example'));
-
 test('wiki list, search and article', async ({ phone, page }) => {
+  await phone.signIn(NO_PROJECTS_EMAIL);
   await phone.openTab('Wiki');
   await phone.pressButton(/^Device mounting heights/);
   await expect(page.frameLocator('iframe').getByRole('table')).toBeVisible();
@@ -28,6 +29,7 @@ test('wiki list, search and article', async ({ phone, page }) => {
 test('wiki loading, error and empty', async ({ phone, page }) => {
   let abortRequest = async () => {};
   await page.route(isListUrl, (route) => void (abortRequest = () => route.abort()));
+  await phone.signIn(NO_PROJECTS_EMAIL);
   await phone.openTab('Wiki');
   await captureScreen(page, 'wiki-loading');
   await abortRequest();

@@ -34,15 +34,20 @@ export default function ConversationListScreen(): ReactNode {
     <EmptyState
       icon="sparkles-outline"
       title="No conversations yet"
-      message="Questions you ask here or on the web show here. Only you can see them."
+      message="Ask here or on the web. Only you can see your questions."
     />
   );
+  // Offline, the notice above the shortcuts already gives the cause.
+  const errorState =
+    availability === 'offline' ? undefined : <ErrorState error={error} onRetry={refetchData} />;
   return (
     <ScreenFrame>
       <CompanyHeader title="Assistant" />
-      <ListToolbar>
-        <SearchField placeholder="Search conversations" value={query} onChangeText={setQuery} />
-      </ListToolbar>
+      {(matches.length > 0 || isSearching) && (
+        <ListToolbar>
+          <SearchField placeholder="Search conversations" value={query} onChangeText={setQuery} />
+        </ListToolbar>
+      )}
       {conversations || error ? (
         <GroupedList
           groups={[
@@ -53,9 +58,7 @@ export default function ConversationListScreen(): ReactNode {
             <ConversationRow conversation={conversation} onEdit={setEditedConversation} />
           )}
           header={isSearching ? undefined : shortcuts}
-          emptyState={
-            conversations ? emptyState : <ErrorState error={error} onRetry={refetchData} />
-          }
+          emptyState={conversations ? emptyState : errorState}
           onRefresh={refetchData}
         />
       ) : (

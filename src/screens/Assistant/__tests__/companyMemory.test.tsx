@@ -48,3 +48,16 @@ test('the list shows a standard after it is saved', async () => {
 
   expect(screen.getByText('Wire every SLC as Class A.')).toBeOnTheScreen();
 });
+
+test('a first visit without signal lists the standards', async () => {
+  const phone = await launchInChat();
+  await pressButton(SAVE_LABEL);
+  await enterText('What to remember', 'Wire every SLC as Class A.');
+  await pressButton('Save');
+  await pressButton('Back');
+  await phone.setOnline(false);
+
+  await pressButton(/^Company memory/);
+
+  expect(screen.getByText('Wire every SLC as Class A.')).toBeOnTheScreen();
+});

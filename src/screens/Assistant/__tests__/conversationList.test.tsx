@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { enterText, pressButton } from '../../../tests/interactions';
+import { buildConversation } from '../../../tests/records/assistant';
 import {
   emitEvents,
   launchInChat,
@@ -8,6 +9,7 @@ import {
   launchOnAssistantTab,
   sendQuestion,
 } from '../../../tests/steps/assistantSteps';
+import { launchSignedIn } from '../../../tests/TestPhone';
 
 test('a streamed conversation is readable after a restart without signal', async () => {
   const phone = await launchInNewChat();
@@ -75,4 +77,21 @@ test('a conversation that was deleted on the web says so', async () => {
   await pressButton(/^Module address 37/);
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();
+});
+
+test('a first visit without signal lists the conversations', async () => {
+  const phone = await launchSignedIn();
+  phone.server.conversations = [buildConversation()];
+  await phone.restartApp();
+  await phone.setOnline(false);
+
+  await pressButton('Assistant');
+
+  expect(screen.getByText('Module address 37')).toBeOnTheScreen();
+});
+
+test('an empty list has no search field', async () => {
+  await launchOnAssistantTab([]);
+
+  expect(screen.queryByLabelText('Search conversations')).toBeNull();
 });

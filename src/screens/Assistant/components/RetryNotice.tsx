@@ -3,7 +3,6 @@ import type { ComponentProps, ReactNode } from 'react';
 import ActionButton from '../../../components/buttons/ActionButton';
 import FieldError from '../../../components/forms/FieldError';
 import NoticeCard from '../../../components/status/NoticeCard';
-import { createThemedStyles } from '../../../theme/createThemedStyles';
 import { useRequestAction } from '../hooks/useRequestAction';
 
 interface Props extends Omit<ComponentProps<typeof NoticeCard>, 'children'> {
@@ -11,7 +10,6 @@ interface Props extends Omit<ComponentProps<typeof NoticeCard>, 'children'> {
 }
 
 export default function RetryNotice({ onRetry, ...noticeProps }: Props): ReactNode {
-  const styles = useStyles();
   const [retryRequest, isRetrying, retryError] = useRequestAction(onRetry);
   return (
     <NoticeCard {...noticeProps}>
@@ -19,13 +17,10 @@ export default function RetryNotice({ onRetry, ...noticeProps }: Props): ReactNo
       <ActionButton
         label="Try again"
         icon="refresh"
-        variant="secondary"
+        variant="onTint"
         isBusy={isRetrying}
         onPress={retryRequest}
-        style={styles.button}
       />
     </NoticeCard>
   );
 }
-
-const useStyles = createThemedStyles((colors) => ({ button: { backgroundColor: colors.surface } }));

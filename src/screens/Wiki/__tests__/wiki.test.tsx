@@ -109,3 +109,14 @@ test('a link opens in the system browser', async () => {
 
   expect(services.systemBrowser.openLink).toHaveBeenCalledWith('https://codes.example/72');
 });
+
+test('a first visit without signal lists the articles', async () => {
+  const phone = await launchSignedIn();
+  phone.server.wikiArticles = [buildWikiArticle()];
+  await phone.restartApp();
+  await phone.setOnline(false);
+
+  await pressButton('Wiki');
+
+  expect(screen.getByRole('button', { name: HEIGHTS_ROW })).toBeOnTheScreen();
+});
