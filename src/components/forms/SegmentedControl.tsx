@@ -60,6 +60,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surfaceInset,
     borderRadius: radius.input,
   },
-  selected: { backgroundColor: colors.surface },
+  selected: { backgroundColor: colors.surfaceSelected },
   label: { textAlign: 'center' },
 }));

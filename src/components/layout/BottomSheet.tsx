@@ -61,6 +61,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopLeftRadius: spacing.large,
     borderTopRightRadius: spacing.large,
     backgroundColor: colors.background,
+    // In the dark scheme the scrim alone does not separate the sheet from the screen.
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: {
     flexDirection: 'row',

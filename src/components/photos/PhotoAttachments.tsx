@@ -75,11 +75,7 @@ export default function PhotoAttachments({
           title="Camera is off"
           message="Allow the camera in your phone’s settings to take photos."
         >
-          <ActionButton
-            label="Open settings"
-            variant="secondary"
-            onPress={permissions.openSettings}
-          />
+          <ActionButton label="Open settings" variant="onTint" onPress={permissions.openSettings} />
         </NoticeCard>
       )}
     </View>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useColorTokens } from '../../theme/AppearanceProvider';
 import { spacing, type Tone, TONE_COLORS } from '../../theme/tokens';
@@ -15,6 +15,8 @@ interface Props {
   children?: ReactNode;
 }
 
+const MIN_REGULAR_HEIGHT = 700;
+
 export default function EmptyState({
   icon,
   title,
@@ -24,10 +26,13 @@ export default function EmptyState({
 }: Props): ReactNode {
   const colors = useColorTokens();
   const { text, fill } = TONE_COLORS[tone];
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   return (
-    <View style={styles.container}>
-      <View style={[styles.badge, { backgroundColor: colors[fill] }]}>
-        <AppIcon name={icon} size={38} color={text} />
+    <View style={[styles.container, isCompact && styles.compactContainer]}>
+      <View
+        style={[styles.badge, isCompact && styles.compactBadge, { backgroundColor: colors[fill] }]}
+      >
+        <AppIcon name={icon} size={isCompact ? 26 : 38} color={text} />
       </View>
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
     minHeight: 400,
     padding: spacing.large,
   },
+  compactContainer: { minHeight: 220, paddingVertical: spacing.medium },
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,6 +63,7 @@ const styles = StyleSheet.create({
     marginBottom: spacing.medium,
     borderRadius: 44,
   },
+  compactBadge: { width: 52, height: 52, marginBottom: 0 },
   text: { textAlign: 'center' },
   actions: { gap: spacing.small, marginTop: spacing.medium },
 });

@@ -43,7 +43,7 @@ function validateQuantity(value: number, { maximum, unit }: QuantityRule): Parse
     return { error: 'Enter a number above 0.' };
   }
   if (value > maximum) {
-    return { error: `The most is ${formatQuantity(maximum)} ${unit}.` };
+    return { error: `Enter ${formatQuantity(maximum)} ${unit} or less.` };
   }
   if (Number(value.toFixed(MAX_DECIMAL_COUNT)) !== value) {
     return { error: `Use up to ${MAX_DECIMAL_COUNT} decimals.` };

@@ -29,7 +29,7 @@ const CATEGORIES: { key: keyof StorageUsage; icon: IconName; title: string; subt
     key: 'localOnlyMedia',
     icon: 'phone-portrait-outline',
     title: 'Only on this phone',
-    subtitle: 'Photos and audio that are never removed',
+    subtitle: 'Photos and audio, kept until they upload',
   },
   {
     key: 'uploadedMedia',

@@ -29,7 +29,7 @@ const EMPTY_STATES: Record<TaskFilter, { title: string; message: string }> = {
 
 function TaskListScreen({ project }: ProjectScreenProps<'Tasks'>): ReactNode {
   const user = useCurrentUser();
-  const [filter, setFilter] = useState<TaskFilter>('mine');
+  const [filter, setFilter] = useState<TaskFilter>(user.role === 'pm' ? 'everyone' : 'mine');
   const currentTasks = project.tasks.filter(isOpenOrDoneToday);
   const myTasks = currentTasks.filter((task) => task.assigneeId === user.id);
   const groups =

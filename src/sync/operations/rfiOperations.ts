@@ -30,7 +30,7 @@ export const rfiOperations = {
         authorName: author.name,
       });
     },
-    buildSummary: ({ rfi }) => ({ title: 'New RFI', text: `${rfi.subject}\n${rfi.question}` }),
+    buildSummary: ({ rfi }) => ({ title: `New RFI “${rfi.subject}”`, text: rfi.question }),
   }),
 
   setRfiStatus: defineOperation<{ rfiId: string; status: RfiStatus }>({

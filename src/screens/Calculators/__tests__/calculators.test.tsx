@@ -17,7 +17,7 @@ test('the battery calculator shows the size and its calculation', async () => {
 
   await enterText('Alarm amps', '3');
 
-  expect(screen.getByText('Fit 18 Ah batteries')).toBeOnTheScreen();
+  expect(screen.getByText('Use 18 Ah batteries')).toBeOnTheScreen();
   expect(screen.getByText('(0.5 × 24 + 3 × 5 ÷ 60) × 1.25 = 15.32 Ah')).toBeOnTheScreen();
 });
 
@@ -38,7 +38,7 @@ test('invalid input replaces the result with an error', async () => {
 
   await enterText('Load amps', '750');
 
-  expect(screen.getByText('The most is 20 A.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter 20 A or less.')).toBeOnTheScreen();
   expect(screen.queryByText(/^(Pass|Fail)/)).toBeNull();
 });
 

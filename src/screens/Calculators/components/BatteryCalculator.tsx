@@ -104,7 +104,7 @@ function summarizeSize(size: BatterySize | undefined): ResultSummary {
     return { tone: 'neutral', text: 'Enter both currents in amps' };
   }
   return size.batteryAmpHours
-    ? { tone: 'success', text: `Fit ${size.batteryAmpHours} Ah batteries` }
+    ? { tone: 'success', text: `Use ${size.batteryAmpHours} Ah batteries` }
     : { tone: 'warning', text: 'Above the common sizes. Ask the panel’s maker.' };
 }
 

@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppText from '../../../components/content/AppText';
 import ContentCard from '../../../components/layout/ContentCard';
 import type { DipSwitch } from '../../../domain/calculators/dipSwitch';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/tokens';
+import { MIN_TARGET_SIZE, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   switches: DipSwitch[];
   onToggle: (dipSwitch: DipSwitch) => void;
 }
 
+const WRAPPED_COLUMN_WIDTH = '25%';
+
+/** One row from edge to edge, as on the device, or rows of four where the targets would not fit. */
 export default function SwitchBank({ switches, onToggle }: Props): ReactNode {
   const styles = useStyles();
+  const isSingleRow = useWindowDimensions().width >= switches.length * MIN_TARGET_SIZE;
   return (
-    <ContentCard style={styles.bank}>
+    <ContentCard style={[styles.bank, isSingleRow ? styles.singleRow : styles.wrapped]}>
       {switches.map((dipSwitch) => (
         <TouchTarget
           key={dipSwitch.number}
@@ -24,7 +28,7 @@ export default function SwitchBank({ switches, onToggle }: Props): ReactNode {
           label={`Switch ${dipSwitch.number}, value ${dipSwitch.value}`}
           aria-checked={dipSwitch.isOn}
           onPress={() => onToggle(dipSwitch)}
-          style={styles.column}
+          style={[styles.column, !isSingleRow && styles.wrappedColumn]}
         >
           <AppText variant="label" maxFontSizeMultiplier={1} style={styles.value}>
             +{dipSwitch.value}
@@ -42,9 +46,16 @@ export default function SwitchBank({ switches, onToggle }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  bank: { flexDirection: 'row', gap: 0, paddingHorizontal: 2, paddingVertical: 0 },
-  // The row must match the device, so the targets are tall and narrow instead of wrapping.
-  column: { flex: 1, alignItems: 'center', gap: 6, minWidth: 0, paddingVertical: spacing.medium },
+  bank: { flexDirection: 'row', gap: 0, padding: 0 },
+  singleRow: {
+    marginHorizontal: -spacing.gutter,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+    borderRadius: 0,
+  },
+  wrapped: { flexWrap: 'wrap' },
+  column: { flex: 1, alignItems: 'center', gap: 6, paddingVertical: spacing.medium },
+  wrappedColumn: { minWidth: WRAPPED_COLUMN_WIDTH, maxWidth: WRAPPED_COLUMN_WIDTH },
   value: { letterSpacing: 0 },
   track: {
     justifyContent: 'flex-end',

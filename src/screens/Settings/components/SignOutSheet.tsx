@@ -14,7 +14,7 @@ export default function SignOutSheet({ onClose }: Props): ReactNode {
   const unsentCount = useUnsentEntries().length;
   const message =
     unsentCount > 0
-      ? `You have ${formatCount(unsentCount, 'unsent item')}. Unsent work stays on this phone, and goes out only when you sign in here again.`
+      ? `You have ${formatCount(unsentCount, 'unsent item')}. Unsent work stays on this phone, and goes out only when you sign in here again, which needs signal.`
       : 'All of your work is sent. You need signal to sign in again.';
   return (
     <ConfirmSheet

@@ -82,3 +82,9 @@ test('an unsaved comment survives a restart', async () => {
   await openCommentSheet();
   expect(screen.getByLabelText('Your comment')).toHaveDisplayValue('Out of putty');
 });
+
+test('a PM starts on the tasks of everyone', async () => {
+  await launchOnProjectTab('Tasks', { tasks: [buildTask()] }, { ...TECH, role: 'pm' });
+
+  expect(screen.getByRole('radio', { name: 'Everyone 1' })).toBeChecked();
+});

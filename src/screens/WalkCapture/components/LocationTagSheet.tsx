@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import ActionButton from '../../../components/buttons/ActionButton';
 import AppIcon, { type IconName } from '../../../components/content/AppIcon';
 import SectionLabel from '../../../components/content/SectionLabel';
+import CheckCircle from '../../../components/forms/CheckCircle';
 import LabeledInput from '../../../components/forms/LabeledInput';
 import BottomSheet from '../../../components/layout/BottomSheet';
 import ListRow from '../../../components/lists/ListRow';
@@ -64,7 +65,7 @@ export default function LocationTagSheet({
                 key={tag}
                 title={tag}
                 leading={<AppIcon name={icon} size={20} color="textSubtle" />}
-                trailing={tag === locationTag && <AppIcon name="checkmark" color="accentText" />}
+                trailing={tag === locationTag && <CheckCircle isChecked />}
                 onPress={() => selectTag(tag)}
               />
             ))}

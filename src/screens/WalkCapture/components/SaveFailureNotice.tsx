@@ -28,7 +28,7 @@ export default function SaveFailureNotice({ writer }: Props): ReactNode {
             <ButtonRow>
               <ActionButton
                 label="Discard"
-                variant="secondary"
+                variant="onTint"
                 onPress={() => setIsConfirming(true)}
               />
               <ActionButton label="Try again" isBusy={isRetrying} onPress={retrySave} />

@@ -76,7 +76,7 @@ export default function ProgressNotice({ project, walk }: Props): ReactNode {
           {canWriteManualReport(walk) && (
             <ActionButton
               label="Write it myself"
-              variant="secondary"
+              variant="onTint"
               onPress={() => navigation.navigate('ReportEditor', { projectId, walkId })}
             />
           )}

@@ -58,7 +58,7 @@ export default function ReportNotices({ walk, draft, onEdit }: Props): ReactNode
           <ButtonRow>
             <ActionButton
               label="Discard mine"
-              variant="secondary"
+              variant="onTint"
               onPress={() => setIsDiscarding(true)}
             />
             <ActionButton label={action} onPress={onEdit} />

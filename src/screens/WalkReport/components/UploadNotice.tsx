@@ -45,7 +45,7 @@ export default function UploadNotice({ project, walk }: Props): ReactNode {
   }
   const ownMessage = isOnline
     ? 'The report starts once everything has uploaded.'
-    : 'Saved on this phone. It uploads when you have signal.';
+    : 'Saved on this phone. Uploading starts when you have signal.';
   return (
     <NoticeCard
       title={pendingCount > 0 ? formatCount(pendingCount, 'pending item') : 'Finishing the walk'}
