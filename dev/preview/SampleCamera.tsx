@@ -6,7 +6,7 @@ import { takeSamplePhoto } from './samplePhotos';
 import type { CameraPreviewProps } from '../../src/services/CameraPreview';
 
 /** Shows a sample photo, and moves on to the next one when it is taken. */
-export default function SampleCamera({ ref, onReady }: CameraPreviewProps): ReactNode {
+export default function SampleCamera({ ref, onReady, onError }: CameraPreviewProps): ReactNode {
   const [uri, setUri] = useState(takeSamplePhoto);
   useImperativeHandle(ref, () => ({
     async takePhoto() {
@@ -19,6 +19,7 @@ export default function SampleCamera({ ref, onReady }: CameraPreviewProps): Reac
       accessibilityLabel="Sample camera picture"
       source={{ uri }}
       onLoad={onReady}
+      onError={onError}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -29,10 +29,15 @@ test('marker list', async ({ phone, page }) => {
 
 test('plan', async ({ phone, page }) => {
   await openMarkerList(phone);
-  await searchMarkers(phone, 'L2D004');
+  await searchMarkers(phone, 'slc 2');
   await phone.pressButton('Plan');
   await expect(page.getByRole('img', { name: 'Plan FA-102' }).locator('img')).toBeVisible();
   await captureScreen(page, 'plan');
+  await phone.pressButton('Back');
+  await searchMarkers(phone, 'L2D016');
+  await phone.pressButton('Plan');
+  await phone.pressButton('Zoom out');
+  await captureScreen(page, 'plan-pins');
   await phone.pressButton('Back');
   await openMarker(phone, 'L2D004');
   await phone.pressButton('Open plan FA-102');

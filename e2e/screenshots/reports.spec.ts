@@ -73,12 +73,21 @@ test('report, editor, conflict and confirmation', async ({ phone, page, otherPho
   await captureScreen(page, 'report-sent');
 });
 
+test('report without a PM', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.openProjectTab('Walks', 'Foundry Lofts');
+  await phone.pressButton(/^Third floor corridor/);
+  await expect(phone.getText(/^This project has no PM/)).toBeVisible();
+  await captureScreen(page, 'report-no-pm');
+});
+
 test('report in each status', async ({ phone, page }) => {
   test.slow();
   let walkFields: Partial<WalkRecord> = {};
   await page.route(/\/changes/, async (route) => {
     const response = await route.fetch({ url: route.request().url().split('?')[0] });
     const changes: ProjectChanges = await response.json();
+    changes.project.pmUserId ??= 'pm';
     changes.collections.walks.forEach((walk) => Object.assign(walk, walkFields));
     await route.fulfill({ json: { ...changes, cursor: 'stale' } });
   });

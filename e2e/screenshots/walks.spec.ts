@@ -78,3 +78,25 @@ test('no walks, denied permissions and storage trouble', async ({ phone, page })
   await expect(phone.getButton('Cancel')).toBeHidden();
   await captureScreen(page, 'walk-capture-storage-full');
 });
+
+test('camera failure, denied location and busy microphone', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.openProjectTab('Walks', 'Harbor Point Garage');
+  await denyPermission(page, 'location');
+  await page.route('**/samples/photos/*', (route) => route.abort());
+  await phone.pressButton('Start walk');
+  await expect(phone.getButton('Restart camera')).toBeVisible();
+  await captureScreen(page, 'walk-capture-camera-failed');
+
+  await page.unrouteAll();
+  await phone.pressButton('Restart camera');
+  await expect(phone.getText(/^Location access is off/)).toBeVisible();
+  await captureScreen(page, 'walk-capture-location-denied');
+
+  const narrationSwitch = page.getByRole('switch', { name: 'Narration' });
+  await narrationSwitch.click();
+  await page.evaluate(() => localStorage.setItem('preview.isMicrophoneBusy', 'true'));
+  await narrationSwitch.click();
+  await expect(phone.getText(/^The microphone is busy/)).toBeVisible();
+  await captureScreen(page, 'walk-capture-interrupted');
+});
