@@ -38,7 +38,12 @@ export default function WalkHeading({ walk, photoCount }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: spacing.tight },
-  titleRow: { flexDirection: 'row', gap: spacing.small, marginBottom: spacing.tight },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.small,
+    marginBottom: spacing.tight,
+  },
+  title: { flexGrow: 1, maxWidth: '100%' },
   chip: { paddingTop: 3 },
 });
