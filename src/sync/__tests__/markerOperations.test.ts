@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
 import type { MarkerEventInput, Phase } from '../../api/generated/schema';
-import { applyMarkerEvent, buildEventInput, EMPTY_NOTE } from '../../domain/markers/markerEvents';
+import { applyMarkerEvent, buildEventInput } from '../../domain/markers/markerEvents';
 import { getPhaseRank, PHASES } from '../../domain/markers/phases';
+import { EMPTY_NOTE } from '../../domain/notes';
 import { ProjectBuilder } from '../../domain/projectData';
 import { buildMarker, buildMarkerEvent } from '../../tests/records/markers';
 import { buildProject } from '../../tests/records/projects';
