@@ -19,7 +19,8 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     createProject('app', 'jest-expo', {
-      testMatch: ['<rootDir>/src/**/*.test.ts?(x)', `!${SERVICE_TESTS}`],
+      testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['<rootDir>/src/services/'],
       setupFilesAfterEnv: ['<rootDir>/src/tests/setup.ts'],
     }),
     createProject('ios', 'jest-expo/ios', { testMatch: [SERVICE_TESTS] }),
