@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { Agent } from 'node:http';
 
 import { type AxiosAdapter, getAdapter } from 'axios';
 
 import { AppProcess, type PhoneServices } from './AppProcess';
+import { httpAgent } from './httpAgent';
 import { submitSignInForm } from './submitSignInForm';
 import type { MediaKind } from '../../src/api/generated/schema';
 import type { ProjectData } from '../../src/domain/projectData';
@@ -13,9 +13,6 @@ import { FakeAppLifecycle } from '../../src/tests/fakes/FakeAppLifecycle';
 import { FakeFileStore } from '../../src/tests/fakes/FakeFileStore';
 import { FakeNetworkMonitor } from '../../src/tests/fakes/FakeNetworkMonitor';
 import { FakeKeyValueStorage, FakeSecureStorage } from '../../src/tests/fakes/FakeStorage';
-
-// uvicorn closes an idle connection after 5 s, which would race with its reuse.
-const httpAgent = new Agent({ keepAlive: true, timeout: 2_000 });
 
 /** The adapter that reaches the real server. Wrap it to simulate a slow or faulty network. */
 export const sendHttpRequest: AxiosAdapter = (config) =>

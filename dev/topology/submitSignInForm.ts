@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 
 import axios from 'axios';
 
+import { httpAgent } from './httpAgent';
 import type { AuthorizationCodeGrant } from '../../src/api/generated/schema';
 
 const TEST_PASSWORD = 'redloop-dev-password';
@@ -21,6 +22,7 @@ export async function submitSignInForm(
       code_challenge: createHash('sha256').update(codeVerifier).digest('base64url'),
       code_challenge_method: 'S256',
     },
+    httpAgent,
     proxy: false,
     maxRedirects: 0,
     validateStatus: (status) => status === 303,
