@@ -70,7 +70,6 @@ def request_password_reset(
 
 
 def load_link_user(session: Session, token: str) -> User:
-    """Lock the link, so that only one of two concurrent requests can use it."""
     user = session.scalar(
         select(User)
         .join(PasswordLink)
@@ -79,14 +78,20 @@ def load_link_user(session: Session, token: str) -> User:
             PasswordLink.expires_at > func.now(),
             ~User.is_disabled,
         )
-        .with_for_update(of=PasswordLink)
     )
     if user is None:
         raise ServiceError(ErrorCode.LINK_EXPIRED, "token is unknown, used or expired")
     return user
 
 
+def lock_user(session: Session, user_id: UUID) -> User | None:
+    """Serialize the changes to an account. Call this before locking its credentials or projects."""
+    return session.get(User, user_id, with_for_update={"key_share": True}, populate_existing=True)
+
+
 def set_password(session: Session, token: str, new_password: NewPasswordInput) -> User:
+    lock_user(session, load_link_user(session, token).id)
+    # The previous holder of the lock may have used or revoked the link.
     user = load_link_user(session, token)
     user.password_hash = hash_password(new_password.password)
     revoke_credentials(session, user.id)
@@ -101,5 +106,6 @@ def revoke_password_links(session: Session, user_id: UUID) -> None:
 def revoke_credentials(session: Session, user_id: UUID) -> None:
     """Revoke everything but the password that gives access to the account."""
     revoke_password_links(session, user_id)
-    revoke_user_sessions(session, user_id)
+    # This waits for a code exchange in progress, so that its new session is revoked too.
     session.execute(delete(AuthorizationCode).where(AuthorizationCode.user_id == user_id))
+    revoke_user_sessions(session, user_id)

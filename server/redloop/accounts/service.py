@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 
 from redloop.access import ADMIN_ROLES, MANAGER_ROLES, Actor, load_company_record, require_role
 from redloop.accounts.companies import load_company_for_write
-from redloop.accounts.password_links import revoke_credentials, revoke_password_links
+from redloop.accounts.password_links import lock_user, revoke_credentials, revoke_password_links
 from redloop.accounts.schemas import AccountInput
 from redloop.errors import ErrorCode, ServiceError
 from redloop.jobs.service import enqueue_job
@@ -79,7 +79,9 @@ def enable_user(session: Session, actor: Actor, user_id: UUID) -> None:
 
 def _load_user_for_write(session: Session, actor: Actor, user_id: UUID) -> User:
     load_company_for_write(session, actor)
-    return load_company_record(session, actor, User, user_id)
+    user = load_company_record(session, actor, User, user_id)
+    lock_user(session, user.id)
+    return user
 
 
 def _store_details(session: Session, user: User, details: AccountInput) -> None:

@@ -10,11 +10,12 @@ from redloop.settings import Settings
 
 
 def send_password_link(runtime: Runtime, claim: JobClaim) -> None:
-    with runtime.session_factory() as session:
-        user = session.get(User, claim.subject_id)
-    if user and not user.is_disabled:
-        with begin_job_transaction(runtime, claim) as session:
+    content = None
+    with begin_job_transaction(runtime, claim) as session:
+        user = password_links.lock_user(session, claim.subject_id)
+        if user and not user.is_disabled:
             content = _build_link_email(session, runtime.settings, user)
+    if user and content:
         send_email(runtime, content, [user.email])
     with complete_job(runtime, claim):
         pass

@@ -11,9 +11,11 @@ from redloop.auth.tokens import TokenAudience, TokenClaims, decode_token, encode
 from redloop.errors import ErrorCode, ServiceError
 from redloop.models.accounts import User
 from redloop.models.auth import UserSession
+from redloop.models.base import get_current_time
 from redloop.runtime import Runtime
 from redloop.settings import Settings
 
+# No token may last longer, since sessions are pruned by this lifetime.
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
 
 
@@ -25,7 +27,8 @@ def start_user_session(session: Session, user: User) -> TokenClaims:
 
 
 def issue_token_pair(settings: Settings, claims: TokenClaims) -> TokenPair:
-    access_lifetime = timedelta(seconds=settings.access_token_lifetime_seconds)
+    configured_lifetime = timedelta(seconds=settings.access_token_lifetime_seconds)
+    access_lifetime = min(configured_lifetime, REFRESH_TOKEN_LIFETIME)
     return TokenPair(
         access_token=encode_token(settings, claims, TokenAudience.ACCESS, access_lifetime),
         refresh_token=encode_token(settings, claims, TokenAudience.REFRESH, REFRESH_TOKEN_LIFETIME),
@@ -76,6 +79,7 @@ def _advance_generation(session: Session, claims: TokenClaims) -> TokenClaims | 
         session.delete(user_session)
         return None
     user_session.refresh_generation = claims.generation + 1
+    user_session.tokens_issued_at = get_current_time()
     return _build_claims(user, user_session)
 
 

@@ -8,7 +8,8 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, delete, func, select
 from sqlalchemy.orm import aliased
 
-from redloop.models.auth import AuthorizationCode, PasswordLink
+from redloop.auth.sessions import REFRESH_TOKEN_LIFETIME
+from redloop.models.auth import AuthorizationCode, PasswordLink, UserSession
 from redloop.models.base import Base
 from redloop.models.device_imports import DeviceImport, DeviceImportStatus
 from redloop.models.jobs import Job, JobStatus
@@ -34,6 +35,7 @@ def _build_expiry_conditions() -> dict[type[Base], ColumnElement[bool]]:
         AuthorizationCode: AuthorizationCode.expires_at < func.now(),
         PasswordLink: PasswordLink.expires_at < func.now(),
         RateLimitCounter: RateLimitCounter.expires_at < func.now(),
+        UserSession: UserSession.tokens_issued_at < cutoff_time - REFRESH_TOKEN_LIFETIME,
         Job: is_job_finished & (Job.lease_renewed_at < cutoff_time),
         DeviceImport: (DeviceImport.created_at < cutoff_time) & ~_is_latest_saved_import(),
     }

@@ -1,7 +1,7 @@
 from enum import StrEnum, auto
 from typing import Any
 
-from sqlalchemy import CheckConstraint, select
+from sqlalchemy import CheckConstraint, Index, select, text
 from sqlalchemy.orm import Mapped, MappedSQLExpression, column_property, mapped_column, relationship
 
 from redloop.models.base import CompanyEntity, Entity
@@ -27,10 +27,15 @@ class Company(Entity):
 
 class User(CompanyEntity):
     __tablename__ = "users"
-    __table_args__ = (CheckConstraint("email = lower(email)", name="lowercase_email"),)
+    __table_args__ = (
+        CheckConstraint("email = lower(email)", name="lowercase_email"),
+        # With a unique index on the plain column, PostgreSQL treats a new email as a key change.
+        # That conflicts with the foreign key checks of the user's own writes, and can deadlock.
+        Index("uq_users_email", text("lower(email)"), unique=True),
+    )
 
     name: Mapped[str]
-    email: Mapped[str] = mapped_column(unique=True)
+    email: Mapped[str] = mapped_column(index=True)
     role: Mapped[UserRole]
     # Null until the user accepts the invitation.
     password_hash: Mapped[str | None]

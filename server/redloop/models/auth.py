@@ -4,7 +4,7 @@ from uuid import UUID
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from redloop.models.base import Entity
+from redloop.models.base import Entity, get_current_time
 
 
 class AuthorizationCode(Entity):
@@ -34,3 +34,5 @@ class UserSession(Entity):
 
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     refresh_generation: Mapped[int] = mapped_column(default=0)
+    # The time of the sign-in or of the latest refresh.
+    tokens_issued_at: Mapped[datetime] = mapped_column(default=get_current_time)

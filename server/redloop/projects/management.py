@@ -16,6 +16,7 @@ from redloop.versioning import begin_project_write
 
 def create_project(session: Session, actor: Actor, details: ProjectInput) -> Project:
     require_role(actor, MANAGER_ROLES)
+    _lock_pm_account(session, actor, details)
     project = Project(company_id=actor.company_id, name=details.name, site_city=details.site_city)
     session.add(project)
     session.flush()
@@ -25,6 +26,7 @@ def create_project(session: Session, actor: Actor, details: ProjectInput) -> Pro
 
 
 def update_project(session: Session, actor: Actor, project_id: UUID, details: ProjectInput) -> None:
+    _lock_pm_account(session, actor, details)
     project = load_managed_project(session, actor, project_id)
     project.name = details.name
     project.site_city = details.site_city
@@ -75,6 +77,12 @@ def remove_contact(session: Session, actor: Actor, project_id: UUID, email: str)
     removed_contact = find_contact(project, email)
     project.contacts = [contact for contact in project.contacts if contact is not removed_contact]
     return project
+
+
+def _lock_pm_account(session: Session, actor: Actor, details: ProjectInput) -> None:
+    """Keep the PM's role and state until the commit. A user is always locked before a project."""
+    pm = select(User.id).filter_by(id=details.pm_user_id, company_id=actor.company_id)
+    session.execute(pm.with_for_update(read=True))
 
 
 def _set_team(session: Session, actor: Actor, project: Project, details: ProjectInput) -> None:

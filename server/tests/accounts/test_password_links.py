@@ -3,28 +3,13 @@ from datetime import UTC, datetime
 
 import pytest
 
-from redloop.accounts.password_links import ACCOUNT_RESET_LIMIT, issue_password_link
+from redloop.accounts.password_links import ACCOUNT_RESET_LIMIT
 from redloop.auth.passwords import ACCOUNT_SIGN_IN_LIMIT
-from redloop.integrations.protocols import Integrations
 from redloop.models.auth import PasswordLink
 
 PASSWORD = "correct horse battery"
 PASSWORD_FORM = {"password": PASSWORD, "repeated_password": PASSWORD}
 INVITATION = {"name": "Alex Reed", "email": "Alex@Northline.example", "role": "tech"}
-
-
-@pytest.fixture
-def integrations(smtp_server):
-    return Integrations(mailer=smtp_server.mailer)
-
-
-@pytest.fixture
-def issue_link(runtime, tech):
-    def issue_link():
-        with runtime.session_factory.begin() as session:
-            return issue_password_link(session, runtime.settings, tech)
-
-    return issue_link
 
 
 @pytest.fixture

@@ -4,8 +4,9 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from redloop.auth.sessions import REFRESH_TOKEN_LIFETIME
 from redloop.jobs.pruning import RETENTION_PERIOD, prune_expired_rows
-from redloop.models.auth import AuthorizationCode, PasswordLink
+from redloop.models.auth import AuthorizationCode, PasswordLink, UserSession
 from redloop.models.base import get_current_time
 from redloop.models.device_imports import DeviceImport
 from redloop.models.jobs import Job, JobStatus
@@ -13,6 +14,7 @@ from redloop.models.rate_limits import RateLimitCounter
 
 EXPIRED_TIME = get_current_time() - 2 * RETENTION_PERIOD
 FUTURE_TIME = get_current_time() + timedelta(days=1)
+EXPIRED_ISSUE_TIME = EXPIRED_TIME - REFRESH_TOKEN_LIFETIME
 VALUE_BUILDERS = {
     AuthorizationCode: lambda key, user: {
         "code_hash": key,
@@ -34,6 +36,36 @@ def test_only_the_expired_row_is_deleted(runtime, insert_row, tech, model):
 
     with runtime.session_factory() as session:
         assert session.scalars(select(model.expires_at)).all() == [FUTURE_TIME]
+
+
+def test_session_is_deleted_after_its_tokens_expire(runtime, insert_row, list_rows, tech):
+    insert_row(UserSession(user_id=tech.id, tokens_issued_at=EXPIRED_ISSUE_TIME))
+
+    prune_expired_rows(runtime)
+
+    assert list_rows(UserSession) == []
+
+
+def test_session_is_kept_while_its_refresh_token_is_valid(runtime, insert_row, list_rows, tech):
+    issue_time = FUTURE_TIME - REFRESH_TOKEN_LIFETIME
+    insert_row(UserSession(user_id=tech.id, tokens_issued_at=issue_time))
+
+    prune_expired_rows(runtime)
+
+    assert len(list_rows(UserSession)) == 1
+
+
+def test_old_session_is_kept_after_a_refresh(
+    runtime, anonymous_client, issue_tokens, list_rows, update_row, tech
+):
+    refresh_token = issue_tokens(tech).refresh_token
+    [user_session] = list_rows(UserSession)
+    update_row(user_session, created_at=EXPIRED_ISSUE_TIME, tokens_issued_at=EXPIRED_ISSUE_TIME)
+    anonymous_client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+    prune_expired_rows(runtime)
+
+    assert len(list_rows(UserSession)) == 1
 
 
 def test_old_job_is_deleted_only_if_finished(runtime, insert_row, list_rows):
