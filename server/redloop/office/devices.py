@@ -1,4 +1,4 @@
-"""The Devices tab: the list, its export, and placing a device on a sheet."""
+"""The Devices tab: the list, its export, and the page of one device."""
 
 from typing import Annotated
 from uuid import UUID
@@ -8,20 +8,18 @@ from fastapi import APIRouter, Depends, Request, Response
 from fastapi.exceptions import RequestValidationError
 from pydantic import ValidationError
 
-from redloop.access import SUPERVISOR_ROLES, load_project, load_referenced_record, require_role
+from redloop.access import load_project, load_referenced_record
 from redloop.device_import import search
 from redloop.device_import.export import export_device_list
 from redloop.device_import.search import DeviceFilter
-from redloop.device_import.service import list_candidate_positions
-from redloop.markers.schemas import MarkerPositionInput
-from redloop.markers.service import set_marker_position
+from redloop.markers.events import PHASE_ORDER
 from redloop.media.responses import build_download_headers
 from redloop.models.markers import Marker
-from redloop.models.plans import PlanSheet, SheetKind
-from redloop.office.cookies import redirect_with_notice
+from redloop.models.plans import PlanSheet
 from redloop.office.page import CurrentPage
 from redloop.office.paging import PageNumber, paginate_items
 from redloop.plans.service import list_sheets
+from redloop.projects.field_records import filter_uploaded_photos, list_marker_events
 
 XLSX_MEDIA_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
@@ -69,45 +67,18 @@ def download_device_list(project_id: UUID, page: CurrentPage) -> Response:
     return Response(content, media_type=XLSX_MEDIA_TYPE, headers=headers)
 
 
-@router.get("/devices/{marker_id}/position")
-def show_device_position(
-    project_id: UUID, marker_id: UUID, page: CurrentPage, sheet_id: UUID | None = None
-) -> Response:
+@router.get("/devices/{marker_id}")
+def show_device(project_id: UUID, marker_id: UUID, page: CurrentPage) -> Response:
     project = load_project(page.session, page.actor, project_id)
-    require_role(page.actor, SUPERVISOR_ROLES)
     marker = load_referenced_record(page.session, project_id, Marker, marker_id)
-    sheets = {sheet.id: sheet for sheet in list_sheets(page.session, project_id)}
-    candidates = list_candidate_positions(page.session, marker)
-    candidate_sheet_ids = [candidate_sheet_id for candidate_sheet_id, _ in candidates]
+    events = list_marker_events(page.session, marker_id)
+    photo_ids = [photo_id for event in events for photo_id in event.photo_keys]
     return page.render_template(
-        "office/devices/position.html",
+        "office/devices/detail.html",
         project=project,
         marker=marker,
-        sheets=sheets.values(),
-        sheet=_choose_sheet(sheets, [sheet_id, marker.sheet_id, *candidate_sheet_ids]),
-        candidates=candidates,
-        candidate_sheet_ids=candidate_sheet_ids,
-        next_marker_id=search.find_next_unplaced_id(page.session, marker),
+        sheet=page.session.get(PlanSheet, marker.sheet_id) if marker.sheet_id else None,
+        events=events,
+        phase_order=PHASE_ORDER,
+        uploaded_photo_ids=filter_uploaded_photos(page.session, project_id, photo_ids),
     )
-
-
-@router.post("/devices/{marker_id}/position")
-def submit_device_position(project_id: UUID, marker_id: UUID, page: CurrentPage) -> Response:
-    with page.begin_submission() as session:
-        load_project(session, page.actor, project_id)
-        marker = load_referenced_record(session, project_id, Marker, marker_id)
-        next_marker_id = search.find_next_unplaced_id(session, marker)
-        position = page.form.parse_model(MarkerPositionInput)
-        set_marker_position(session, page.actor, marker_id, position)
-        devices_url = f"/office/projects/{project_id}/devices"
-        next_url = f"{devices_url}/{next_marker_id}/position" if next_marker_id else devices_url
-        return redirect_with_notice(next_url, f"{marker.label} placed.")
-    return show_device_position(project_id, marker_id, page)
-
-
-def _choose_sheet(
-    sheets: dict[UUID, PlanSheet], preferred_ids: list[UUID | None]
-) -> PlanSheet | None:
-    preferred_sheets = [sheets[sheet_id] for sheet_id in preferred_ids if sheet_id in sheets]
-    floor_plans = [sheet for sheet in sheets.values() if sheet.kind is SheetKind.FLOOR_PLAN]
-    return next(iter(preferred_sheets or floor_plans or sheets.values()), None)

@@ -1,4 +1,4 @@
-"""The API's downloads under the same paths below /office, authorized by the session cookie."""
+"""Images and PDFs, authorized by the session cookie. Those of the API keep their paths."""
 
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from fastapi import APIRouter, Response
 
 from redloop.auth import router as auth_routes
 from redloop.dependencies import CurrentRuntime, DatabaseSession
+from redloop.markers.snapshots import load_marker_snapshot
 from redloop.media import router as media_routes
 from redloop.media.storage import MediaVariant
 from redloop.office.page import OfficeActor
@@ -37,6 +38,11 @@ def get_sheet_overview(
     revision_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
 ) -> Response:
     return plan_routes.get_sheet_overview(revision_id, runtime, session, actor)
+
+
+@router.get("/markers/{marker_id}/snapshot")
+def get_marker_snapshot(marker_id: UUID, runtime: CurrentRuntime, actor: OfficeActor) -> Response:
+    return Response(load_marker_snapshot(runtime, actor, marker_id), media_type="image/png")
 
 
 @router.get("/rfis/{rfi_id}/snapshot")

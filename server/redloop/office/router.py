@@ -8,6 +8,7 @@ from redloop.office.company import router as company_router
 from redloop.office.contacts import router as contacts_router
 from redloop.office.daily_logs import router as daily_logs_router
 from redloop.office.device_imports import router as device_imports_router
+from redloop.office.device_positions import router as device_positions_router
 from redloop.office.devices import router as devices_router
 from redloop.office.files import router as files_router
 from redloop.office.guards import authorize_project
@@ -23,7 +24,7 @@ from redloop.office.standards import router as standards_router
 from redloop.office.walks import router as walks_router
 from redloop.office.wiki import router as wiki_router
 
-# Their paths are relative to OFFICE_PATH.
+# Their paths are relative to OFFICE_PATH. /devices/import must precede /devices/{marker_id}.
 PAGE_ROUTERS = (
     answer_stream_router,
     assistant_router,
@@ -31,6 +32,7 @@ PAGE_ROUTERS = (
     contacts_router,
     daily_logs_router,
     device_imports_router,
+    device_positions_router,
     devices_router,
     files_router,
     people_router,

@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session
 from redloop.media.service import list_uploaded_photos
 from redloop.models.base import ProjectEntity
 from redloop.models.daily_logs import DailyLog
+from redloop.models.markers import MarkerEvent
 from redloop.models.rfis import Rfi, RfiEmail, RfiResponse
 from redloop.models.walks import SiteWalk
 
@@ -30,6 +31,11 @@ def list_daily_logs(
     logs = select(DailyLog).where(DailyLog.project_id == project_id, ~DailyLog.is_deleted)
     logs = logs.order_by(DailyLog.date.desc(), DailyLog.created_at.desc())
     return session.scalars(logs.offset(offset).limit(limit)).all()
+
+
+def list_marker_events(session: Session, marker_id: UUID) -> Sequence[MarkerEvent]:
+    events = select(MarkerEvent).where(MarkerEvent.marker_id == marker_id)
+    return session.scalars(events.order_by(MarkerEvent.sequence.desc())).all()
 
 
 def list_rfis(session: Session, project_id: UUID, limit: int | None = None) -> Sequence[Rfi]:

@@ -31,6 +31,7 @@ class ProjectProgress:
 
 
 class ProgressPin(NamedTuple):
+    marker_id: UUID
     label: str
     phase: Phase | None
     x: float | None
@@ -59,7 +60,7 @@ def calculate_progress(session: Session, project_id: UUID) -> ProjectProgress:
 
 def list_pins(session: Session, sheet: PlanSheet) -> list[ProgressPin]:
     rows = session.execute(
-        select(Marker.label, Marker.phase, Marker.x, Marker.y).where(
+        select(Marker.id, Marker.label, Marker.phase, Marker.x, Marker.y).where(
             Marker.project_id == sheet.project_id,
             Marker.sheet_id == sheet.id,
             Marker.x.is_not(None),

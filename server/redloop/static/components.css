@@ -136,7 +136,8 @@ a.row[aria-current] {
 .row-link {
   color: inherit;
   font-weight: 600;
-  text-decoration-color: var(--border);
+  text-decoration-color: var(--text-subtle);
+  text-decoration-thickness: 1px;
   text-underline-offset: 4px;
 }
 .row-link:hover {

@@ -23,6 +23,9 @@
 .device-table tbody th {
   font-weight: 600;
 }
+.device-table .row-link {
+  padding-block: 14px;
+}
 .device-table .phase {
   vertical-align: middle;
 }
@@ -39,6 +42,40 @@
 }
 .device-sheets {
   max-height: 480px;
+}
+
+.device-phase .phase-ring {
+  width: 52px;
+  height: 52px;
+}
+.timeline {
+  margin: 0;
+  padding: 0;
+}
+.timeline li {
+  display: grid;
+  grid-template: auto 1fr / 24px minmax(0, 1fr);
+  gap: 4px 14px;
+}
+.timeline li > svg {
+  width: 24px;
+  height: 24px;
+  color: var(--text-subtle);
+}
+.timeline .rollback > svg {
+  color: var(--warning);
+}
+.timeline li > div {
+  grid-row: span 2;
+}
+.timeline li:not(:last-child) > div {
+  padding-bottom: 24px;
+}
+.timeline li:not(:last-child)::after {
+  width: 2px;
+  margin: 0 auto 4px;
+  background: var(--border);
+  content: '';
 }
 
 a.review-group[aria-current] {

@@ -5,6 +5,8 @@
   white-space: nowrap;
 }
 .phase-ring {
+  /* The color of the empty quarters. */
+  --border: color-mix(in srgb, var(--text-subtle) 32%, var(--surface));
   flex: none;
   width: 26px;
   height: 26px;
@@ -49,6 +51,10 @@
   display: block;
   width: 100%;
   height: auto;
+}
+.plan.snapshot {
+  aspect-ratio: 5 / 3;
+  border-bottom: 1px solid #dde1e7;
 }
 .plan-overlay {
   position: absolute;

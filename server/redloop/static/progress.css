@@ -2,8 +2,6 @@
   display: flex;
   flex-wrap: wrap;
   gap: 12px;
-  margin: 0;
-  padding: 0;
 }
 .phase-cards .card {
   flex: 1 1 160px;
@@ -53,6 +51,7 @@
 @media (max-width: 480px) {
   .phase-cards .card {
     flex-basis: 130px;
+    min-width: 0;
     padding: 12px;
   }
   .phase-cards .label {
@@ -60,7 +59,7 @@
     white-space: nowrap;
   }
   .phase-cards .phase-ring {
-    width: 28px;
-    height: 28px;
+    width: 26px;
+    height: 26px;
   }
 }

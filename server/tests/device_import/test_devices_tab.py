@@ -1,16 +1,12 @@
 import pytest
-from bs4 import BeautifulSoup
 
 from redloop.models.markers import Marker, Phase
 from redloop.office.paging import PAGE_SIZE
-
-
-def select_elements(response, selector):
-    return BeautifulSoup(response.text, "html.parser").select(selector)
+from tests.html_pages import select_elements, select_texts
 
 
 def list_labels(response):
-    return [cell.text for cell in select_elements(response, "tbody th")]
+    return select_texts(response, "tbody th")
 
 
 @pytest.fixture
@@ -72,6 +68,14 @@ def test_placing_a_device_opens_the_next_unplaced(markers, sheet, pm_office_clie
 
     assert "N2-01 placed." in response.text
     assert response.url.path == f"{devices_url}/{markers[2].id}/position"
+
+
+def test_moving_a_device_opens_its_page(markers, sheet, pm_office_client, devices_url):
+    position = {"sheet_id": sheet.id, "x": 0.4, "y": 0.6}
+
+    response = pm_office_client.post(f"{devices_url}/{markers[0].id}/position", data=position)
+
+    assert response.url.path == f"{devices_url}/{markers[0].id}"
 
 
 def test_position_outside_the_sheet_is_refused(markers, sheet, pm_office_client, devices_url):

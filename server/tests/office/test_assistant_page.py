@@ -2,10 +2,10 @@ import json
 from uuid import uuid4
 
 import pytest
-from bs4 import BeautifulSoup
 
 from redloop.integrations.protocols import Integrations
 from redloop.models.assistant import Conversation, MessageStatus
+from tests.html_pages import select_elements
 
 
 @pytest.fixture
@@ -20,10 +20,6 @@ def page_url(conversation):
 
 def build_form(**values):
     return {"id": str(uuid4()), "text": "And address 38?", "mode": "standard"} | values
-
-
-def select_elements(response, selector):
-    return BeautifulSoup(response.text, "html.parser").select(selector)
 
 
 def test_phone_conversation_appears_in_the_office(

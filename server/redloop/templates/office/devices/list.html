@@ -31,7 +31,7 @@
         <tbody>
           {% for marker in markers %}
             <tr>
-              <th scope="row">{{ marker.label }}</th>
+              <th scope="row"><a class="row-link" href="{{ path }}/{{ marker.id }}">{{ marker.label }}</a></th>
               <td>{{ marker.device_type }}</td>
               <td>{{ marker.location }}</td>
               <td>{{ marker.circuit }}</td>

@@ -39,7 +39,7 @@
             {% if next_marker_id %}
               <a class="button" href="{{ project_url }}/devices/{{ next_marker_id }}/position">Skip</a>
             {% else %}
-              <a class="button" href="{{ project_url }}/devices">Cancel</a>
+              <a class="button" href="{{ project_url }}/devices/{{ marker.id }}">Cancel</a>
             {% endif %}
           </div>
         </form>

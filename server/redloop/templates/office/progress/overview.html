@@ -12,11 +12,11 @@
 {% block head %}<link rel="stylesheet" href="/static/progress.css">{% endblock %}
 {% block actions %}{% if sheet or progress.phase_counts.marker_count %}{{ super() }}{% endif %}{% endblock %}
 {% block content %}
-  <ul class="phase-cards" aria-label="Devices by phase">
+  <nav class="phase-cards" aria-label="Devices by phase">
     {% for phase, count in progress.phase_counts %}
-      <li class="card split"><div><p class="label">{{ PHASE_NAMES[phase] }}</p><p class="figure">{{ "{:,}".format(count) }}</p></div>{{ render_phase_ring(phase) }}</li>
+      <a class="card split" href="{{ project_url }}/devices?phase={{ phase }}"><div><p class="label">{{ PHASE_NAMES[phase] }}</p><p class="figure">{{ "{:,}".format(count) }}</p></div>{{ render_phase_ring(phase) }}</a>
     {% endfor %}
-  </ul>
+  </nav>
   <div class="columns">
     {% if sheet %}
       <div class="card flush">
@@ -37,7 +37,7 @@
               <a class="row" href="?sheet_id={{ listed_sheet.id }}"{% if listed_sheet == sheet %} aria-current="true"{% endif %}>{{ render_progress(listed_sheet.sheet_number, listed_sheet.title, counts) }}</a>
             {% endfor %}
             {% if progress.counts_without_sheet.marker_count %}
-              <a class="row" href="{{ project_url }}/devices">{{ render_progress("Not on a sheet", "", progress.counts_without_sheet) }}</a>
+              <a class="row" href="{{ project_url }}/devices?is_placed=false">{{ render_progress("Not on a sheet", "", progress.counts_without_sheet) }}</a>
             {% endif %}
           </div>
         </section>
