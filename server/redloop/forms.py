@@ -52,13 +52,16 @@ class HtmlForm:
         }
         return model.model_validate(values | fixed_values, by_alias=False, by_name=True)
 
-    def require_files(self, field_name: str, missing_message: str) -> list[tuple[str, BinaryIO]]:
+    def list_files(self, field_name: str) -> list[tuple[str, BinaryIO]]:
         """Return the name and the content of each file that was chosen in `field_name`."""
-        files = [
+        return [
             (sanitize_title(part.filename), part.file)
             for part in self.values.getlist(field_name)
             if isinstance(part, UploadFile) and part.filename
         ]
+
+    def require_files(self, field_name: str, missing_message: str) -> list[tuple[str, BinaryIO]]:
+        files = self.list_files(field_name)
         if not files:
             raise FormRejectedError(missing_message, field_name)
         return files

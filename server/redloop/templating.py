@@ -3,6 +3,8 @@ from zoneinfo import ZoneInfo
 
 from jinja2 import Environment, PackageLoader, StrictUndefined, select_autoescape
 
+from redloop import limits
+
 
 def format_local_time(timestamp: datetime, time_zone: str) -> str:
     """Format as "Jan 8, 2027, 8:05 AM MST"."""
@@ -17,6 +19,7 @@ template_environment = Environment(
     lstrip_blocks=True,
 )
 template_environment.filters["local_time"] = format_local_time
+template_environment.globals["limits"] = limits
 
 
 def render_template(template_name: str, **context: object) -> str:

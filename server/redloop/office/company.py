@@ -2,17 +2,13 @@ from fastapi import APIRouter, Depends, Response
 
 from redloop.accounts import companies
 from redloop.accounts.schemas import CompanyInput, list_time_zones
-from redloop.errors import ErrorCode
-from redloop.limits import MAX_MEDIA_BYTES, MAX_PHOTO_PIXEL_COUNT
+from redloop.limits import MAX_MEDIA_BYTES
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.guards import require_admin
 from redloop.office.page import CurrentPage
+from redloop.office.photo_uploads import IMAGE_ERROR_MESSAGES
 
 COMPANY_URL = "/office/company"
-LOGO_ERROR_MESSAGES = {
-    ErrorCode.MEDIA_INVALID: "That file is damaged, or isn’t a PNG, JPEG, WebP or HEIC image.",
-    ErrorCode.LIMIT_EXCEEDED: f"That image is over {MAX_PHOTO_PIXEL_COUNT // 10**6} megapixels.",
-}
 
 router = APIRouter(prefix="/company", dependencies=[Depends(require_admin)])
 
@@ -33,7 +29,7 @@ def update_company(page: CurrentPage) -> Response:
 
 @router.post("/logo", max_body_size=MAX_MEDIA_BYTES)
 def upload_logo(page: CurrentPage) -> Response:
-    with page.begin_submission(LOGO_ERROR_MESSAGES) as session:
+    with page.begin_submission(IMAGE_ERROR_MESSAGES) as session:
         _file_name, file = page.form.require_files("logo", "Choose an image.")[0]
         companies.set_company_logo(session, page.actor, file.read())
         return redirect_with_notice(COMPANY_URL, "Logo saved.")

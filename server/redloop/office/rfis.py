@@ -3,14 +3,16 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, Response
 
 from redloop.access import load_project, load_referenced_record
+from redloop.forms import FormRejectedError
 from redloop.models.base import get_current_time
 from redloop.models.rfis import Rfi
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.page import CurrentPage
+from redloop.office.photo_uploads import MAX_PHOTO_FORM_BYTES, parse_photos, write_photos
 from redloop.projects.field_records import filter_uploaded_photos, list_rfi_emails, list_rfis
 from redloop.rfis import service
 from redloop.rfis.email_content import describe_location
-from redloop.rfis.schemas import RfiResponseInput, RfiStatusInput
+from redloop.rfis.schemas import RfiResponseForm, RfiResponseInput, RfiStatusInput
 
 router = APIRouter(prefix="/projects/{project_id}/rfis")
 
@@ -39,13 +41,21 @@ def show_rfi(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
     )
 
 
-@router.post("/{rfi_id}")
+@router.post("/{rfi_id}", max_body_size=MAX_PHOTO_FORM_BYTES)
 def add_rfi_response(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
     with page.begin_submission() as session:
-        response = page.form.parse_model(
-            RfiResponseInput, id=uuid4(), photo_keys=[], at=get_current_time()
+        text = page.form.parse_model(RfiResponseForm).text
+        photos = parse_photos(page)
+        if not text and not photos:
+            raise FormRejectedError("Write a response, or add a photo.", "text")
+        load_referenced_record(session, project_id, Rfi, rfi_id)
+        # The files are written before the service locks the project.
+        media_files = write_photos(page, project_id, photos)
+        response = RfiResponseInput(
+            id=uuid4(), text=text, photo_keys=list(photos), at=get_current_time()
         )
         service.add_rfi_response(session, page.actor, rfi_id, response)
+        session.add_all(media_files)
         return redirect_with_notice(page.request.url.path, "Response added.")
     return show_rfi(project_id, rfi_id, page)
 

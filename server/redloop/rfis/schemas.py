@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import BaseModel, Field, model_validator
 
 from redloop.emails.recipients import RecipientList
 from redloop.models.rfis import EmailFailure, EmailStatus, RfiStatus
@@ -91,6 +91,10 @@ class RfiInput(WireModel):
 
 class RfiStatusInput(WireModel):
     status: RfiStatus
+
+
+class RfiResponseForm(BaseModel):
+    text: LongText = ""
 
 
 class RfiResponseInput(WireModel):

@@ -57,11 +57,6 @@ thead th {
 tbody tr {
   border-top: 1px solid var(--border);
 }
-progress {
-  width: 100%;
-  height: 20px;
-  accent-color: var(--accent);
-}
 
 .prose {
   overflow-x: auto;

@@ -24,6 +24,45 @@ input[type='file'] {
   cursor: pointer;
 }
 
+/* The native track is white in the dark scheme, so an empty bar would look full. */
+progress {
+  width: 100%;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--border);
+  appearance: none;
+}
+::-webkit-progress-bar {
+  background: none;
+}
+::-webkit-progress-value {
+  background: var(--info);
+}
+::-moz-progress-bar {
+  background: var(--info);
+}
+:indeterminate::-moz-progress-bar {
+  background: none;
+}
+progress:indeterminate {
+  background: linear-gradient(var(--info) 0 0) 50% / 30% no-repeat var(--border);
+}
+@media (prefers-reduced-motion: no-preference) {
+  progress:indeterminate {
+    animation: indeterminate-progress 1.4s linear infinite;
+  }
+}
+@keyframes indeterminate-progress {
+  from {
+    background-position: -45%;
+  }
+  to {
+    background-position: 145%;
+  }
+}
+
 .markdown-source {
   font-family: ui-monospace, monospace;
   font-size: 14px;

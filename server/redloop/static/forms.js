@@ -8,20 +8,11 @@ document.addEventListener('click', (event) => {
   }
 });
 
-const uploadProgress = document.createElement('progress');
-uploadProgress.ariaLabel = 'Uploading';
-
 let submittedForm = null;
 
 document.addEventListener('submit', (event) => {
   submittedForm = event.target;
-  // A large file takes minutes, during which the browser keeps showing this page.
-  if (submittedForm.enctype === 'multipart/form-data') {
-    submittedForm.append(uploadProgress);
-  }
 });
-
-window.addEventListener('pageshow', () => uploadProgress.remove());
 
 window.addEventListener('beforeunload', (event) => {
   const hasUnsavedText = [...document.querySelectorAll('textarea[data-confirm-discard]')].some(

@@ -26,6 +26,14 @@
   {% endcall %}
 {% endmacro %}
 
+{# static/uploads.js checks the limits before the upload, and office/photo_uploads.py after it. #}
+{% macro render_photo_input() %}
+  {% set max_count, max_megabytes = limits.MAX_ATTACHED_PHOTO_COUNT, limits.MAX_MEDIA_BYTES // limits.MEGABYTE %}
+  {% call(attributes) render_field("photos", "Photos", "Up to %d, of %d MB each." % (max_count, max_megabytes)) %}
+    <input type="file" multiple accept="image/png,image/jpeg,image/webp,image/heic" data-max-count="{{ max_count }}" data-max-megabytes="{{ max_megabytes }}"{{ attributes|xmlattr }}>
+  {% endcall %}
+{% endmacro %}
+
 {% macro render_textarea(name, label, value="", rows=4, required=true, hint="") %}
   {% set extra_attributes = kwargs %}
   {% call(attributes) render_field(name, label, hint) %}

@@ -19,6 +19,7 @@
     {% endfor %}
     <script type="module" src="/static/forms.js"></script>
     <script type="module" src="/static/navigation.js"></script>
+    <script type="module" src="/static/uploads.js"></script>
     {% block head %}{% endblock %}
   </head>
   <body class="office">

@@ -1,6 +1,6 @@
 {% extends "office/project_layout.html" %}
 {% from "macros/elements.html" import render_chip %}
-{% from "macros/fields.html" import render_textarea with context %}
+{% from "macros/fields.html" import render_photo_input, render_textarea with context %}
 {% from "macros/records.html" import render_message with context %}
 {% block title %}RFI {{ rfi.number }}{% endblock %}
 {% block actions %}
@@ -18,14 +18,15 @@
     <div class="stack">
       {{ render_message(rfi.author_name, rfi.raised_at, rfi.question) }}
       {% for response in responses %}{{ render_message(response.user_name, response.at, response.text, response.photo_keys) }}{% endfor %}
-      <form method="post" action="{{ project_url }}/rfis/{{ rfi.id }}" class="card stack">
-        {{ render_textarea("text", "Your response") }}
+      <form method="post" action="{{ project_url }}/rfis/{{ rfi.id }}" enctype="multipart/form-data" class="card stack">
+        {{ render_textarea("text", "Your response", required=false) }}
+        {{ render_photo_input() }}
         <div class="actions"><button class="button primary">Add response</button></div>
       </form>
     </div>
     <div class="stack">
       <div class="card flush">
-        {% if rfi.snapshot_url %}<div class="plan"><img src="/office{{ rfi.snapshot_url }}" alt="The plan around the RFI’s pin"></div>{% endif %}
+        {% if rfi.snapshot_url %}<div class="plan snapshot"><img src="/office{{ rfi.snapshot_url }}" alt="The plan around the RFI’s pin"></div>{% endif %}
         <p class="row subtle">{{ location }}</p>
       </div>
       {% if emails %}
