@@ -16,9 +16,10 @@ export interface MediaUpload extends MediaReference {
 
 export function createOperationTransport(http: HttpClient): QueueTransport<Operation> {
   return {
-    sendItem({ id, content: operation }) {
-      const request = getDefinition(operation).buildRequest(operation.payload, operation.projectId);
-      return sendOperationRequest(http, id, request);
+    async sendItem({ id, content: operation }) {
+      const { buildRequest, checkPrecondition } = getDefinition(operation);
+      await checkPrecondition?.(operation.payload, http);
+      await sendOperationRequest(http, id, buildRequest(operation.payload, operation.projectId));
     },
     listEntityIds: (operation) => getDefinition(operation).listEntityIds(operation.payload),
   };

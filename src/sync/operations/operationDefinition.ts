@@ -1,4 +1,5 @@
 import type { MediaKind } from '../../api/generated/schema';
+import type { HttpClient } from '../../api/httpClient';
 import type { OperationRequest } from '../../api/operationRequest';
 import type { ProjectBuilder, ProjectData } from '../../domain/projectData';
 
@@ -33,6 +34,8 @@ export interface OperationDefinition<Payload> {
   /** Shows the write before the server has it. It must be harmless once the server does. */
   applyChange(builder: ProjectBuilder, payload: Payload, author: OperationAuthor): void;
   buildSummary(payload: Payload, project: ProjectData | undefined): OperationSummary;
+  /** Runs before each attempt. Its rejection counts as the failure of the request. */
+  checkPrecondition?(payload: Payload, http: HttpClient): Promise<void>;
   /** The files to upload with it. */
   listMedia?(payload: Payload): MediaReference[];
   /** Part of capturing a walk, which the user counts by its photos and narration. */

@@ -7,15 +7,27 @@ import {
   buildWalkMediaRemovalRequest,
   buildWalkMediaRequest,
   buildWalkStartRequest,
+  getWalk,
 } from '../../api/endpoints/walks';
 import type {
+  ReportDocument,
   ReportSaveInput,
   WalkFinishInput,
   WalkInput,
   WalkMediaInput,
+  WalkRecord,
 } from '../../api/generated/schema';
+import { RequestError } from '../../api/RequestError';
 import type { ProjectData } from '../../domain/projectData';
+import { areReportsEqual } from '../../domain/reports/reportConflicts';
 import { formatReportText, formatWalkName } from '../../domain/walks/walks';
+
+interface ReportSavePayload {
+  walkId: string;
+  edit: ReportSaveInput;
+  /** The document of the unsent save that this one follows, which is to become `baseVersion`. */
+  unsentBase?: ReportDocument;
+}
 
 export const walkOperations = {
   startWalk: defineOperation<{ walk: WalkInput }>({
@@ -99,17 +111,28 @@ export const walkOperations = {
     }),
   }),
 
-  saveWalkReport: defineOperation<{ walkId: string; edit: ReportSaveInput }>({
+  saveWalkReport: defineOperation<ReportSavePayload>({
     buildRequest: ({ walkId, edit }) => buildReportSaveRequest(walkId, edit),
     listEntityIds: ({ walkId }) => [walkId],
-    applyChange(builder, { walkId, edit: { baseVersion, document } }) {
+    applyChange(builder, payload) {
+      const { walkId, edit } = payload;
       const walk = builder.findRecord('walks', walkId);
-      if (walk?.reportVersion === baseVersion && walk.status !== 'sent') {
+      if (
+        walk?.reportVersion === edit.baseVersion &&
+        walk.status !== 'sent' &&
+        !hasBaseMismatch(walk, payload)
+      ) {
         builder.updateRecord('walks', walkId, {
           status: 'ready',
-          report: document,
-          reportVersion: baseVersion + 1,
+          report: edit.document,
+          reportVersion: edit.baseVersion + 1,
         });
+      }
+    },
+    async checkPrecondition(payload, http) {
+      if (payload.unsentBase && hasBaseMismatch(await getWalk(http, payload.walkId), payload)) {
+        const detail = `The report at baseVersion=${payload.edit.baseVersion} is not unsentBase`;
+        throw new RequestError('version_conflict', detail);
       }
     },
     buildSummary: ({ edit: { document } }) => ({
@@ -125,6 +148,18 @@ export const walkOperations = {
     buildSummary: ({ walkId }, project) => ({ title: `Delete ${findWalkName(project, walkId)}` }),
   }),
 };
+
+// The server compares only version numbers. If the earlier save is refused and discarded, a
+// teammate's edit holds the number that it would have had, and this save would overwrite that edit.
+function hasBaseMismatch(
+  { report, reportVersion }: WalkRecord,
+  { edit, unsentBase }: ReportSavePayload,
+): boolean {
+  if (!unsentBase || !report || reportVersion !== edit.baseVersion) {
+    return false;
+  }
+  return !areReportsEqual(report, unsentBase);
+}
 
 function findWalkName(project: ProjectData | undefined, walkId: string): string {
   return formatWalkName(project?.walks.find(({ id }) => id === walkId));

@@ -38,6 +38,8 @@ export class InMemoryServer {
   isOffline = false;
   isForbidden = false;
   failsReports = false;
+  /** While true, a request is handled but its response does not arrive. */
+  dropsResponses = false;
   delayMs = 0;
   wikiArticles: WikiArticleRecord[] = [];
   conversations: ConversationDetail[] = [];
@@ -48,6 +50,7 @@ export class InMemoryServer {
   readonly requests: { line: string; body: unknown }[] = [];
   /** A test may replace a handler. */
   readonly routes = { ...ROUTES };
+  private readonly appliedOperationIds = new Set<string>();
 
   constructor(
     public user: UserProfile,
@@ -85,6 +88,9 @@ export class InMemoryServer {
     const response = { status: 200, statusText: '', headers: {}, config };
     try {
       const data = await this.dispatchRequest(config);
+      if (this.dropsResponses) {
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      }
       return { ...response, data: data instanceof ArrayBuffer ? data : JSON.stringify(data) };
     } catch (error) {
       if (!(error instanceof Refusal)) {
@@ -114,7 +120,13 @@ export class InMemoryServer {
     }
     const { handler, ids } = findRoute(this.routes, line);
     const operationId = headers['Idempotency-Key'];
+    if (this.appliedOperationIds.has(operationId)) {
+      return { operationId };
+    }
     const result = await handler({ server: this, ids, body, query: params ?? {}, operationId });
+    if (operationId && !result) {
+      this.appliedOperationIds.add(operationId);
+    }
     return result ?? { operationId };
   }
 

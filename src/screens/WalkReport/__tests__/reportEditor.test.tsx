@@ -165,6 +165,45 @@ test('an edit saved offline shows in the report', async () => {
   expect(screen.getByText('My text.')).toBeOnTheScreen();
 });
 
+test('a second save while the first is in flight reaches the server', async () => {
+  const phone = await launchOnEditor();
+  phone.server.delayMs = 5_000;
+  await saveText('My first text.');
+  await pressButton('Edit');
+
+  await saveText('My text.');
+
+  await waitForPull();
+  expect(getServerReport(phone).sections[0].text).toBe('My text.');
+});
+
+test('a second save after the response to the first was lost reaches the server', async () => {
+  const phone = await launchOnEditor();
+  phone.server.dropsResponses = true;
+  await saveText('My first text.');
+  phone.server.dropsResponses = false;
+  await pressButton('Edit');
+
+  await saveText('My text.');
+
+  await waitForPull();
+  expect(getServerReport(phone).sections[0].text).toBe('My text.');
+});
+
+test('discarding a refused save does not let the next one overwrite a teammate’s edit', async () => {
+  const phone = await launchWithTwoOfflineSaves();
+  saveTeammateEdit(phone);
+  await phone.setOnline(true);
+  await pressButton('Back');
+  await pressButton(/^Sync status/);
+  await pressButton('View');
+  await pressButton('Discard');
+
+  await pressButton('Yes, discard');
+
+  expect(getServerReport(phone).sections[0].text).toBe('Their text.');
+});
+
 test('discarding unsaved text keeps an edit that was saved offline', async () => {
   const phone = await launchWithTwoOfflineSaves();
   await pressButton('Edit');

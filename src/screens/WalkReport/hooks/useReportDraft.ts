@@ -44,8 +44,11 @@ export function useReportDraft(project: ProjectData, walk: WalkRecord): ReportDr
   const { id: walkId, report } = walk;
   const items = useStore(syncEngine.operations.store, (state) => state.items);
   const unsentSaves = listUnsentSaves(items, walkId);
-  const appliedSave = unsentSaves.find(
+  const appliedIndex = unsentSaves.findLastIndex(
     ({ status, document }) => status === 'waiting' && report && areReportsEqual(document, report),
+  );
+  const unappliedSaves = unsentSaves.filter(
+    ({ status }, index) => status === 'refused' || index > appliedIndex,
   );
   const storedDocument = useMemo(
     () => report ?? buildManualReport(listWalkMedia({ walkMedia }, walkId)),
@@ -61,28 +64,19 @@ export function useReportDraft(project: ProjectData, walk: WalkRecord): ReportDr
   const hasConflict =
     hasUnsavedEdits && report && !areReportsEqual(draft.values.baseDocument, report);
 
-  async function discardSaves(saves: UnsentSave[]): Promise<void> {
-    await Promise.all(saves.map(({ id }) => syncEngine.operations.discardItem(id)));
+  async function discardEdits(): Promise<void> {
+    await Promise.all(unappliedSaves.map(({ id }) => syncEngine.operations.discardItem(id)));
     await draft.deleteDraft();
   }
 
-  function discardEdits(): Promise<void> {
-    return discardSaves(unsentSaves.filter((save) => save !== appliedSave));
-  }
-
-  // The new save replaces the unsent ones. Queued behind them, it would carry a version number
-  // that a teammate's edit can also reach, and overwrite that edit.
+  // A save that the report shows may already be on the server, so the new one is queued behind it.
   async function saveReport(): Promise<void> {
-    if (!hasUnsavedEdits) {
-      return discardEdits();
+    if (hasUnsavedEdits) {
+      const edit = { baseVersion: walk.reportVersion, document };
+      const payload = { walkId, edit, unsentBase: unsentSaves[appliedIndex]?.document };
+      await syncEngine.saveOperation({ type: 'saveWalkReport', projectId, payload });
     }
-    const edit = { baseVersion: appliedSave?.baseVersion ?? walk.reportVersion, document };
-    await syncEngine.saveOperation({
-      type: 'saveWalkReport',
-      projectId,
-      payload: { walkId, edit },
-    });
-    await discardSaves(unsentSaves);
+    await discardEdits();
   }
 
   const conflictingReport = hasConflict ? report : null;
