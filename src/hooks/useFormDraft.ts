@@ -7,6 +7,8 @@ export interface FormDraft<Values> {
   values: Values;
   /** Undefined until the user changes something. */
   status: DraftStatus | undefined;
+  /** Unlike `values`, it includes the changes since the last render. */
+  getLatestValues: () => Values;
   updateValues: (fields: Partial<Values>) => void;
   /** Call it after the form's operation is saved. */
   deleteDraft: () => Promise<void>;
@@ -19,12 +21,17 @@ export function useFormDraft<Values extends object>(
 ): FormDraft<Values> {
   const { draftStore } = useWorkspace();
   const draft = useStore(draftStore, (state) => state.drafts[key]);
+
+  function getLatestValues(): Values {
+    return (draftStore.getState().drafts[key]?.values ?? initialValues) as Values;
+  }
+
   return {
     values: (draft?.values ?? initialValues) as Values,
     status: draft?.status,
+    getLatestValues,
     updateValues(fields) {
-      const { drafts, saveDraft } = draftStore.getState();
-      void saveDraft(key, { ...(drafts[key]?.values ?? initialValues), ...fields });
+      void draftStore.getState().saveDraft(key, { ...getLatestValues(), ...fields });
     },
     deleteDraft: () => draftStore.getState().deleteDraft(key),
   };

@@ -1,9 +1,13 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useAsyncAction } from './useAsyncAction';
+import type { FormDraft } from './useFormDraft';
 import { usePhotoImport } from './usePhotoImport';
 import { useServices, useWorkspace } from '../context/AppContext';
 import { MAX_ATTACHED_PHOTO_COUNT } from '../domain/limits';
+import { deleteUnsavedPhotos } from '../sync/unsavedPhotos';
+
+export type PhotoDraft = FormDraft<{ photoKeys: string[] }>;
 
 interface PhotoSources {
   takePhoto: () => void;
@@ -16,33 +20,27 @@ interface PhotoSources {
 const FAILURE_TITLE = 'Photo not added';
 
 /** Adds photos from the system camera or the library to a form's `photoKeys`. */
-export function usePhotoSources(
-  photoKeys: string[],
-  onChange: (photoKeys: string[]) => void,
-): PhotoSources {
+export function usePhotoSources({
+  values,
+  getLatestValues,
+  updateValues,
+}: PhotoDraft): PhotoSources {
   const { permissions, photoPicker } = useServices();
-  const { syncEngine } = useWorkspace();
+  const workspace = useWorkspace();
   const importPhoto = usePhotoImport();
-  const importedIdsRef = useRef(new Set<string>());
   const [isCameraDenied, setIsCameraDenied] = useState(false);
-  const remainingCount = MAX_ATTACHED_PHOTO_COUNT - photoKeys.length;
+  const remainingCount = MAX_ATTACHED_PHOTO_COUNT - values.photoKeys.length;
 
   async function attachPhotos(sourceUris: string[]): Promise<void> {
-    let nextPhotoKeys = photoKeys;
     for (const sourceUri of sourceUris.slice(0, remainingCount)) {
       const mediaId = await importPhoto(sourceUri);
-      importedIdsRef.current.add(mediaId);
-      nextPhotoKeys = [...nextPhotoKeys, mediaId];
-      onChange(nextPhotoKeys);
+      updateValues({ photoKeys: [...getLatestValues().photoKeys, mediaId] });
     }
   }
 
   function removePhoto(mediaId: string): void {
-    onChange(photoKeys.filter((photoKey) => photoKey !== mediaId));
-    // A photo that the form opened with may belong to a saved record. A leftover file loses nothing.
-    if (importedIdsRef.current.has(mediaId)) {
-      syncEngine.discardMedia({ id: mediaId, kind: 'photo' }).catch(() => undefined);
-    }
+    updateValues({ photoKeys: getLatestValues().photoKeys.filter((id) => id !== mediaId) });
+    void deleteUnsavedPhotos(workspace, [mediaId]);
   }
 
   const [takePhoto, isTaking] = useAsyncAction(async () => {

@@ -72,13 +72,7 @@ export default function NoteFormSheet({
         onChangeText={(nextNote) => draft.updateValues({ note: nextNote })}
         error={areErrorsShown ? error : undefined}
       />
-      {canAttachPhotos && (
-        <PhotoAttachments
-          photoKeys={photoKeys}
-          onChange={(nextPhotoKeys) => draft.updateValues({ photoKeys: nextPhotoKeys })}
-          onImportingChange={setIsImporting}
-        />
-      )}
+      {canAttachPhotos && <PhotoAttachments draft={draft} onImportingChange={setIsImporting} />}
     </BottomSheet>
   );
 }

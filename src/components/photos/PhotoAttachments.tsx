@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import PhotoImage from './PhotoImage';
 import { useServices } from '../../context/AppContext';
 import { MAX_ATTACHED_PHOTO_COUNT } from '../../domain/limits';
-import { usePhotoSources } from '../../hooks/usePhotoSources';
+import { type PhotoDraft, usePhotoSources } from '../../hooks/usePhotoSources';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { fixedColors, radius, spacing } from '../../theme/tokens';
 import ActionButton from '../buttons/ActionButton';
@@ -15,24 +15,18 @@ import TileGrid from '../layout/TileGrid';
 import NoticeCard from '../status/NoticeCard';
 
 interface Props {
-  photoKeys: string[];
-  onChange: (photoKeys: string[]) => void;
+  draft: PhotoDraft;
   /** The form must not be saved during an import, which would omit the remaining photos. */
   onImportingChange: (isImporting: boolean) => void;
 }
 
 /** The photo field of a form. */
-export default function PhotoAttachments({
-  photoKeys,
-  onChange,
-  onImportingChange,
-}: Props): ReactNode {
+export default function PhotoAttachments({ draft, onImportingChange }: Props): ReactNode {
   const styles = useStyles();
   const { permissions } = useServices();
-  const { takePhoto, pickPhotos, removePhoto, isImporting, isCameraDenied } = usePhotoSources(
-    photoKeys,
-    onChange,
-  );
+  const { takePhoto, pickPhotos, removePhoto, isImporting, isCameraDenied } =
+    usePhotoSources(draft);
+  const { photoKeys } = draft.values;
   const canAdd = photoKeys.length < MAX_ATTACHED_PHOTO_COUNT;
 
   useEffect(() => onImportingChange(isImporting), [isImporting, onImportingChange]);

@@ -27,6 +27,7 @@ import { getLengthError, MAX_TEXT_LENGTH, MAX_TITLE_LENGTH } from '../../domain/
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useFormDraft } from '../../hooks/useFormDraft';
 import type { ProjectScreenProps } from '../../navigation/routes';
+import { deleteUnsavedPhotos } from '../../sync/unsavedPhotos';
 import { spacing } from '../../theme/tokens';
 
 function DailyLogEditorScreen({
@@ -35,14 +36,15 @@ function DailyLogEditorScreen({
 }: ProjectScreenProps<'DailyLogEditor'>): ReactNode {
   const navigation = useNavigation();
   const { DatePicker, generateId } = useServices();
-  const { syncEngine, userId } = useWorkspace();
+  const workspace = useWorkspace();
   const isFocused = useIsFocused();
   const [isImporting, setIsImporting] = useState(false);
   const log = project.dailyLogs.find(({ id }) => id === params.logId);
-  const { values, status, updateValues, deleteDraft } = useFormDraft<DailyLogContent>(
+  const draft = useFormDraft<DailyLogContent>(
     `daily-log/${params.logId ?? project.id}`,
-    log ?? buildNewLog(project.dailyLogs, userId, formatLocalDate(new Date())),
+    log ?? buildNewLog(project.dailyLogs, workspace.userId, formatLocalDate(new Date())),
   );
+  const { values, status, updateValues, deleteDraft } = draft;
   const { date, weather, crewCount, notes, photoKeys } = values;
   const weatherError = getLengthError(weather, MAX_TITLE_LENGTH);
   const notesError = getLengthError(notes, MAX_TEXT_LENGTH);
@@ -54,7 +56,7 @@ function DailyLogEditorScreen({
 
   const [saveLog, isSaving] = useAsyncAction(async () => {
     const content = { date, weather: weather.trim(), crewCount, notes: notes.trim(), photoKeys };
-    await syncEngine.saveOperation({
+    await workspace.syncEngine.saveOperation({
       type: log ? 'updateDailyLog' : 'createDailyLog',
       projectId: project.id,
       payload: { logId: log?.id ?? generateId(), content },
@@ -62,6 +64,11 @@ function DailyLogEditorScreen({
     navigation.goBack();
     await deleteDraft();
   });
+
+  async function discardDraft(): Promise<void> {
+    await deleteDraft();
+    await deleteUnsavedPhotos(workspace, photoKeys);
+  }
 
   return (
     <ScreenFrame>
@@ -105,12 +112,8 @@ function DailyLogEditorScreen({
           onChangeText={(value) => updateValues({ notes: value })}
           error={notesError}
         />
-        <PhotoAttachments
-          photoKeys={photoKeys}
-          onChange={(value) => updateValues({ photoKeys: value })}
-          onImportingChange={setIsImporting}
-        />
-        {status && <DiscardDraftButton onDiscard={deleteDraft} />}
+        <PhotoAttachments draft={draft} onImportingChange={setIsImporting} />
+        {status && <DiscardDraftButton onDiscard={discardDraft} />}
       </ScrollContent>
       <BottomBar hint={disabledReason ?? removalHint}>
         <ActionButton

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import type { ProjectData } from '../../../domain/projectData';
+import { buildMediaDirectory } from '../../../storage/storagePaths';
 import {
+  advanceTime,
   chooseOption,
   enterText,
   openProjectTab,
@@ -12,7 +14,7 @@ import { buildDailyLog } from '../../../tests/records/dailyLogs';
 import { buildMarkerEvent } from '../../../tests/records/markers';
 import { buildProject } from '../../../tests/records/projects';
 import { LEAD, TECH } from '../../../tests/records/users';
-import { launchOnProjectTab, launchSignedIn } from '../../../tests/TestPhone';
+import { launchOnProjectTab, launchSignedIn, type TestPhone } from '../../../tests/TestPhone';
 
 async function openNewLog() {
   await openProjectTab('Logs');
@@ -30,6 +32,10 @@ async function launchOnLog({ user = LEAD, authorId = LEAD.id } = {}) {
   const phone = await launchOnProjectTab('Logs', { dailyLogs }, user);
   await pressButton(/^Yesterday/);
   return phone;
+}
+
+function listMediaPaths({ services }: TestPhone) {
+  return services.fileStore.listPaths(buildMediaDirectory(LEAD.id));
 }
 
 test('a new log starts from the local date and the last crew count', async () => {
@@ -118,6 +124,56 @@ test('a photo removed in a discarded edit is still uploaded', async () => {
   await phone.setOnline(true);
 
   expect(phone.server.project.mediaFiles).toHaveLength(1);
+});
+
+test('Discard draft deletes the files of its photos', async () => {
+  const phone = await launchOnNewLog();
+  await pressButton('Take a photo');
+  await pressButton('Discard draft');
+
+  await pressButton('Discard');
+
+  expect(listMediaPaths(phone)).toEqual([]);
+});
+
+test.each([true, false])('Discard draft keeps a saved photo when isOnline=%s', async (isOnline) => {
+  const phone = await launchOnNewLog();
+  await phone.setOnline(isOnline);
+  await pressButton('Take a photo');
+  await pressButton('Save');
+  await pressButton(/^Today/);
+  await pressButton('Edit log');
+  await enterText('Weather', 'Hazy');
+  await pressButton('Discard draft');
+
+  await pressButton('Discard');
+
+  expect(listMediaPaths(phone)).toHaveLength(1);
+});
+
+test('an import that outlasts Discard draft does not bring back a deleted photo', async () => {
+  const { services } = await launchOnNewLog();
+  await pressButton('Take a photo');
+  services.photoResizer.resizePhoto = (uri) =>
+    new Promise((resolve) => setTimeout(resolve, 5_000, uri));
+  await pressButton('Choose from library');
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  await advanceTime(5_000);
+
+  expect(screen.getAllByRole('button', { name: /^Remove photo/ })).toHaveLength(1);
+});
+
+test('removing a photo from a reopened draft deletes its file', async () => {
+  const phone = await launchOnNewLog();
+  await pressButton('Take a photo');
+  await phone.restartApp();
+  await openNewLog();
+
+  await pressButton('Remove photo 1');
+
+  expect(listMediaPaths(phone)).toEqual([]);
 });
 
 test('Discard draft returns to the saved log', async () => {
