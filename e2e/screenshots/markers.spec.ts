@@ -66,7 +66,7 @@ test('marker detail', async ({ phone, page }) => {
   await captureScreen(page, 'marker-note');
   await phone.pressButton('Close');
   await phone.pressButton('Step back to Box set');
-  await phone.pressButton('Step back');
+  await phone.pressButton('Save and step back');
   await captureScreen(page, 'marker-step-back-error');
   await phone.pressButton('Close');
   await phone.pressButton('Back');

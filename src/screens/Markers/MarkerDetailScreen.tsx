@@ -16,6 +16,8 @@ import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
 import ScrollContent from '../../components/layout/ScrollContent';
 import withProject from '../../components/layout/withProject';
+import ListRow from '../../components/lists/ListRow';
+import RowGroup from '../../components/lists/RowGroup';
 import RemovedRecordScreen from '../../components/placeholders/RemovedRecordScreen';
 import PositionPicker from '../../components/plans/PositionPicker';
 import SyncChip from '../../components/status/SyncChip';
@@ -84,14 +86,21 @@ function MarkerDetailScreen({
       <View style={styles.body}>
         <ScrollContent>
           <MarkerOverview project={project} marker={marker} />
-          <SectionLabel title="Timeline" />
-          <MarkerTimeline events={events} />
           <MarkerActions
             projectId={projectId}
             marker={marker}
             onMovePin={() => setOpenForm('position')}
             onRollBack={() => setOpenForm('rollback')}
           />
+          <SectionLabel title="Timeline" />
+          <MarkerTimeline events={events} />
+          <SectionLabel title="Device" />
+          <RowGroup>
+            <ListRow
+              title={marker.label}
+              subtitle={joinDetails(marker.deviceType, marker.location, marker.circuit)}
+            />
+          </RowGroup>
         </ScrollContent>
         <UndoBar advance={advance} />
       </View>

@@ -24,3 +24,11 @@ export const LEAD: UserProfile = {
   role: 'lead',
   company,
 };
+
+export const PM: UserProfile = {
+  id: 'user-dana',
+  name: 'Dana Whitfield',
+  email: 'dana@northline.example',
+  role: 'pm',
+  company,
+};

@@ -9,6 +9,7 @@ import {
 } from '../../../tests/interactions';
 import { buildMarker, buildMarkerEvent } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
+import { PM, TECH } from '../../../tests/records/users';
 import {
   launchOnMarkerDetail,
   launchOnMarkersTab,
@@ -140,7 +141,7 @@ describe('a lead stepping back from done', () => {
     const phone = await launchOnMarkerDetail({ markers: [buildMarker({ phase: 'done' })] });
     await pressButton('Step back to Trimmed');
     await enterText('Reason', reason);
-    await pressButton('Step back');
+    await pressButton('Save and step back');
     return phone;
   }
 
@@ -199,6 +200,30 @@ test('a lead places an unplaced marker on a plan', async () => {
 
   expect(server.project.markers).toMatchObject([{ sheetId: 'sheet-1', x: 0.5, y: 0.5 }]);
   expect(screen.getByRole('button', { name: 'Open plan FA-102' })).toBeOnTheScreen();
+});
+
+test('a PM can move a pin', async () => {
+  await launchOnMarkerDetail({}, PM);
+
+  expect(screen.getByRole('button', { name: 'Move pin' })).toBeOnTheScreen();
+});
+
+test('a tech cannot move a pin', async () => {
+  await launchOnMarkerDetail({}, TECH);
+
+  expect(screen.queryByRole('button', { name: 'Move pin' })).toBeNull();
+});
+
+test('a PM cannot step a marker back', async () => {
+  await launchOnMarkerDetail({ markers: [buildMarker({ phase: 'done' })] }, PM);
+
+  expect(screen.queryByRole('button', { name: /^Step back/ })).toBeNull();
+});
+
+test('Raise RFI comes before the timeline', async () => {
+  await launchOnMarkerDetail();
+
+  expect(screen.root).toHaveTextContent(/Raise RFI.*Timeline/);
 });
 
 test('going back from the position picker returns to the marker', async () => {

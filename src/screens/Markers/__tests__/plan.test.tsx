@@ -12,7 +12,7 @@ import {
 import { buildMarkers } from '../../../tests/records/markers';
 import { buildRfi } from '../../../tests/records/rfis';
 import { buildSheet } from '../../../tests/records/sheets';
-import { TECH } from '../../../tests/records/users';
+import { PM, TECH } from '../../../tests/records/users';
 import {
   launchOnMarkersTab,
   launchOnPlan,
@@ -131,6 +131,12 @@ test('a tech cannot add a device', async () => {
   await launchOnPlan({}, TECH);
 
   expect(screen.queryByText('Add device')).toBeNull();
+});
+
+test('a PM can add a device', async () => {
+  await launchOnPlan({}, PM);
+
+  expect(screen.getByRole('button', { name: 'Add device' })).toBeOnTheScreen();
 });
 
 test('a lead adds a device where a pinch has moved the center of the plan', async () => {

@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import ActionTile from './ActionTile';
 import type { MarkerRecord } from '../../../api/generated/schema';
-import AppIcon from '../../../components/content/AppIcon';
-import ListRow from '../../../components/lists/ListRow';
-import RowGroup from '../../../components/lists/RowGroup';
 import { useCurrentUser } from '../../../context/AppContext';
 import { getPhaseLabel, getPreviousPhase } from '../../../domain/markers/phases';
 import { isPlaced } from '../../../domain/plans/sheetPositions';
-import { canCorrectMarkers } from '../../../domain/roles';
-import { joinDetails } from '../../../domain/text';
+import { canCorrectMarkers, isSupervisor } from '../../../domain/roles';
+import { spacing } from '../../../theme/tokens';
 
 interface Props {
   projectId: string;
@@ -25,36 +24,33 @@ export default function MarkerActions({
   onRollBack,
 }: Props): ReactNode {
   const navigation = useNavigation();
-  const canCorrect = canCorrectMarkers(useCurrentUser());
+  const user = useCurrentUser();
   return (
-    <RowGroup>
-      <ListRow
-        title={marker.label}
-        subtitle={joinDetails(marker.deviceType, marker.location, marker.circuit)}
-        leading={<AppIcon name="information-circle-outline" />}
-      />
-      <ListRow
-        title="Raise RFI"
-        leading={<AppIcon name="flag-outline" />}
-        hasChevron
+    <View style={styles.row}>
+      <ActionTile
+        icon="flag-outline"
+        text="Raise RFI"
         onPress={() => navigation.navigate('NewRfi', { projectId, markerId: marker.id })}
       />
-      {canCorrect && (
-        <ListRow
-          title={isPlaced(marker) ? 'Move pin' : 'Place on a plan'}
-          leading={<AppIcon name="location-outline" />}
-          hasChevron
+      {isSupervisor(user) && (
+        <ActionTile
+          icon="location-outline"
+          text={isPlaced(marker) ? 'Move pin' : 'Place on a plan'}
           onPress={onMovePin}
         />
       )}
-      {canCorrect && marker.phase && (
-        <ListRow
-          title={`Step back to ${getPhaseLabel(getPreviousPhase(marker.phase))}`}
-          leading={<AppIcon name="arrow-undo-outline" />}
-          hasChevron
+      {canCorrectMarkers(user) && marker.phase && (
+        <ActionTile
+          icon="arrow-undo-outline"
+          text="Step back"
+          label={`Step back to ${getPhaseLabel(getPreviousPhase(marker.phase))}`}
           onPress={onRollBack}
         />
       )}
-    </RowGroup>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+});

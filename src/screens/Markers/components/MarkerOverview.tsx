@@ -36,7 +36,7 @@ export default function MarkerOverview({ project, marker }: Props): ReactNode {
           tone="neutral"
           icon="map-outline"
           title="Not on a plan yet"
-          message="A lead or your office can place it."
+          message="A lead, a PM or your office can place it."
         />
       )}
       <PhaseTrack phase={marker.phase} />

@@ -32,7 +32,7 @@ export default function RollbackSheet({
       error={getRollbackReasonError(draft.values.note)}
       actions={[
         {
-          label: 'Step back',
+          label: 'Save and step back',
           saveNote: (note) => saveEvents([createEvent(marker, toPhase, note)]),
         },
       ]}

@@ -21,7 +21,7 @@ import {
   type Viewpoint,
 } from '../../../domain/plans/zoom';
 import type { ProjectData } from '../../../domain/projectData';
-import { canCorrectMarkers } from '../../../domain/roles';
+import { isSupervisor } from '../../../domain/roles';
 import { getViewpoint, isNearMaxScale, setViewpoint, useZoom } from '../../../hooks/useZoom';
 import { spacing } from '../../../theme/tokens';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';
@@ -123,7 +123,7 @@ export default function SheetView({
               variant="secondary"
               onPress={() => pickPosition('rfi')}
             />
-            {canCorrectMarkers(user) && (
+            {isSupervisor(user) && (
               <ActionButton
                 label="Add device"
                 icon="add"
