@@ -39,6 +39,9 @@ module.exports = {
     allowBackup: false,
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
+      // expo-screen-capture declares it to detect screenshots. Its DETECT_SCREEN_CAPTURE must stay:
+      // on Android 14+ the module registers a callback at launch, which throws without it.
+      'android.permission.READ_MEDIA_IMAGES',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: BRAND_BACKGROUND },

@@ -16,6 +16,13 @@ const ANDROID_PERMISSIONS = [
   'WRITE_EXTERNAL_STORAGE',
 ];
 
+// Libraries declare these in their own manifests, which are merged only in a native build.
+const BLOCKED_ANDROID_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'SYSTEM_ALERT_WINDOW',
+];
+
 const IOS_USAGE_KEYS = [
   'NSCameraUsageDescription',
   'NSFaceIDUsageDescription',
@@ -25,11 +32,16 @@ const IOS_USAGE_KEYS = [
   'NSPhotoLibraryUsageDescription',
 ];
 
+function listPermissions(manifest, { isBlocked }) {
+  return manifest['uses-permission']
+    .filter((element) => (element.$['tools:node'] === 'remove') === isBlocked)
+    .map((element) => element.$['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
 function checkAndroidManifest(manifest) {
-  const permissions = manifest['uses-permission']
-    .filter((element) => element.$['tools:node'] !== 'remove')
-    .map((element) => element.$['android:name'].replace('android.permission.', ''));
-  assert.deepEqual(permissions.sort(), ANDROID_PERMISSIONS);
+  assert.deepEqual(listPermissions(manifest, { isBlocked: false }), ANDROID_PERMISSIONS);
+  assert.deepEqual(listPermissions(manifest, { isBlocked: true }), BLOCKED_ANDROID_PERMISSIONS);
   for (const name of ['android:allowBackup', 'android:usesCleartextTraffic']) {
     assert.equal(manifest.application[0].$[name], 'false', `${name} is not "false"`);
   }

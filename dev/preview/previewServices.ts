@@ -17,6 +17,7 @@ export function createPreviewServices(serverUrl: string): DeviceServices {
   const deviceServices = createDeviceServices(serverUrl);
   return {
     ...deviceServices,
+    appSwitcher: { hideContent: () => () => undefined },
     biometrics: browserBiometrics,
     audioRecorder: sampleRecorder,
     CameraPreview: SampleCamera,

@@ -12,10 +12,17 @@ import SignInScreen from '../screens/Session/SignInScreen';
 
 /** Mounts the user's content only while the session allows it. */
 export default function SessionGate(): ReactNode {
+  const { appSwitcher } = useServices();
   const { status, user, isCapturingWalk } = useSession((state) => state);
-  const { isLocked, failedPromptCount } = useLock((state) => state);
+  const { isEnabled: isLockEnabled, isLocked, failedPromptCount } = useLock((state) => state);
   useSessionStart();
   useQueryFocus();
+
+  useEffect(() => {
+    if (isLockEnabled) {
+      return appSwitcher.hideContent();
+    }
+  }, [appSwitcher, isLockEnabled]);
 
   if (status === 'loading') {
     return null;

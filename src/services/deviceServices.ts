@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 
 import { type AppLifecycle, appLifecycle } from './appLifecycle';
+import { type AppSwitcher, appSwitcher } from './appSwitcher';
 import { type AssistantSocket, createAssistantSocket } from './assistantSocket';
 import { type AudioPlayer, audioPlayer } from './audioPlayer';
 import { type AudioRecorder, audioRecorder } from './audioRecorder';
@@ -32,6 +33,7 @@ export interface DeviceServices {
   httpAdapter: AxiosAdapter | 'xhr';
   generateId: () => string;
   appLifecycle: AppLifecycle;
+  appSwitcher: AppSwitcher;
   assistantSocket: AssistantSocket;
   biometrics: Biometrics;
   audioRecorder: AudioRecorder;
@@ -63,6 +65,7 @@ export function createDeviceServices(serverUrl: string): DeviceServices {
     httpAdapter: 'xhr',
     generateId: randomUUID,
     appLifecycle,
+    appSwitcher,
     assistantSocket: createAssistantSocket(serverUrl),
     biometrics,
     audioRecorder,

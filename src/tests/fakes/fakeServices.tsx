@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Text } from 'react-native';
 
 import { FakeAppLifecycle } from './FakeAppLifecycle';
+import { FakeAppSwitcher } from './FakeAppSwitcher';
 import { FakeAudioPlayer } from './FakeAudioPlayer';
 import { FakeAudioRecorder } from './FakeAudioRecorder';
 import { FakeBiometrics } from './FakeBiometrics';
@@ -28,6 +29,7 @@ export function createFakeServices(server: InMemoryServer) {
     httpAdapter: server.handleRequest,
     generateId: randomUUID,
     appLifecycle: new FakeAppLifecycle(),
+    appSwitcher: new FakeAppSwitcher(),
     assistantSocket: new ScriptedSocket(server),
     biometrics: new FakeBiometrics(),
     audioRecorder: new FakeAudioRecorder(),

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { advanceTime, openProjectTab, pressButton } from '../../../tests/interactions';
+import {
+  advanceTime,
+  openProjectTab,
+  pressButton,
+  pressControl,
+} from '../../../tests/interactions';
 import { launchWithLock } from '../../../tests/steps/lockSteps';
 
 const SIGN_IN_LABEL = 'Sign in with your company';
@@ -73,4 +78,21 @@ test.each([
   await phone.changeAppState('active');
 
   expect(phone.services.biometrics.isPrompting).toBe(isLocked);
+});
+
+test('with the lock on, the app switcher shows no content', async () => {
+  const { phone, biometrics } = await launchLocked();
+
+  await biometrics.answerPrompt('success');
+
+  expect(phone.services.appSwitcher.isContentHidden).toBe(true);
+});
+
+test('turning the lock off shows content in the app switcher again', async () => {
+  const { services } = await launchWithLock();
+  await pressButton('Settings');
+
+  await pressControl('switch', 'Unlock with Face ID');
+
+  expect(services.appSwitcher.isContentHidden).toBe(false);
 });
