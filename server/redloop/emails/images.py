@@ -7,11 +7,13 @@ from pathlib import Path
 
 from PIL import Image, ImageOps
 
-MAX_IMAGE_EDGE_PIXELS = 1600
+from redloop.media.photos import set_decoding_scale
+
+# The first edge to try is the longest whose byte count is available. libjpeg decodes a 2,048-pixel
+# photo directly to the two shorter ones, which avoids resampling when there are many photos.
+MIN_BYTE_COUNTS_BY_EDGE = {1600: 500_000, 1024: 60_000, 512: 0}
 MIN_IMAGE_EDGE_PIXELS = 64
 JPEG_QUALITY = 72
-# A smooth photo at JPEG_QUALITY; it gives the first size to try.
-PIXELS_PER_BYTE = 20
 DOWNSCALING_THREAD_COUNT = 4
 
 # One pool for the process bounds the memory and CPU that concurrent exports take.
@@ -26,9 +28,10 @@ def downscale_images(sources: Mapping[str, Path | bytes], max_byte_count: int) -
 
 def downscale_image(source: Path | bytes, max_byte_count: int) -> bytes:
     """Return an upright JPEG without metadata, within `max_byte_count` or at the minimum size."""
-    edge = min(MAX_IMAGE_EDGE_PIXELS, int(sqrt(max_byte_count * PIXELS_PER_BYTE)))
+    edge = max(edge for edge, count in MIN_BYTE_COUNTS_BY_EDGE.items() if count <= max_byte_count)
     with Image.open(BytesIO(source) if isinstance(source, bytes) else source) as original:
-        original.thumbnail((edge, edge), reducing_gap=1)
+        set_decoding_scale(original, edge)
+        original.thumbnail((edge, edge), Image.Resampling.HAMMING)
         image = ImageOps.exif_transpose(original).convert("RGB")
     while True:
         output = BytesIO()

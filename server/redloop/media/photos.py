@@ -50,12 +50,17 @@ def render_photo_variants(content: bytes) -> PhotoVariants:
 def _decode_display_image(image: Image.Image) -> Image.Image:
     if image.width * image.height > MAX_PHOTO_PIXEL_COUNT:
         raise _build_pixel_limit_error()
-    scale = MIN_DISPLAY_EDGE / max(image.size)
-    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
+    set_decoding_scale(image, MIN_DISPLAY_EDGE)
     ImageOps.exif_transpose(image, in_place=True)
     image = convert_to_rgb(image)
     image.thumbnail((MAX_DISPLAY_EDGE, MAX_DISPLAY_EDGE))
     return image
+
+
+def set_decoding_scale(image: Image.Image, min_edge: int) -> None:
+    """Make a JPEG decode at the smallest scale whose longer edge is at least `min_edge`."""
+    scale = min_edge / max(image.size)
+    image.draft("RGB", (max(1, int(image.width * scale)), max(1, int(image.height * scale))))
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:
