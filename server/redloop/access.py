@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.orm import Session
 
 from redloop.errors import ErrorCode, ServiceError
@@ -22,6 +22,12 @@ CompanyEntityT = TypeVar("CompanyEntityT", bound=CompanyEntity)
 SUPERVISOR_ROLES = (UserRole.LEAD, UserRole.PM, UserRole.ADMIN)
 MANAGER_ROLES = (UserRole.PM, UserRole.ADMIN)
 ADMIN_ROLES = (UserRole.ADMIN,)
+
+IS_ASSIGNED = exists().where(
+    ProjectAssignment.project_id == Project.id, ProjectAssignment.user_id == bindparam("user_id")
+)
+# Statements of the most frequent requests are built once, since building costs as much as running.
+PROJECT_ACCESS_QUERY = select(Project, IS_ASSIGNED).where(Project.id == bindparam("project_id"))
 
 
 @dataclass(frozen=True)
@@ -71,9 +77,7 @@ def load_company_record(
     session: Session, actor: Actor, model: type[CompanyEntityT], record_id: UUID
 ) -> CompanyEntityT:
     record = _load_record(session, model, record_id)
-    if record.company_id != actor.company_id:
-        detail = f"{model.__name__} id={record_id} belongs to another company"
-        raise ServiceError(ErrorCode.COMPANY_FORBIDDEN, detail)
+    _require_same_company(actor, record)
     return record
 
 
@@ -86,9 +90,13 @@ def load_company_record_for_write(
 
 
 def load_project(session: Session, actor: Actor, project_id: UUID) -> Project:
-    project = load_company_record(session, actor, Project, project_id)
-    is_admin = actor.role is UserRole.ADMIN
-    if not is_admin and session.get(ProjectAssignment, (project_id, actor.id)) is None:
+    parameters = {"project_id": project_id, "user_id": actor.id}
+    row = session.execute(PROJECT_ACCESS_QUERY, parameters).one_or_none()
+    if row is None:
+        raise _build_not_found_error(Project, project_id)
+    project, is_assigned = row
+    _require_same_company(actor, project)
+    if not is_assigned and actor.role is not UserRole.ADMIN:
         detail = f"user_id={actor.id} is not assigned to project_id={project_id}"
         raise ServiceError(ErrorCode.PROJECT_FORBIDDEN, detail)
     return project
@@ -149,6 +157,8 @@ def load_referenced_record_or_tombstone(
 
 def require_project_media(session: Session, project_id: UUID, media_ids: Collection[UUID]) -> None:
     """Refuse media of another project. An unknown id passes, since its upload may follow."""
+    if not media_ids:
+        return
     foreign_id = session.scalar(
         select(MediaFile.id).where(MediaFile.id.in_(media_ids), MediaFile.project_id != project_id)
     )
@@ -165,8 +175,18 @@ def require_unused_id(session: Session, model: type[Entity], record_id: UUID) ->
 def _load_record(session: Session, model: type[EntityT], record_id: UUID) -> EntityT:
     record = session.get(model, record_id)
     if record is None:
-        raise ServiceError(ErrorCode.NOT_FOUND, f"{model.__name__} id={record_id} does not exist")
+        raise _build_not_found_error(model, record_id)
     return record
+
+
+def _build_not_found_error(model: type[Entity], record_id: UUID) -> ServiceError:
+    return ServiceError(ErrorCode.NOT_FOUND, f"{model.__name__} id={record_id} does not exist")
+
+
+def _require_same_company(actor: Actor, record: CompanyEntity) -> None:
+    if record.company_id != actor.company_id:
+        detail = f"{type(record).__name__} id={record.id} belongs to another company"
+        raise ServiceError(ErrorCode.COMPANY_FORBIDDEN, detail)
 
 
 def _require_not_deleted(record: ProjectEntity) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import insert, select
+from sqlalchemy import bindparam, insert, select
 from sqlalchemy.orm import Session
 
 from redloop.access import (
@@ -20,6 +20,14 @@ from redloop.models.markers import Marker, MarkerEvent, Phase
 from redloop.versioning import begin_project_write
 
 PHASE_ORDER: list[Phase | None] = [None, *Phase]
+
+MARKERS_QUERY = select(Marker).where(Marker.id.in_(bindparam("ids")))
+USED_EVENT_ID_QUERY = select(MarkerEvent.id).where(MarkerEvent.id.in_(bindparam("ids")))
+EVENT_RESULTS_QUERY = (
+    USED_EVENT_ID_QUERY.add_columns(MarkerEvent.is_superseded)
+    .where(MarkerEvent.user_id == bindparam("user_id"))
+    .order_by(MarkerEvent.sequence)
+)
 
 
 def record_marker_events(
@@ -54,11 +62,7 @@ def record_marker_events(
 def list_event_results(
     session: Session, actor: Actor, event_ids: Sequence[UUID]
 ) -> list[MarkerEventResult]:
-    rows = session.execute(
-        select(MarkerEvent.id, MarkerEvent.is_superseded)
-        .where(MarkerEvent.id.in_(event_ids), MarkerEvent.user_id == actor.id)
-        .order_by(MarkerEvent.sequence)
-    )
+    rows = session.execute(EVENT_RESULTS_QUERY, {"ids": event_ids, "user_id": actor.id})
     return [MarkerEventResult.model_validate(row) for row in rows]
 
 
@@ -99,12 +103,12 @@ def _validate_event(actor: Actor, event: MarkerEventInput) -> None:
 def _require_unused_event_ids(session: Session, event_ids: Sequence[UUID]) -> None:
     if len(set(event_ids)) < len(event_ids):
         raise ServiceError(ErrorCode.ID_CONFLICT, "events contains a duplicate id")
-    if used_id := session.scalar(select(MarkerEvent.id).where(MarkerEvent.id.in_(event_ids))):
+    if used_id := session.scalar(USED_EVENT_ID_QUERY, {"ids": event_ids}):
         raise ServiceError(ErrorCode.ID_CONFLICT, f"MarkerEvent id={used_id} already exists")
 
 
 def _load_markers(session: Session, project_id: UUID, marker_ids: set[UUID]) -> dict[UUID, Marker]:
-    markers = session.scalars(select(Marker).where(Marker.id.in_(marker_ids))).all()
+    markers = session.scalars(MARKERS_QUERY, {"ids": list(marker_ids)}).all()
     # The markers are now in the identity map, so these checks run no queries.
     for marker_id in marker_ids:
         load_referenced_record(session, project_id, Marker, marker_id)

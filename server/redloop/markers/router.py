@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from redloop.dependencies import DatabaseSession
 from redloop.markers import events, service
 from redloop.markers.schemas import (
     MarkerEventBatch,
@@ -18,11 +17,12 @@ router = APIRouter(tags=["markers"])
 
 @router.post("/projects/{project_id}/marker-events")
 def record_marker_events(
-    project_id: UUID, batch: MarkerEventBatch, operation: CurrentOperation, session: DatabaseSession
+    project_id: UUID, batch: MarkerEventBatch, operation: CurrentOperation
 ) -> MarkerEventBatchReceipt:
     operation.commit_change(events.record_marker_events, project_id, batch.events)
     event_ids = [event.id for event in batch.events]
-    results = events.list_event_results(session, operation.actor, event_ids)
+    with operation.runtime.session_factory.begin() as session:
+        results = events.list_event_results(session, operation.actor, event_ids)
     return MarkerEventBatchReceipt(operation_id=operation.id, results=results)
 
 

@@ -12,7 +12,6 @@ from redloop.models.markers import Marker, Phase
 from redloop.models.plans import PlanSheet, SheetKind
 from redloop.plans.service import list_sheets
 from redloop.projects.schemas import PhaseCounts
-from redloop.projects.service import build_phase_counts
 
 
 @dataclass(frozen=True)
@@ -48,13 +47,13 @@ def calculate_progress(session: Session, project_id: UUID) -> ProjectProgress:
     for sheet_id, phase, marker_count in rows:
         counters[sheet_id][phase] = marker_count
     return ProjectProgress(
-        phase_counts=build_phase_counts(sum(counters.values(), Counter())),
+        phase_counts=_build_phase_counts(sum(counters.values(), Counter())),
         counts_by_sheet={
-            sheet: build_phase_counts(counters[sheet.id])
+            sheet: _build_phase_counts(counters[sheet.id])
             for sheet in list_sheets(session, project_id)
             if sheet.kind is SheetKind.FLOOR_PLAN or sheet.id in counters
         },
-        counts_without_sheet=build_phase_counts(counters[None]),
+        counts_without_sheet=_build_phase_counts(counters[None]),
     )
 
 
@@ -68,3 +67,13 @@ def list_pins(session: Session, sheet: PlanSheet) -> list[ProgressPin]:
         )
     )
     return [ProgressPin(*row) for row in rows]
+
+
+def _build_phase_counts(marker_counts: Counter[Phase | None]) -> PhaseCounts:
+    return PhaseCounts(
+        not_started=marker_counts[None],
+        box_set=marker_counts[Phase.BOX_SET],
+        wire_run=marker_counts[Phase.WIRE_RUN],
+        trimmed=marker_counts[Phase.TRIMMED],
+        done=marker_counts[Phase.DONE],
+    )
