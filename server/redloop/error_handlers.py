@@ -7,6 +7,7 @@ from fastapi.responses import JSONResponse
 from sqlalchemy.exc import SQLAlchemyError
 from starlette.exceptions import HTTPException
 from starlette.middleware.body_limit import MAX_BODY_SIZE_SCOPE_KEY
+from starlette.requests import ClientDisconnect
 
 from redloop.database import DATABASE_UNAVAILABLE_ERRORS
 from redloop.errors import ErrorCode, ServiceError
@@ -43,6 +44,7 @@ def register_error_handlers(app: FastAPI) -> None:
     app.exception_handler(ServiceError)(handle_service_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_error)
+    app.exception_handler(ClientDisconnect)(handle_client_disconnect)
     for error_class in DATABASE_UNAVAILABLE_ERRORS:
         app.exception_handler(error_class)(handle_database_error)
     app.exception_handler(Exception)(handle_unexpected_error)
@@ -67,6 +69,11 @@ async def handle_http_error(request: Request, error: HTTPException) -> Response:
     response = _build_refusal(request, code, error.detail)
     response.headers.update(error.headers or {})
     return response
+
+
+async def handle_client_disconnect(request: Request, _error: ClientDisconnect) -> Response:
+    """A phone often loses signal during an upload, which the log must not show as a crash."""
+    return _build_refusal(request, ErrorCode.REQUEST_MALFORMED, "request body is incomplete")
 
 
 async def handle_database_error(request: Request, error: SQLAlchemyError) -> Response:
