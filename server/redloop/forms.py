@@ -34,6 +34,16 @@ class FormRejectedError(Exception):
         self.field_name = field_name
 
 
+@dataclass(frozen=True)
+class FieldMessage:
+    field_name: str
+    text: str
+
+
+# The user's words for a code. A plain string is shown above the form.
+ErrorMessages = Mapping[ErrorCode, str | FieldMessage]
+
+
 @dataclass
 class HtmlForm:
     values: FormData
@@ -67,7 +77,7 @@ class HtmlForm:
         return files
 
     @contextmanager
-    def capture_errors(self, messages: Mapping[ErrorCode, str] | None = None) -> Iterator[None]:
+    def capture_errors(self, messages: ErrorMessages | None = None) -> Iterator[None]:
         """Suppress and record a refusal. `messages` overrides the default words of a code."""
         try:
             yield
@@ -81,6 +91,9 @@ class HtmlForm:
             self._record_error(INVALID_FIELDS_MESSAGE if error.field_name else str(error))
         except ServiceError as error:
             message = (messages or {}).get(error.code) or get_error_message(error.code)
+            if isinstance(message, FieldMessage):
+                self.field_errors[message.field_name] = message.text
+                message = INVALID_FIELDS_MESSAGE
             self._record_error(message, error.code)
 
     def _record_error(self, message: str, code: ErrorCode = ErrorCode.VALIDATION_FAILED) -> None:

@@ -6,6 +6,5 @@ def select_elements(response, selector):
 
 
 def select_texts(response, selector):
-    return [
-        " ".join(element.get_text(" ").split()) for element in select_elements(response, selector)
-    ]
+    elements = select_elements(response, selector)
+    return [" ".join(element.get_text(" ").split()) for element in elements]

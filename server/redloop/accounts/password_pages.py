@@ -9,7 +9,6 @@ from redloop.dependencies import ClientAddress, CurrentRuntime, DatabaseSession
 from redloop.emails.service import is_mail_configured
 from redloop.forms import CurrentForm, FormRejectedError
 from redloop.html_responses import render_page
-from redloop.limits import MIN_PASSWORD_LENGTH
 
 router = APIRouter(include_in_schema=False)
 
@@ -49,7 +48,6 @@ def show_set_password_page(token: str, form: CurrentForm, session: DatabaseSessi
         form.status_code,
         form=form,
         user=password_links.load_link_user(session, token),
-        min_length=MIN_PASSWORD_LENGTH,
     )
 
 

@@ -9,7 +9,7 @@ from redloop.assistant.dispatcher import CurrentDispatcher
 from redloop.assistant.schemas import ConversationTitleInput, QuestionInput
 from redloop.errors import ErrorCode
 from redloop.forms import FormRejectedError, HtmlForm
-from redloop.limits import MAX_ASSISTANT_SHEET_COUNT, MAX_TEXT_LENGTH
+from redloop.limits import MAX_ASSISTANT_SHEET_COUNT
 from redloop.models.assistant import AssistantMode
 from redloop.office.answer_stream import render_answer
 from redloop.office.cookies import redirect_with_notice
@@ -55,8 +55,6 @@ def show_conversation(page: CurrentPage, conversation_id: UUID | None = None) ->
         selected_project=project,
         sheets=list_sheets(session, project.id) if project else [],
         sheet_ids=scope.get("sheet_ids", []),
-        max_sheet_count=MAX_ASSISTANT_SHEET_COUNT,
-        max_text_length=MAX_TEXT_LENGTH,
     )
 
 

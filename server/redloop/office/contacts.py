@@ -6,14 +6,17 @@ from fastapi import APIRouter, Depends, Response
 
 from redloop.access import load_project
 from redloop.errors import ErrorCode
+from redloop.forms import ErrorMessages, FieldMessage
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.guards import require_manager
 from redloop.office.page import CurrentPage
 from redloop.projects import management
 from redloop.projects.schemas import ContactInput
 
-CONTACT_ERROR_MESSAGES = {
-    ErrorCode.EMAIL_CONFLICT: "This project already has a contact with that email address."
+CONTACT_ERROR_MESSAGES: ErrorMessages = {
+    ErrorCode.EMAIL_CONFLICT: FieldMessage(
+        "email", "This project already has a contact with that email address."
+    )
 }
 
 router = APIRouter(

@@ -20,4 +20,5 @@ class DateFormatter:
 
     def format_timestamp(self, timestamp: datetime) -> str:
         local_time = timestamp.astimezone(self.time_zone)
-        return f"{self.format_date(local_time.date())}, {local_time:%-I:%M %p}"
+        time_text = local_time.strftime("%-I:%M\N{NO-BREAK SPACE}%p")
+        return f"{self.format_date(local_time.date())}, {time_text}"

@@ -4,13 +4,16 @@ from uuid import UUID
 
 from fastapi import APIRouter, Response
 
+from redloop.access import load_project_record
 from redloop.auth import router as auth_routes
 from redloop.dependencies import CurrentRuntime, DatabaseSession
 from redloop.markers.snapshots import load_marker_snapshot
 from redloop.media import router as media_routes
 from redloop.media.storage import MediaVariant
+from redloop.models.plans import SheetRevision
 from redloop.office.page import OfficeActor
 from redloop.plans import router as plan_routes
+from redloop.plans.storage import get_thumbnail_path
 from redloop.rfis import router as rfi_routes
 from redloop.walks import router as walk_routes
 
@@ -38,6 +41,14 @@ def get_sheet_overview(
     revision_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
 ) -> Response:
     return plan_routes.get_sheet_overview(revision_id, runtime, session, actor)
+
+
+@router.get("/sheet-revisions/{revision_id}/thumbnail")
+def get_sheet_thumbnail(
+    revision_id: UUID, runtime: CurrentRuntime, session: DatabaseSession, actor: OfficeActor
+) -> Response:
+    revision = load_project_record(session, actor, SheetRevision, revision_id)
+    return plan_routes.build_sheet_image_response(get_thumbnail_path(runtime.settings, revision))
 
 
 @router.get("/markers/{marker_id}/snapshot")

@@ -8,7 +8,7 @@
 The last line runs after a refusal, and renders the form with its values and errors.
 """
 
-from collections.abc import Iterator, Mapping
+from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Annotated
@@ -20,8 +20,7 @@ from sqlalchemy.orm import Session
 
 from redloop.access import MANAGER_ROLES, SUPERVISOR_ROLES, Actor, create_office_actor
 from redloop.dependencies import CurrentRuntime, DatabaseSession
-from redloop.errors import ErrorCode
-from redloop.forms import CurrentForm
+from redloop.forms import CurrentForm, ErrorMessages
 from redloop.html_responses import OFFICE_PATH, render_page
 from redloop.models.accounts import User
 from redloop.office.cookies import NOTICE_COOKIE_NAME, read_notice
@@ -74,9 +73,7 @@ class OfficePage:
         return response
 
     @contextmanager
-    def begin_submission(
-        self, messages: Mapping[ErrorCode, str] | None = None
-    ) -> Iterator[Session]:
+    def begin_submission(self, messages: ErrorMessages | None = None) -> Iterator[Session]:
         """Open a transaction. A refusal rolls it back, is recorded in `form` and is suppressed."""
         with self.form.capture_errors(messages), self.runtime.session_factory.begin() as session:
             yield session

@@ -8,14 +8,17 @@ from redloop.accounts import password_links, service
 from redloop.accounts.schemas import AccountInput
 from redloop.emails.service import is_mail_configured
 from redloop.errors import ErrorCode
+from redloop.forms import ErrorMessages, FieldMessage
 from redloop.models.accounts import User
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.guards import require_admin
 from redloop.office.page import CurrentPage, OfficePage
 
 PEOPLE_URL = "/office/people"
-ACCOUNT_ERROR_MESSAGES = {
-    ErrorCode.EMAIL_CONFLICT: "That email address isn’t available. Each person needs their own.",
+ACCOUNT_ERROR_MESSAGES: ErrorMessages = {
+    ErrorCode.EMAIL_CONFLICT: FieldMessage(
+        "email", "That email address isn’t available. Each person needs their own."
+    ),
     ErrorCode.LAST_ADMIN_REQUIRED: (
         "Your company needs an admin who can sign in. Make someone else an admin first."
     ),

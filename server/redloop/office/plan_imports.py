@@ -6,7 +6,7 @@ from fastapi.responses import RedirectResponse
 
 from redloop.access import load_project, load_referenced_record
 from redloop.forms import INVALID_FIELDS_MESSAGE, FormRejectedError, HtmlForm
-from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT, MEGABYTE
+from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT
 from redloop.models.plans import PlanImport, PlanImportPage, PlanImportStatus
 from redloop.office.cookies import redirect_with_notice
 from redloop.office.guards import require_manager
@@ -29,12 +29,8 @@ router = APIRouter(prefix="/projects/{project_id}/plans", dependencies=[Depends(
 
 @router.get("/import")
 def show_upload_form(project_id: UUID, page: CurrentPage) -> Response:
-    return page.render_template(
-        "office/plans/upload.html",
-        project=load_project(page.session, page.actor, project_id),
-        max_megabytes=MAX_PLAN_BYTES // MEGABYTE,
-        max_page_count=MAX_PLAN_PAGE_COUNT,
-    )
+    project = load_project(page.session, page.actor, project_id)
+    return page.render_template("office/plans/upload.html", project=project)
 
 
 @router.post("/import", max_body_size=MAX_PLAN_BODY_BYTES)

@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 from fastapi import APIRouter, Response
 
 from redloop.access import load_project, load_referenced_record
+from redloop.errors import ErrorCode
 from redloop.forms import FormRejectedError
 from redloop.models.base import get_current_time
 from redloop.models.rfis import Rfi
@@ -13,6 +14,10 @@ from redloop.projects.field_records import filter_uploaded_photos, list_rfi_emai
 from redloop.rfis import service
 from redloop.rfis.email_content import describe_location
 from redloop.rfis.schemas import RfiResponseForm, RfiResponseInput, RfiStatusInput
+
+RESPONSE_ERROR_MESSAGES = {
+    ErrorCode.ID_CONFLICT: "You already sent this form. Check the responses before adding another."
+}
 
 router = APIRouter(prefix="/projects/{project_id}/rfis")
 
@@ -36,6 +41,7 @@ def show_rfi(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
         rfi=rfi,
         location=describe_location(page.session, rfi),
         responses=responses,
+        response_id=uuid4(),
         emails=list_rfi_emails(page.session, rfi_id),
         uploaded_photo_ids=filter_uploaded_photos(page.session, project_id, photo_ids),
     )
@@ -43,17 +49,15 @@ def show_rfi(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
 
 @router.post("/{rfi_id}", max_body_size=MAX_PHOTO_FORM_BYTES)
 def add_rfi_response(project_id: UUID, rfi_id: UUID, page: CurrentPage) -> Response:
-    with page.begin_submission() as session:
-        text = page.form.parse_model(RfiResponseForm).text
+    with page.begin_submission(RESPONSE_ERROR_MESSAGES) as session:
+        values = page.form.parse_model(RfiResponseForm)
         photos = parse_photos(page)
-        if not text and not photos:
+        if not values.text and not photos:
             raise FormRejectedError("Write a response, or add a photo.", "text")
         load_referenced_record(session, project_id, Rfi, rfi_id)
         # The files are written before the service locks the project.
         media_files = write_photos(page, project_id, photos)
-        response = RfiResponseInput(
-            id=uuid4(), text=text, photo_keys=list(photos), at=get_current_time()
-        )
+        response = RfiResponseInput(**dict(values), photo_keys=list(photos), at=get_current_time())
         service.add_rfi_response(session, page.actor, rfi_id, response)
         session.add_all(media_files)
         return redirect_with_notice(page.request.url.path, "Response added.")

@@ -94,6 +94,7 @@ class RfiStatusInput(WireModel):
 
 
 class RfiResponseForm(BaseModel):
+    id: UUID
     text: LongText = ""
 
 

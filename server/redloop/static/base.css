@@ -119,6 +119,15 @@ input:is([type='checkbox'], [type='radio']) {
   accent-color: var(--accent);
 }
 
+input[readonly] {
+  border-color: transparent;
+  background: var(--surface-inset);
+}
+
+::placeholder {
+  color: var(--text-subtle);
+}
+
 textarea {
   resize: vertical;
 }

@@ -105,6 +105,10 @@ a.row[aria-current] {
 .empty-state p {
   max-width: 46ch;
   font-size: 16px;
+  text-wrap: balance;
+}
+.empty-state p + * {
+  margin-top: 8px;
 }
 .empty-state progress {
   width: 200px;

@@ -12,6 +12,9 @@ input[type='file'] {
   background: var(--background);
   cursor: pointer;
 }
+input[type='file']:optional {
+  padding: 12px;
+}
 ::file-selector-button {
   margin-right: 12px;
   padding: 6px 12px;

@@ -1,3 +1,5 @@
+const GUARDED_FIELDS_SELECTOR = 'textarea[data-confirm-discard], form[data-confirm-discard] input';
+
 document.querySelector('[aria-invalid]')?.focus();
 
 // A double click on a submit button would create the record twice.
@@ -15,10 +17,10 @@ document.addEventListener('submit', (event) => {
 });
 
 window.addEventListener('beforeunload', (event) => {
-  const hasUnsavedText = [...document.querySelectorAll('textarea[data-confirm-discard]')].some(
-    (textarea) =>
-      textarea.form !== submittedForm &&
-      (textarea.value !== textarea.defaultValue || 'unsaved' in textarea.dataset),
+  const hasUnsavedText = [...document.querySelectorAll(GUARDED_FIELDS_SELECTOR)].some(
+    (field) =>
+      field.form !== submittedForm &&
+      (field.value !== field.defaultValue || field.closest('[data-unsaved]')),
   );
   submittedForm = null;
   if (hasUnsavedText) {

@@ -24,7 +24,9 @@
   .sidebar nav {
     display: flex;
     order: 1;
-    width: 100%;
+    width: calc(100% + 8px);
+    margin-left: -8px;
+    padding-inline: 8px;
     overflow-x: auto;
   }
   .sidebar nav .icon,
@@ -54,7 +56,7 @@
 }
 
 @media (max-width: 480px) {
-  .actions:has(> .button),
+  .actions:has(.button),
   .actions > .button {
     flex-grow: 1;
     gap: 8px;

@@ -21,6 +21,7 @@ QUESTION = {
     "project_id": "{project_id}",
     "sheet_ids": ["{sheet_id}"],
 }
+RFI_RESPONSE = {"id": "{new_response_id}", "text": "{text}"}
 SHEET = {"sheet_number": "{title}", "kind": "other"}
 TASK = {"title": "{title}", "due_date": "2027-01-08", "assignee_id": "{pm_id}"}
 DEVICE_LIST = {"file": b"Label\nSD-1\n"}
@@ -64,7 +65,7 @@ OFFICE_ROUTES = [
     RouteExample(f"POST {PROJECT_URL}/team/contact/delete?email={{email}}", roles=PM_OR_ADMIN),
     RouteExample(f"GET {PROJECT_URL}/rfis"),
     RouteExample(f"GET {PROJECT_URL}/rfis/{{rfi_id}}"),
-    RouteExample(f"POST {PROJECT_URL}/rfis/{{rfi_id}}", {"text": "{text}"}),
+    RouteExample(f"POST {PROJECT_URL}/rfis/{{rfi_id}}", RFI_RESPONSE),
     RouteExample(f"POST {PROJECT_URL}/rfis/{{rfi_id}}/status", {"status": "closed"}, ALL_BUT_TECH),
     RouteExample(f"GET {PROJECT_URL}/tasks"),
     RouteExample(f"POST {PROJECT_URL}/tasks", TASK, PM_OR_ADMIN),

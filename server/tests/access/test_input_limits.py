@@ -22,7 +22,7 @@ MEDIA_UPLOAD = ROUTES_BY_LINE["POST /media"]
 LOGO_UPLOAD = ROUTES_BY_LINE["POST /office/company/logo"]
 PLAN_UPLOAD = ROUTES_BY_LINE[f"POST {PROJECT_URL}/plans/import"]
 DEVICE_UPLOAD = ROUTES_BY_LINE[f"POST {PROJECT_URL}/devices/import"]
-RFI_RESPONSE = ROUTES_BY_LINE[f"POST {PROJECT_URL}/rfis/{{rfi_id}}"]
+RFI_PHOTO_UPLOAD = ROUTES_BY_LINE[f"POST {PROJECT_URL}/rfis/{{rfi_id}}"]
 MEGABYTE_LIMITS = [
     pytest.param(ROUTES_BY_LINE["POST /projects/{project_id}/rfis"], 1, id="json"),
     pytest.param(ROUTES_BY_LINE["POST /office/wiki/new"], 1, id="form"),
@@ -30,7 +30,7 @@ MEGABYTE_LIMITS = [
     pytest.param(MEDIA_UPLOAD, 25, id="media"),
     pytest.param(LOGO_UPLOAD, 25, id="logo"),
     pytest.param(PLAN_UPLOAD, 200, id="plan"),
-    pytest.param(RFI_RESPONSE, 500, id="rfi_photos"),
+    pytest.param(RFI_PHOTO_UPLOAD, 500, id="rfi_photos"),
 ]
 PART_HEADER = b'--boundary\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\n'
 CHUNK = bytes(MEGABYTE // 4)

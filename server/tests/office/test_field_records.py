@@ -100,7 +100,7 @@ def test_progress_lists_field_activity(open_tab, reported_walk, create_rfi, crea
 
 
 def test_times_are_in_company_time_zone(open_tab, open_walk):
-    assert "Jan 8, 2020, 7:30 PM" in open_tab("walks").text
+    assert "Jan 8, 2020, 7:30\N{NO-BREAK SPACE}PM" in open_tab("walks").text
 
 
 def test_walk_without_report_explains_why(open_tab, open_walk):

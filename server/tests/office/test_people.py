@@ -3,6 +3,7 @@ import re
 import pytest
 
 from redloop.models.accounts import User
+from tests.html_pages import select_texts
 
 ACCOUNT = {"name": "Alex Reed", "email": "alex@northline.example", "role": "lead"}
 
@@ -26,10 +27,12 @@ def test_invalid_address_keeps_typed_values(admin_office_client):
     assert 'value="lead" selected' in response.text
 
 
-def test_address_in_use_is_refused(admin_office_client, tech):
+def test_address_in_use_is_refused_beside_its_field(admin_office_client, tech):
     values = ACCOUNT | {"email": tech.email.upper()}
 
-    assert admin_office_client.post("/office/people", data=values).status_code == 409
+    response = admin_office_client.post("/office/people", data=values)
+
+    assert "isn’t available" in select_texts(response, "#email-help")[0]
 
 
 def test_pm_cannot_invite(pm_office_client, list_rows):

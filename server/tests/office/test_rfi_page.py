@@ -16,9 +16,14 @@ def rfi_url(project, create_rfi):
 
 @pytest.fixture
 def post_response(pm_office_client, rfi_url):
+    """Each call submits the same rendering of the form."""
+    [id_input] = select_elements(pm_office_client.get(rfi_url), "[name=id]")
+
     def post_response(text="", photos=()):
         files = [("photos", (f"{index}.jpg", content)) for index, content in enumerate(photos)]
-        return pm_office_client.post(rfi_url, data={"text": text}, files=files)
+        return pm_office_client.post(
+            rfi_url, data={"id": id_input["value"], "text": text}, files=files
+        )
 
     return post_response
 
@@ -43,6 +48,14 @@ def test_photo_over_the_default_body_limit_is_shown(post_response, pm_office_cli
 
     [image] = select_elements(page, "img.photo")
     assert pm_office_client.get(image["src"]).headers["Content-Type"] == "image/jpeg"
+
+
+def test_second_submit_adds_no_response(post_response, list_rows):
+    post_response("Move it west.")
+
+    post_response("Move it west.")
+
+    assert len(list_rows(RfiResponse)) == 1
 
 
 def test_blank_response_is_refused(post_response):
@@ -83,9 +96,9 @@ def test_pm_closes_rfi(pm_office_client, rfi_url, pull_changes):
 
 
 def test_tech_cannot_close_rfi(tech_office_client, rfi_url):
-    assert (
-        tech_office_client.post(f"{rfi_url}/status", data={"status": "closed"}).status_code == 403
-    )
+    response = tech_office_client.post(f"{rfi_url}/status", data={"status": "closed"})
+
+    assert response.status_code == 403
 
 
 def test_rfi_is_not_readable_through_another_project(

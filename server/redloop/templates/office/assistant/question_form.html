@@ -13,13 +13,13 @@
           <option value="{{ project.id }}"{{ " selected" if project == selected_project else "" }}>{{ project.name }}</option>
         {% endfor %}
       </select>
-      <p class="subtle advanced-option">Reads up to {{ max_sheet_count }} plan sheets.</p>
+      <p class="subtle advanced-option">Reads up to {{ limits.MAX_ASSISTANT_SHEET_COUNT }} plan sheets.</p>
     </div>
-    <div class="sheet-choices advanced-option" role="group" aria-label="Plan sheets" data-max-count="{{ max_sheet_count }}">
+    <div class="sheet-choices advanced-option" role="group" aria-label="Plan sheets" data-max-count="{{ limits.MAX_ASSISTANT_SHEET_COUNT }}">
       {% if selected_project %}{% include "office/assistant/sheet_choices.html" %}{% endif %}
     </div>
     <div class="question-row">
-      <textarea name="text" rows="1" required autofocus maxlength="{{ max_text_length }}" aria-label="Question" placeholder="Ask about code, devices or panels"
+      <textarea name="text" rows="1" required autofocus maxlength="{{ limits.MAX_TEXT_LENGTH }}" aria-label="Question" placeholder="Ask about code, devices or panels"
         {%- if "text" in form.field_errors %} aria-invalid="true"{% endif %}>{{ form.values.get("text", "") }}</textarea>
       <button class="button primary" name="send">Send</button>
     </div>

@@ -21,7 +21,7 @@
     <form class="card stack" method="post" enctype="multipart/form-data">
       <h2>Import devices</h2>
       <p>Each label is looked up on the floor plans and pinned where it’s printed. You review the result before anything is saved.</p>
-      {{ render_input("file", "Device list", type="file", accept=".csv,.tsv,.txt,.xlsx", hint="CSV or XLSX, up to 10 MB and 20,000 rows.") }}
+      {{ render_input("file", "Device list", type="file", accept=".csv,.tsv,.txt,.xlsx", hint="CSV or XLSX, up to {} MB and {:,} rows.".format(limits.MAX_DEVICE_LIST_BYTES // limits.MEGABYTE, limits.MAX_DEVICE_LIST_ROW_COUNT)) }}
       <p class="subtle">Importing again updates devices by label. Progress, pins set by hand and devices missing from the new list are kept.</p>
       <div class="actions">
         <button class="button primary">{{ render_icon("upload") }}Upload and review</button>

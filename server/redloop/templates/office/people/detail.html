@@ -29,7 +29,7 @@
         <section class="card stack">
           <h2>Access</h2>
           <p class="subtle">Disable the account when someone leaves. Their work stays on record.</p>
-          {{ render_confirmed_action(user_url ~ "/disable", "Disable account", "Disable %s?" % user.name, "They’re signed out everywhere and stop being the PM of their projects. Work still waiting on their phone can’t be sent.") }}
+          {{ render_confirmed_action(user_url ~ "/disable", "Disable account", "Disable %s?" % user.name, "They’re signed out everywhere%s. Work still waiting on their phone can’t be sent." % (" and stop being the PM of their projects" if user.role in ("pm", "admin") else "")) }}
         </section>
       {% endif %}
     </div>

@@ -9,7 +9,7 @@
     <p class="subtle">Check each number, title and kind. A number that the project already has replaces that sheet’s drawing and keeps its devices.</p>
   </div>
   <div>
-    <form id="review" class="card flush" method="post" action="{{ import_url }}">
+    <form id="review" class="card flush" method="post" action="{{ import_url }}" data-confirm-discard{{ " data-unsaved" if form.is_submitted else "" }}>
       {% for page in pages %}
         {% set prefix = "pages." ~ page.page_number ~ "." %}
         {% set revision = revisions[page.page_number] %}

@@ -7,7 +7,7 @@
     <form class="card stack" method="post" enctype="multipart/form-data">
       <h2>Upload plans</h2>
       {{ render_input("files", "Plan files", type="file", multiple="multiple", accept=".pdf,.png,.jpg,.jpeg,.webp,.heic",
-        hint="PDF, PNG, JPEG, WebP or HEIC. Up to " ~ max_megabytes ~ " MB and " ~ max_page_count ~ " pages in all.") }}
+        hint="PDF, PNG, JPEG, WebP or HEIC. Up to %d MB and %d pages in all." % (limits.MAX_PLAN_BYTES // limits.MEGABYTE, limits.MAX_PLAN_PAGE_COUNT)) }}
       <div class="actions">
         <button class="button primary">{{ render_icon("upload") }}Upload</button>
         <a class="button" href="{{ project_url }}/plans">Cancel</a>

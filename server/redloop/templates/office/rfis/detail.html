@@ -1,5 +1,5 @@
 {% extends "office/project_layout.html" %}
-{% from "macros/elements.html" import render_chip %}
+{% from "macros/elements.html" import render_chip, render_icon %}
 {% from "macros/fields.html" import render_photo_input, render_textarea with context %}
 {% from "macros/records.html" import render_message with context %}
 {% block title %}RFI {{ rfi.number }}{% endblock %}
@@ -19,6 +19,7 @@
       {{ render_message(rfi.author_name, rfi.raised_at, rfi.question) }}
       {% for response in responses %}{{ render_message(response.user_name, response.at, response.text, response.photo_keys) }}{% endfor %}
       <form method="post" action="{{ project_url }}/rfis/{{ rfi.id }}" enctype="multipart/form-data" class="card stack">
+        <input type="hidden" name="id" value="{{ response_id }}">
         {{ render_textarea("text", "Your response", required=false) }}
         {{ render_photo_input() }}
         <div class="actions"><button class="button primary">Add response</button></div>
@@ -27,7 +28,11 @@
     <div class="stack">
       <div class="card flush">
         {% if rfi.snapshot_url %}<div class="plan snapshot"><img src="/office{{ rfi.snapshot_url }}" alt="The plan around the RFI’s pin"></div>{% endif %}
-        <p class="row subtle">{{ location }}</p>
+        {% if rfi.marker_id %}
+          <a class="row" href="{{ project_url }}/devices/{{ rfi.marker_id }}"><p class="row-body subtle">{{ location }}</p>{{ render_icon("chevron-right") }}</a>
+        {% else %}
+          <p class="row subtle">{{ location }}</p>
+        {% endif %}
       </div>
       {% if emails %}
         <section class="stack compact">

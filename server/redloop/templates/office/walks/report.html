@@ -38,7 +38,7 @@
           <h2 class="label">Narration</h2>
           {% for segment in segments %}
             <p class="subtle">{{ dates.format_timestamp(segment.taken_at) }}</p>
-            <audio controls preload="none" src="/office/media/{{ segment.id }}/original" aria-label="Narration, part {{ loop.index }}"></audio>
+            <audio controls preload="metadata" src="/office/media/{{ segment.id }}/original" aria-label="Narration, part {{ loop.index }}"></audio>
             {% if segment.transcript %}<details><summary>Transcript</summary><p class="subtle">{{ segment.transcript }}</p></details>{% endif %}
           {% endfor %}
         </section>
