@@ -54,7 +54,6 @@ class DeviceListError(ServiceError):
 
     def __init__(self, code: ErrorCode, *problems: str) -> None:
         super().__init__(code, "\n".join(problems))
-        self.problems = problems
 
 
 class CsvSyntaxError(DeviceListError):
@@ -92,7 +91,7 @@ def _iterate_csv_rows(text: str, delimiter: str) -> Iterator[NumberedRow]:
             if any(values) and any(cells := [_clean_text(v) for v in values[:MAX_COLUMN_COUNT]]):
                 yield row_number, cells
     except csv.Error as error:
-        problem = f"Row {row_number + 1} can't be read as CSV. Check its quotation marks."
+        problem = f"Row {row_number + 1} can’t be read as CSV. Check its quotation marks."
         raise CsvSyntaxError(ErrorCode.FILE_DAMAGED, problem) from error
 
 
@@ -169,5 +168,5 @@ def _create_large_workbook_error(cause: str) -> DeviceListError:
 
 
 def _create_damaged_workbook_error() -> DeviceListError:
-    problem = "This file is damaged or isn't an XLSX workbook. Save it again as XLSX or CSV."
+    problem = "This file is damaged or isn’t an XLSX workbook. Save it again as XLSX or CSV."
     return DeviceListError(ErrorCode.FILE_DAMAGED, problem)

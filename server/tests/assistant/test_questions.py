@@ -11,12 +11,26 @@ from tests.fixtures.assistant import build_question
 from tests.fixtures.chat_server import encode_delta
 
 
-def test_answer_is_stored_with_its_thinking(chat_server, ask_question):
-    chat_server.queue_answer("\n\nTurn on\x00 1, 3 and 6.", reasoning="37 is 32 + 4 + 1.")
+def test_finished_answer_is_stored(chat_server, ask_question):
+    chat_server.queue_answer("Turn on 1, 3 and 6.")
 
     answer = ask_question()
 
     assert (answer["status"], answer["text"]) == ("done", "Turn on 1, 3 and 6.")
+
+
+@pytest.mark.parametrize("text", ["\n\nTurn on 1.", "Turn on\x00 1."], ids=["newlines", "nul"])
+def test_answer_text_is_sanitized(chat_server, ask_question, text):
+    chat_server.queue_answer(text)
+
+    assert ask_question()["text"] == "Turn on 1."
+
+
+def test_answer_is_stored_with_its_thinking(chat_server, ask_question):
+    chat_server.queue_answer("Turn on 1, 3 and 6.", reasoning="37 is 32 + 4 + 1.")
+
+    answer = ask_question()
+
     assert answer["thinking"] == "37 is 32 + 4 + 1."
     assert answer["thinkingSeconds"] is not None
 

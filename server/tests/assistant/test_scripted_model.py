@@ -21,10 +21,15 @@ def integrations(switches):
     )
 
 
-def test_address_answer_has_a_table_and_a_source(ask_question):
+def test_address_answer_has_a_table(ask_question):
     answer = ask_question("On SLC 2, which switches give address 37?")
 
     assert "| Switch | 1 | 3 | 6 |" in answer["text"]
+
+
+def test_address_answer_has_a_source(ask_question):
+    answer = ask_question("On SLC 2, which switches give address 37?")
+
     assert [source["url"] for source in answer["sources"]] == [SAMPLE_RESULT.url]
 
 

@@ -62,7 +62,7 @@ def build_long_list(row_count):
 def list_problems(content):
     with pytest.raises(DeviceListError) as raised:
         read_device_list(content)
-    return list(raised.value.problems)
+    return raised.value.detail.splitlines()
 
 
 @pytest.mark.parametrize("content", SAVED_LISTS.values(), ids=SAVED_LISTS)
@@ -136,7 +136,7 @@ def test_label_converted_to_a_date_is_refused():
         ("SD-1,0.1,nan", "Row 5: y is “nan”, but must be a number from 0 to 1."),
         ("SD-1,0.1", "Row 5: give both x and y, or neither."),
         ("SD-1,0,1,0,2", "Row 5: it has more cells than the header has columns."),
-        ('"SD-1,,\nSD-2,,', "Row 5 can't be read as CSV. Check its quotation marks."),
+        ('"SD-1,,\nSD-2,,', "Row 5 can’t be read as CSV. Check its quotation marks."),
     ],
 )
 def test_bad_row_is_named_with_its_number(row, expected):
@@ -164,7 +164,7 @@ def test_list_at_the_row_limit_is_read():
         (lambda: b"Label,label\nSD-1,SD-2", "More than one column is named “Label”"),
         (lambda: OLE_SIGNATURE + bytes(512), "has a password"),
         (lambda: build_archive(b"")[:40], "damaged"),
-        (lambda: build_archive(b""), "isn't an XLSX workbook"),
+        (lambda: build_archive(b""), "isn’t an XLSX workbook"),
         (lambda: build_archive(bytes(MAX_EXPANDED_BYTES + 1)), "expands to more than 30 MB"),
         (lambda: build_empty_rows_workbook(MAX_STORED_ROW_COUNT + 1), "more than 100,000 rows"),
         (lambda: bytes(MAX_DEVICE_LIST_BYTES + 1), "up to 10 MB"),

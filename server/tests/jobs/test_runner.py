@@ -35,12 +35,19 @@ def test_duplicate_message_runs_job_once(runtime, handler, job):
     assert handler.run.call_count == 1
 
 
-def test_exception_fails_job_and_its_subject(runtime, handler, job, list_rows):
+def test_exception_fails_the_job(runtime, handler, job, list_rows):
     handler.run.side_effect = ValueError("example")
 
     run_job(runtime, {"example": handler}, job.id)
 
     assert list_rows(Job)[0].status is JobStatus.FAILED
+
+
+def test_exception_is_recorded_for_the_subject(runtime, handler, job):
+    handler.run.side_effect = ValueError("example")
+
+    run_job(runtime, {"example": handler}, job.id)
+
     assert handler.record_failure.call_args.args[1] == job.subject_id
 
 

@@ -64,14 +64,22 @@ def test_markup_in_an_answer_stays_text(create_answer, tech_office_client, page_
     assert answer.find("img") is None
 
 
-def test_sixth_sheet_is_refused_and_the_question_is_kept(tech_office_client, project, list_rows):
+@pytest.fixture
+def six_sheet_response(tech_office_client, project):
     sheet_ids = [str(uuid4()) for _ in range(6)]
     form = build_form(mode="advanced", project_id=str(project.id), sheet_ids=sheet_ids)
+    return tech_office_client.post("/office/assistant", data=form)
 
-    response = tech_office_client.post("/office/assistant", data=form)
 
-    assert "Pick up to 5 sheets." in response.text
-    assert select_elements(response, "textarea")[0].text == "And address 38?"
+def test_sixth_sheet_is_refused(six_sheet_response):
+    assert "Pick up to 5 sheets." in six_sheet_response.text
+
+
+def test_refused_question_stays_in_the_form(six_sheet_response):
+    assert select_elements(six_sheet_response, "textarea")[0].text == "And address 38?"
+
+
+def test_refused_question_starts_no_conversation(six_sheet_response, list_rows):
     assert list_rows(Conversation) == []
 
 

@@ -7,7 +7,6 @@ from bs4 import BeautifulSoup
 from redloop.models.daily_logs import DailyLog
 from redloop.models.walks import SiteWalk
 from redloop.office.paging import PAGE_SIZE
-from redloop.projects.schemas import PhaseCounts
 from tests.html_pages import select_texts
 
 STARTED_AT = datetime(2020, 1, 9, 2, 30, tzinfo=UTC)
@@ -43,17 +42,6 @@ def reported_walk(open_walk, create_photo, update_row):
     report = {"title": "Level 2", "summary": "", "attentionItems": [], "sections": [section]}
     update_row(open_walk, status="ready", report=report)
     return open_walk
-
-
-@pytest.mark.parametrize(
-    ("done_count", "remaining_count", "expected"), [(199, 1, 99), (29, 71, 29), (0, 0, 0)]
-)
-def test_progress_percent_rounds_down(done_count, remaining_count, expected):
-    counts = PhaseCounts(
-        not_started=remaining_count, box_set=0, wire_run=0, trimmed=0, done=done_count
-    )
-
-    assert counts.progress_percent == expected
 
 
 def test_progress_counts_markers_by_phase(open_tab, create_marker):

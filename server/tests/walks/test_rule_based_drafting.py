@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
 
 import pytest
@@ -10,8 +10,7 @@ from redloop.models.media import MediaKind
 from redloop.models.walks import WalkMedia
 from redloop.walks.drafting.rule_based import draft_with_rules
 from redloop.walks.drafting.timeline import build_timeline
-
-STARTED_AT = datetime(2027, 1, 8, 16, 12, tzinfo=UTC)
+from tests.fixtures.walks import STARTED_AT
 
 
 def build_photo(offset_seconds, location_tag=""):
