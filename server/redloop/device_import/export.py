@@ -6,12 +6,9 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
 from sqlalchemy import select
 from sqlalchemy.orm import Session
+from xlsxwriter import Workbook
 
 from redloop.device_import.spreadsheet import FORMULA_PREFIXES
 from redloop.models.markers import Marker, MarkerEvent, Phase
@@ -75,31 +72,23 @@ def _list_progress_values(marker: Marker, advances: Advances) -> list[CellValue]
 
 
 def _build_workbook(rows: list[list[CellValue]]) -> bytes:
-    workbook = Workbook(write_only=True)
-    worksheet = workbook.create_sheet("Devices")
-    worksheet.freeze_panes = "B2"
-    worksheet.auto_filter.ref = f"A1:{get_column_letter(len(HEADERS))}{len(rows) + 1}"
-    header_cells = [WriteOnlyCell(worksheet, header) for header in HEADERS]
-    for column_number, cell in enumerate(header_cells, start=1):
-        cell.font = Font(bold=True)
-        worksheet.column_dimensions[get_column_letter(column_number)].width = COLUMN_WIDTH
-    worksheet.append(header_cells)
-    for row in rows:
-        worksheet.append([_fill_cell(WriteOnlyCell(worksheet), value) for value in row])
+    """openpyxl, which reads the imports, takes three times as long to write."""
     output = io.BytesIO()
-    workbook.save(output)
+    with Workbook(output, {"in_memory": True}) as workbook:
+        date_format = workbook.add_format({"num_format": "yyyy-mm-dd h:mm AM/PM"})
+        # Keeps text that resembles a formula as text after someone edits the cell in Excel.
+        quoted_format = workbook.add_format({"quote_prefix": True})
+        worksheet = workbook.add_worksheet("Devices")
+        worksheet.freeze_panes(1, 1)
+        worksheet.autofilter(0, 0, len(rows), len(HEADERS) - 1)
+        worksheet.set_column(0, len(HEADERS) - 1, COLUMN_WIDTH)
+        worksheet.write_row(0, 0, HEADERS, workbook.add_format({"bold": True}))
+        for row_index, row in enumerate(rows, start=1):
+            for column_index, value in enumerate(row):
+                if isinstance(value, datetime):
+                    worksheet.write_datetime(row_index, column_index, value, date_format)
+                elif value:
+                    text = NON_XML_CHARACTERS.sub("", value)
+                    text_format = quoted_format if text.startswith(FORMULA_PREFIXES) else None
+                    worksheet.write_string(row_index, column_index, text, text_format)
     return output.getvalue()
-
-
-def _fill_cell(cell: Cell, value: CellValue) -> Cell:
-    if isinstance(value, datetime):
-        cell.value = value
-        cell.number_format = "yyyy-mm-dd h:mm AM/PM"
-    elif value:
-        cell.value = NON_XML_CHARACTERS.sub("", value)
-        # openpyxl would store text that starts with "=" as a formula.
-        cell.data_type = "s"
-        if value.startswith(FORMULA_PREFIXES):
-            # Keeps it text after someone edits the cell in Excel.
-            cell.quotePrefix = True
-    return cell

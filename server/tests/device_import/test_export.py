@@ -53,13 +53,19 @@ def test_export_credits_only_advances_that_still_apply(
     assert (row["Box set by"].value, row["Wire run by"].value) == ("Sam Kerr", None)
 
 
-@pytest.mark.parametrize("text", ["=SUM(A1:A9)", "+1+1", "@A1", "#REF!", "007"])
+@pytest.mark.parametrize("text", ["=SUM(A1:A9)", "+1+1", "@A1", "#REF!", "007", "<r>a&b</r>"])
 def test_text_is_exported_as_text(create_marker, export_first_row, text):
     create_marker(location=text)
 
     cell = export_first_row()["Location"]
 
     assert (cell.value, cell.data_type) == (text, "s")
+
+
+def test_text_that_resembles_a_formula_has_a_quote_prefix(create_marker, export_first_row):
+    create_marker(location="=SUM(A1:A9)")
+
+    assert export_first_row()["Location"].quotePrefix
 
 
 def test_control_characters_are_dropped(create_marker, export_first_row):
