@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isToday, parseISO } from 'date-fns';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import AssistantShortcuts from './components/AssistantShortcuts';
 import ConversationRow from './components/ConversationRow';
@@ -28,18 +28,25 @@ export default function ConversationListScreen(): ReactNode {
   const matches = conversations?.filter(({ title }) => containsAllWords(title, query)) ?? [];
   const isSearching = query.trim() !== '';
   const shortcuts = <AssistantShortcuts availability={availability} />;
-  const emptyState = isSearching ? (
-    <NoMatchState query={query} />
-  ) : (
-    <EmptyState
-      icon="sparkles-outline"
-      title="No conversations yet"
-      message="Ask here or on the web. Only you can see your questions."
-    />
-  );
-  // Offline, the notice above the shortcuts already gives the cause.
-  const errorState =
-    availability === 'offline' ? undefined : <ErrorState error={error} onRetry={refetchData} />;
+
+  // It renders nothing where the notice above the shortcuts already gives the cause.
+  function renderEmptyState(): ReactElement | undefined {
+    if (!conversations) {
+      return availability === 'offline' ? undefined : (
+        <ErrorState error={error} onRetry={refetchData} />
+      );
+    }
+    if (isSearching) {
+      return <NoMatchState query={query} />;
+    }
+    return availability === 'notConfigured' ? undefined : (
+      <EmptyState
+        icon="sparkles-outline"
+        title="No conversations yet"
+        message="Ask here or on the web. Only you can see your questions."
+      />
+    );
+  }
   return (
     <ScreenFrame>
       <CompanyHeader title="Assistant" />
@@ -58,7 +65,7 @@ export default function ConversationListScreen(): ReactNode {
             <ConversationRow conversation={conversation} onEdit={setEditedConversation} />
           )}
           header={isSearching ? undefined : shortcuts}
-          emptyState={conversations ? emptyState : errorState}
+          emptyState={renderEmptyState()}
           onRefresh={refetchData}
         />
       ) : (

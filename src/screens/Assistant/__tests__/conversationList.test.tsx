@@ -95,3 +95,13 @@ test('an empty list has no search field', async () => {
 
   expect(screen.queryByLabelText('Search conversations')).toBeNull();
 });
+
+test('an assistant that is not set up does not invite a question', async () => {
+  const { server } = await launchSignedIn();
+  server.routes['GET /assistant/status'] = () => ({ isConfigured: false });
+
+  await pressButton('Assistant');
+
+  expect(screen.getByText('Your office has not set up the assistant yet.')).toBeOnTheScreen();
+  expect(screen.queryByText(/^Ask /)).toBeNull();
+});
