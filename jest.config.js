@@ -17,6 +17,9 @@ function createProject(displayName, preset, options) {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap otherwise grows to 2 GB, and freeing it outlasts the 500 ms that Jest gives a
+  // worker to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: [
     createProject('app', 'jest-expo', {
       testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
