@@ -50,6 +50,15 @@ test('plan import, and the sheet limit of the assistant', async ({ office }) => 
   await captureScreen(page, 'office-assistant-sheet-limit');
 });
 
+test('plan upload in progress', async ({ office }) => {
+  await office.followLinks(/^Harbor Point Garage/, 'Plans', 'Upload plans');
+  // Chromium takes no screenshot during a navigation. After a 204 it keeps the submitting page.
+  await office.page.route('**/plans/import', (route) => route.fulfill({ status: 204 }));
+  await office.uploadPlans(PLAN_SET_PATH);
+  await expect(office.page.getByRole('progressbar', { name: /^Uploading/ })).toBeVisible();
+  await captureScreen(office.page, 'office-plan-uploading');
+});
+
 test('failed plan import', async ({ office }) => {
   const buffer = readFileSync(getSamplePath('photos/box-set.jpg')).subarray(0, 4000);
   await office.followLinks(/^Municipal Hangar/, 'Upload plans');
@@ -84,7 +93,9 @@ test('device import', async ({ office }) => {
   await captureScreen(page, 'office-device-review-ambiguous');
   await office.pressButton('Save 2 devices');
   await captureScreen(page, 'office-devices-unplaced');
-  await office.followLinks('Start placing');
+  await office.followLinks('EXAM');
+  await captureScreen(page, 'office-device-unplaced');
+  await office.followLinks('Devices', 'Start placing');
   await page.getByRole('group', { name: 'Sheet FA-101' }).click();
   await captureScreen(page, 'office-device-position');
 });

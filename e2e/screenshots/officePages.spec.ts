@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { getSamplePath } from '../support/OfficeBrowser';
 import { ADMIN_EMAIL, LEAD_EMAIL, PM_EMAIL, TECH_EMAIL } from '../support/PreviewPhone';
 
 // Each page is reached from the one before it.
@@ -38,6 +39,25 @@ test('pages of a project manager', async ({ office }) => {
   await office.followLinks('Projects', /^Cedar Ridge Medical/, 'Devices');
   await office.submitForm('Search', { Search: 'boiler' });
   await captureScreen(office.page, 'office-devices-no-match');
+});
+
+test('device timeline', async ({ office }) => {
+  await office.signIn(PM_EMAIL);
+  await office.followLinks(/^Cedar Ridge Medical/, /^Wire run/, 'L2D004');
+  await captureScreen(office.page, 'office-device');
+});
+
+test('RFI response with photos', async ({ office }) => {
+  const { page } = office;
+  const photoInput = page.getByLabel('Photos');
+  await office.signIn(PM_EMAIL);
+  await office.followLinks(/^Cedar Ridge Medical/, 'RFIs', /^RFI 11/);
+  await photoInput.setInputFiles(getSamplePath('plan-set.pdf'));
+  await office.submitForm('Add response', { 'Your response': 'Mount it on the mullion.' });
+  await captureScreen(page, 'office-rfi-photo-error');
+  await photoInput.setInputFiles(getSamplePath('photos/horn-strobe.jpg'));
+  await office.pressButton('Add response');
+  await captureScreen(page, 'office-rfi-photo-response');
 });
 
 test('pages of an admin', async ({ office }) => {
