@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from passlib.context import CryptContext
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import Session, joinedload
 
 from redloop.errors import ErrorCode, ServiceError
 from redloop.limits import MAX_PASSWORD_LENGTH
@@ -41,6 +41,16 @@ def verify_credentials(runtime: Runtime, email: str, password: str, client_addre
         subtract_attempt(session, ADDRESS_SIGN_IN_LIMIT, client_address)
         subtract_attempt(session, ACCOUNT_SIGN_IN_LIMIT, email)
     return user
+
+
+def require_unchanged_password(session: Session, verified_user: User) -> None:
+    """Lock the account, so that a later password change revokes what this transaction issues."""
+    account = select(User.id).filter_by(
+        id=verified_user.id, password_hash=verified_user.password_hash, is_disabled=False
+    )
+    if session.scalar(account.with_for_update(read=True)) is None:
+        detail = f"user_id={verified_user.id} changed after its password was verified"
+        raise ServiceError(ErrorCode.CREDENTIALS_INVALID, detail)
 
 
 def _verify_password(password: str, password_hash: str | None) -> bool:

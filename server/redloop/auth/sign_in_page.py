@@ -7,7 +7,7 @@ from fastapi import APIRouter, Query, Response
 from fastapi.responses import RedirectResponse
 
 from redloop.auth import service
-from redloop.auth.passwords import verify_credentials
+from redloop.auth.passwords import require_unchanged_password, verify_credentials
 from redloop.auth.schemas import AuthorizationRequest, SignInForm
 from redloop.dependencies import ClientAddress, CurrentRuntime, DatabaseSession
 from redloop.forms import CurrentForm
@@ -39,6 +39,7 @@ def submit_sign_in_form(
     with form.capture_errors():
         credentials = form.parse_model(SignInForm)
         user = verify_credentials(runtime, credentials.email, credentials.password, client_address)
+        require_unchanged_password(session, user)
         code = service.issue_authorization_code(session, user, authorization)
         query = urlencode({"code": code, "state": authorization.state})
         return RedirectResponse(f"{authorization.redirect_uri}?{query}", status_code=303)

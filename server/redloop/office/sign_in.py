@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Query, Request, Response
 from fastapi.responses import RedirectResponse
 
-from redloop.auth.passwords import verify_credentials
+from redloop.auth.passwords import require_unchanged_password, verify_credentials
 from redloop.auth.schemas import SignInForm
 from redloop.auth.sessions import revoke_token_session
 from redloop.auth.tokens import TokenAudience
@@ -32,6 +32,7 @@ def submit_sign_in_form(
     with form.capture_errors():
         credentials = form.parse_model(SignInForm)
         user = verify_credentials(runtime, credentials.email, credentials.password, client_address)
+        require_unchanged_password(session, user)
         token = issue_session_token(session, runtime.settings, user)
         response = RedirectResponse(next_url if is_office_path(next_url) else OFFICE_PATH, 303)
         set_session_cookie(response, runtime.settings, token)

@@ -1,15 +1,18 @@
-"""Each test keeps a transaction open, so that the other side meets it at an exact point."""
+"""Each test keeps a transaction open, so that the interleaving is deterministic."""
 
 import time
 from concurrent.futures import ThreadPoolExecutor, wait
+from urllib.parse import urlencode
 from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
 
 from redloop.access import create_office_actor
+from redloop.accounts.password_links import lock_user
 from redloop.accounts.schemas import AccountInput
 from redloop.accounts.service import disable_user, update_user
+from redloop.auth.passwords import hash_password
 from redloop.auth.schemas import AuthorizationCodeGrant, AuthorizationRequest
 from redloop.auth.service import exchange_authorization_code, hash_secret, issue_authorization_code
 from redloop.models.accounts import User
@@ -20,6 +23,12 @@ from redloop.versioning import begin_project_write
 
 ACCOUNT = {"name": "Alex Reed", "email": "alex@northline.example", "role": "lead"}
 PASSWORD_FORM = {"password": "correct horse battery", "repeated_password": "correct horse battery"}
+AUTHORIZATION = AuthorizationRequest(
+    redirect_uri="redloop://sign-in",
+    state="state",
+    code_challenge=hash_secret("verifier"),
+    code_challenge_method="S256",
+)
 BLOCKED_COUNT_QUERY = text(
     "SELECT count(*) FROM pg_stat_activity"
     " WHERE datname = current_database() AND wait_event_type = 'Lock'"
@@ -51,16 +60,10 @@ def run_until_blocked(runtime):
 
 @pytest.fixture
 def code_grant(runtime, tech):
-    request = AuthorizationRequest(
-        redirect_uri="redloop://sign-in",
-        state="state",
-        code_challenge=hash_secret("verifier"),
-        code_challenge_method="S256",
-    )
     with runtime.session_factory.begin() as session:
-        code = issue_authorization_code(session, tech, request)
+        code = issue_authorization_code(session, tech, AUTHORIZATION)
     return AuthorizationCodeGrant(
-        code=code, code_verifier="verifier", redirect_uri=request.redirect_uri
+        code=code, code_verifier="verifier", redirect_uri=AUTHORIZATION.redirect_uri
     )
 
 
@@ -141,6 +144,25 @@ def test_new_password_revokes_a_session_that_is_starting(
     future.result()
 
     assert list_rows(UserSession) == []
+
+
+@pytest.mark.parametrize(
+    "sign_in_url",
+    ["/office/sign-in", f"/auth/authorize?{urlencode(dict(AUTHORIZATION))}"],
+    ids=["office", "phone"],
+)
+def test_sign_in_with_a_password_that_is_being_replaced_is_refused(
+    runtime, run_until_blocked, browser_client, tech, update_row, sign_in_url
+):
+    update_row(tech, password_hash=hash_password("previous password"))
+    values = {"email": tech.email, "password": "previous password"}
+    browser_client.follow_redirects = False
+
+    with runtime.session_factory.begin() as session:
+        lock_user(session, tech.id).password_hash = hash_password("replacement password")
+        future = run_until_blocked(browser_client.post, sign_in_url, data=values)
+
+    assert future.result().status_code == 401
 
 
 def test_user_who_is_being_disabled_does_not_become_pm(
