@@ -1,4 +1,4 @@
-import { getDefinition, type Operation, type PendingOp } from './operations/operation';
+import { listOperationMedia, type Operation, type PendingOp } from './operations/operation';
 import { type MediaReference, WALK_MEDIA_TITLES } from './operations/operationDefinition';
 import type { RecordCache } from './RecordCache';
 import type { SendQueue } from './SendQueue';
@@ -20,7 +20,7 @@ export class UploadScheduler {
   ) {}
 
   async enqueueOperationMedia(operation: Operation): Promise<void> {
-    for (const media of listMedia(operation)) {
+    for (const media of listOperationMedia(operation)) {
       await this.enqueueUpload(operation.projectId, media);
     }
   }
@@ -34,7 +34,9 @@ export class UploadScheduler {
 
     const queuedIds = new Set(this.uploads.store.getState().items.map(({ id }) => id));
     const unqueuedMedia = pendingOps
-      .flatMap(({ content }) => (content.projectId === project.id ? listMedia(content) : []))
+      .flatMap(({ content }) =>
+        content.projectId === project.id ? listOperationMedia(content) : [],
+      )
       .filter(({ id }) => !queuedIds.has(id) && !this.requeuedIds.has(id));
     for (const media of unqueuedMedia) {
       if (await this.enqueueUpload(project.id, media)) {
@@ -56,8 +58,4 @@ export class UploadScheduler {
     }
     return byteCount !== null;
   }
-}
-
-function listMedia(operation: Operation): MediaReference[] {
-  return getDefinition(operation).listMedia?.(operation.payload) ?? [];
 }

@@ -1,4 +1,4 @@
-import { getDefinition } from './operations/operation';
+import { listOperationMedia } from './operations/operation';
 import type { Workspace } from './workspace';
 
 /**
@@ -19,7 +19,7 @@ async function findSavedMediaIds({ recordCache, syncEngine }: Workspace): Promis
   const uploads = syncEngine.uploads.store.getState().items;
   const operationMedia = syncEngine.operations.store
     .getState()
-    .items.flatMap(({ content }) => getDefinition(content).listMedia?.(content.payload) ?? []);
+    .items.flatMap(({ content }) => listOperationMedia(content));
   const recordPhotoIds = (await recordCache.loadProjects())
     .flatMap((project) => [...project.dailyLogs, ...project.markerEvents, ...project.rfiResponses])
     .flatMap((record) => record.photoKeys);

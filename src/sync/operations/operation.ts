@@ -1,7 +1,7 @@
 import type { QueueItem } from '../queueItem';
 import { dailyLogOperations } from './dailyLogOperations';
 import { markerOperations } from './markerOperations';
-import type { OperationDefinition } from './operationDefinition';
+import type { MediaReference, OperationDefinition } from './operationDefinition';
 import { rfiOperations } from './rfiOperations';
 import { taskOperations } from './taskOperations';
 import { walkOperations } from './walkOperations';
@@ -29,4 +29,8 @@ export type PendingOp = QueueItem<Operation>;
 
 export function getDefinition(operation: Operation): OperationDefinition<Operation['payload']> {
   return DEFINITIONS[operation.type];
+}
+
+export function listOperationMedia(operation: Operation): MediaReference[] {
+  return getDefinition(operation).listMedia?.(operation.payload) ?? [];
 }

@@ -2,7 +2,7 @@ import { formatTimeOrDay } from '../../../domain/dates';
 import { joinDetails } from '../../../domain/text';
 import { listPhotoIds } from '../../../domain/walks/walks';
 import { useProject } from '../../../query/useProject';
-import { getDefinition } from '../../../sync/operations/operation';
+import { getDefinition, listOperationMedia } from '../../../sync/operations/operation';
 import type { OperationSummary } from '../../../sync/operations/operationDefinition';
 import type { UnsentEntry } from '../../../sync/unsentEntries';
 
@@ -19,10 +19,10 @@ export function useEntrySummary(entry: UnsentEntry): EntrySummary {
     return { title: entry.content.title, origin, photoIds: listPhotoIds([entry.content]) };
   }
   const { payload } = entry.content;
-  const { buildSummary, listMedia } = getDefinition(entry.content);
+  const { buildSummary } = getDefinition(entry.content);
   return {
     ...buildSummary(payload, project),
     origin,
-    photoIds: listPhotoIds(listMedia?.(payload) ?? []),
+    photoIds: listPhotoIds(listOperationMedia(entry.content)),
   };
 }
