@@ -86,6 +86,9 @@ export const typography = {
   },
 } satisfies Record<string, TextStyle>;
 
+/** How far text follows the phone's text size. Controls stop early to leave room for content. */
+export const maxFontScale = { content: 2, control: 1.4, figure: 1.2 };
+
 export const spacing = { tight: 4, small: 8, medium: 12, gutter: 16, large: 24 };
 export const radius = { chip: 8, input: 12, button: 14, card: 16 };
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import TouchTarget from './TouchTarget';
+import { maxFontScale } from '../../theme/tokens';
 import AppText from '../content/AppText';
 
 interface Props {
@@ -13,7 +14,7 @@ interface Props {
 export default function TextButton({ label, onPress }: Props): ReactNode {
   return (
     <TouchTarget label={label} onPress={() => onPress()} style={styles.button}>
-      <AppText variant="bodyStrong" color="accentText">
+      <AppText variant="bodyStrong" color="accentText" maxFontSizeMultiplier={maxFontScale.control}>
         {label}
       </AppText>
     </TouchTarget>

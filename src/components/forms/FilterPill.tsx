@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { maxFontScale, spacing } from '../../theme/tokens';
 import AppIcon, { type IconName } from '../content/AppIcon';
 import AppText from '../content/AppText';
 
@@ -20,7 +20,7 @@ export default function FilterPill({ label, icon, isActive }: Props): ReactNode 
       <AppText
         variant="secondaryStrong"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScale.control}
         style={styles.label}
       >
         {label}

@@ -4,7 +4,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 import FieldError from './FieldError';
 import { useColorTokens } from '../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing, typography } from '../../theme/tokens';
+import { maxFontScale, radius, spacing, typography } from '../../theme/tokens';
 import AppText from '../content/AppText';
 
 interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
@@ -31,7 +31,7 @@ export default function LabeledInput({
       <TextInput
         aria-label={label}
         placeholderTextColor={colors.textSubtle}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale.content}
         {...inputProps}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}

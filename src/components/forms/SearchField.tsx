@@ -3,7 +3,7 @@ import { TextInput, View } from 'react-native';
 
 import { useColorTokens } from '../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { MIN_TARGET_SIZE, radius, spacing, typography } from '../../theme/tokens';
+import { maxFontScale, MIN_TARGET_SIZE, radius, spacing, typography } from '../../theme/tokens';
 import IconButton from '../buttons/IconButton';
 import AppIcon from '../content/AppIcon';
 
@@ -29,7 +29,7 @@ export default function SearchField({ placeholder, value, onChangeText }: Props)
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale.control}
         style={styles.input}
       />
       {value !== '' && (

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { radius, spacing } from '../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../theme/tokens';
 import TouchTarget from '../buttons/TouchTarget';
 import AppText from '../content/AppText';
 
@@ -36,7 +36,7 @@ export default function SegmentedControl<Value extends string | number>({
             <AppText
               variant="secondaryStrong"
               color={isSelected ? 'text' : 'textSubtle'}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={maxFontScale.control}
               style={styles.label}
             >
               {option.label}
@@ -49,13 +49,18 @@ export default function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  track: { flexDirection: 'row', borderRadius: radius.input, backgroundColor: colors.surfaceInset },
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.input,
+    backgroundColor: colors.surfaceInset,
+  },
   // The border insets the selection, so that the whole track stays touchable.
   segment: {
     flexGrow: 1,
     flexShrink: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.small,
+    paddingHorizontal: spacing.tight,
     borderWidth: 3,
     borderColor: colors.surfaceInset,
     borderRadius: radius.input,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { spacing } from '../../theme/tokens';
+import { maxFontScale, spacing } from '../../theme/tokens';
 import AppText from '../content/AppText';
 
 interface Props {
@@ -22,7 +22,11 @@ export default function BottomBar({ hint, children }: Props): ReactNode {
   return (
     <View style={[styles.bar, { paddingBottom }]}>
       {hint ? (
-        <AppText variant="secondary" style={styles.hint}>
+        <AppText
+          variant="secondary"
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.hint}
+        >
           {hint}
         </AppText>
       ) : null}

@@ -7,7 +7,7 @@ import BottomSheetContent from './BottomSheetContent';
 import PrivacyCover from './PrivacyCover';
 import { useBottomPadding } from '../../hooks/useBottomPadding';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { fixedColors, spacing } from '../../theme/tokens';
+import { fixedColors, maxFontScale, spacing } from '../../theme/tokens';
 import IconButton from '../buttons/IconButton';
 import AppText from '../content/AppText';
 import NoticeHost from '../status/NoticeHost';
@@ -38,7 +38,13 @@ export default function BottomSheet({ title, onClose, footer, children }: Props)
         <Pressable accessible={false} focusable={false} onPress={onClose} style={styles.backdrop} />
         <View style={[styles.sheet, { paddingBottom }]}>
           <View style={styles.header}>
-            <AppText role="heading" variant="heading" style={styles.title}>
+            <AppText
+              role="heading"
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScale.control}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton icon="close" label="Close" onPress={onClose} />
@@ -70,6 +76,6 @@ const useStyles = createThemedStyles((colors) => ({
     padding: spacing.small,
     paddingLeft: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.small },
   footer: { gap: spacing.small, paddingHorizontal: spacing.gutter, paddingTop: spacing.medium },
 }));

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useCurrentUser } from '../../context/AppContext';
-import { spacing } from '../../theme/tokens';
+import { maxFontScale, spacing } from '../../theme/tokens';
 import AppText from '../content/AppText';
 
 interface Props {
@@ -17,10 +17,10 @@ export default function CompanyHeader({ title, children }: Props): ReactNode {
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={maxFontScale.control}>
           {company.name}
         </AppText>
-        <AppText role="heading" variant="largeTitle" maxFontSizeMultiplier={1.2}>
+        <AppText role="heading" variant="largeTitle">
           {title}
         </AppText>
       </View>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme/tokens';
+import { maxFontScale, spacing } from '../../theme/tokens';
 import IconButton from '../buttons/IconButton';
 import AppText from '../content/AppText';
 
@@ -24,11 +24,20 @@ export default function ScreenHeader({ title, subtitle, children }: Props): Reac
         style={styles.backButton}
       />
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+        <AppText
+          role="heading"
+          variant="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.control}
+        >
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScale.control}
+          >
             {subtitle}
           </AppText>
         ) : null}
@@ -44,6 +53,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.small,
     minHeight: 60,
+    paddingVertical: spacing.tight,
     paddingRight: spacing.gutter,
   },
   backButton: { marginRight: -spacing.medium },

@@ -2,6 +2,7 @@ import type { ComponentType, ReactNode } from 'react';
 
 import ScreenFrame from './ScreenFrame';
 import ScreenHeader from './ScreenHeader';
+import ScrollContent from './ScrollContent';
 import type { ProjectData } from '../../domain/projectData';
 import { useProject } from '../../query/useProject';
 import { useProjectList } from '../../query/useProjectList';
@@ -34,11 +35,13 @@ function ProjectPlaceholder({
     <ScreenFrame>
       <ScreenHeader title={summary?.name ?? 'Project'} subtitle={summary?.siteCity} />
       {projectList && !summary ? (
-        <EmptyState
-          icon="lock-closed-outline"
-          title="Not available to your company."
-          message="You are no longer on this project. Ask your office if you need it."
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="lock-closed-outline"
+            title="Not available to your company."
+            message="You are no longer on this project. Ask your office if you need it."
+          />
+        </ScrollContent>
       ) : (
         <FirstPullState isReadingFile={isReadingFile} />
       )}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, spacing } from '../../theme/tokens';
+import { type ColorName, maxFontScale, spacing } from '../../theme/tokens';
 import TouchTarget from '../buttons/TouchTarget';
 import AppIcon from '../content/AppIcon';
 import AppText from '../content/AppText';
@@ -14,10 +14,14 @@ interface Props {
   /** Must not be a control if the row has `onPress`. */
   trailing?: ReactNode;
   hasChevron?: boolean;
+  /** Limits the height of a row that does not scroll. */
+  isCompact?: boolean;
   /** Makes the row a checkbox. */
   isChecked?: boolean;
   onPress?: () => void;
 }
+
+const COMPACT_TEXT_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: maxFontScale.control };
 
 export default function ListRow({
   title,
@@ -26,17 +30,23 @@ export default function ListRow({
   leading,
   trailing,
   hasChevron,
+  isCompact,
   isChecked,
   onPress,
 }: Props): ReactNode {
+  const textProps = isCompact ? COMPACT_TEXT_PROPS : {};
   const content = (
     <View style={styles.row}>
       {leading}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={titleColor}>
+        <AppText variant="bodyStrong" color={titleColor} {...textProps}>
           {title}
         </AppText>
-        {subtitle ? <AppText variant="secondary">{subtitle}</AppText> : null}
+        {subtitle ? (
+          <AppText variant="secondary" {...textProps}>
+            {subtitle}
+          </AppText>
+        ) : null}
       </View>
       {trailing}
       {hasChevron && <AppIcon name="chevron-forward" size={18} color="textSubtle" />}

@@ -26,7 +26,8 @@ export default function EmptyState({
 }: Props): ReactNode {
   const colors = useColorTokens();
   const { text, fill } = TONE_COLORS[tone];
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   return (
     <View style={[styles.container, isCompact && styles.compactContainer]}>
       <View

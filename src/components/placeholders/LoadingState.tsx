@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import ErrorState from './ErrorState';
 import SkeletonList from './SkeletonList';
+import ScrollContent from '../layout/ScrollContent';
 
 interface Props {
   /** Null while the content is loading. */
@@ -11,5 +12,11 @@ interface Props {
 
 /** Replaces content that has not loaded: a skeleton, or the failure with a retry. */
 export default function LoadingState({ error, onRetry }: Props): ReactNode {
-  return error ? <ErrorState error={error} onRetry={onRetry} /> : <SkeletonList />;
+  return error ? (
+    <ScrollContent>
+      <ErrorState error={error} onRetry={onRetry} />
+    </ScrollContent>
+  ) : (
+    <SkeletonList />
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import EmptyState from './EmptyState';
+import ScrollContent from '../layout/ScrollContent';
 
 interface Props {
   reason: string;
@@ -8,10 +9,12 @@ interface Props {
 
 export default function RemovedState({ reason }: Props): ReactNode {
   return (
-    <EmptyState
-      icon="trash-outline"
-      title="No longer here"
-      message={`${reason} Go back to see the rest.`}
-    />
+    <ScrollContent>
+      <EmptyState
+        icon="trash-outline"
+        title="No longer here"
+        message={`${reason} Go back to see the rest.`}
+      />
+    </ScrollContent>
   );
 }

@@ -18,7 +18,7 @@ export default function StatusChip({ label, tone = 'neutral', icon }: StatusChip
   return (
     <View style={[styles.chip, { backgroundColor: colors[fill] }]}>
       {icon && <AppIcon name={icon} size={14} color={text} />}
-      <AppText variant="chip" color={text} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <AppText variant="chip" color={text} style={styles.label}>
         {label}
       </AppText>
     </View>

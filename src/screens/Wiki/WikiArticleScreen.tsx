@@ -6,6 +6,7 @@ import { useViewedArticle } from './hooks/useViewedArticle';
 import { getFailureCode } from '../../api/RequestError';
 import ScreenFrame from '../../components/layout/ScreenFrame';
 import ScreenHeader from '../../components/layout/ScreenHeader';
+import ScrollContent from '../../components/layout/ScrollContent';
 import ErrorState from '../../components/placeholders/ErrorState';
 import RemovedState from '../../components/placeholders/RemovedState';
 import SkeletonList from '../../components/placeholders/SkeletonList';
@@ -31,7 +32,13 @@ export default function WikiArticleScreen({ route }: Props): ReactNode {
     return (
       <ScreenFrame>
         <ScreenHeader title="Wiki" />
-        {isLoading ? <SkeletonList /> : <ErrorState error={error} onRetry={reloadArticle} />}
+        {isLoading ? (
+          <SkeletonList />
+        ) : (
+          <ScrollContent>
+            <ErrorState error={error} onRetry={reloadArticle} />
+          </ScrollContent>
+        )}
       </ScreenFrame>
     );
   }

@@ -6,7 +6,7 @@ import TextButton from '../../../components/buttons/TextButton';
 import AppIcon from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { spacing } from '../../../theme/tokens';
+import { maxFontScale, spacing } from '../../../theme/tokens';
 import { AVAILABILITY_NOTICES } from '../availabilityNotices';
 
 interface Props {
@@ -24,7 +24,7 @@ export default function AvailabilityBar({ availability }: Props): ReactNode {
       <AppText
         variant="bodyStrong"
         color="warning"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={maxFontScale.control}
         style={styles.title}
       >
         {title}

@@ -70,6 +70,7 @@ export default function ChatLayout({ form, onAsk, onStop, children }: Props): Re
               subtitle={formatSheets(project, scope.sheetIds)}
               leading={<AppIcon name="map-outline" color="accentText" />}
               hasChevron
+              isCompact
               onPress={() => setIsPickerOpen(true)}
             />
           </RowGroup>

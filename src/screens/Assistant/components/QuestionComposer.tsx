@@ -8,7 +8,7 @@ import { getLengthError, MAX_TEXT_LENGTH } from '../../../domain/limits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { MIN_TARGET_SIZE, spacing, typography } from '../../../theme/tokens';
+import { maxFontScale, MIN_TARGET_SIZE, spacing, typography } from '../../../theme/tokens';
 import { useRequestAction } from '../hooks/useRequestAction';
 
 interface Props {
@@ -61,11 +61,11 @@ export default function QuestionComposer({
       <View style={styles.row}>
         <TextInput
           aria-label="Your question"
-          placeholder="Ask about code or devices"
+          placeholder="Ask a question"
           placeholderTextColor={colors.textSubtle}
           multiline
           readOnly={isSending}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScale.control}
           value={text}
           onChangeText={onChangeText}
           style={[styles.input, text === '' && styles.emptyInput]}

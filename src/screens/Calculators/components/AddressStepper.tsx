@@ -6,7 +6,7 @@ import FieldError from '../../../components/forms/FieldError';
 import Stepper from '../../../components/forms/Stepper';
 import ContentCard from '../../../components/layout/ContentCard';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { BUTTON_HEIGHT, HEADING_FONT, radius, spacing } from '../../../theme/tokens';
+import { BUTTON_HEIGHT, HEADING_FONT, maxFontScale, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   text: string;
@@ -43,7 +43,7 @@ export default function AddressStepper({
             inputMode="numeric"
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={maxFontScale.figure}
             value={text}
             onChangeText={onChangeText}
             style={styles.input}

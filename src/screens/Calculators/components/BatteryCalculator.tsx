@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import FormulaCard from './FormulaCard';
 import OptionRow from './OptionRow';
+import QuantityGrid from './QuantityGrid';
 import QuantityInput from './QuantityInput';
 import ResultCard, { type ResultSummary } from './ResultCard';
-import TileGrid from '../../../components/layout/TileGrid';
 import RowGroup from '../../../components/lists/RowGroup';
 import {
   type BatteryLoad,
@@ -56,7 +56,7 @@ export default function BatteryCalculator(): ReactNode {
         ]}
         summary={summarizeSize(size)}
       />
-      <TileGrid columnCount={2}>
+      <QuantityGrid>
         <QuantityInput
           label="Standby amps"
           value={values.standbyAmps}
@@ -69,7 +69,7 @@ export default function BatteryCalculator(): ReactNode {
           error={alarm.error}
           onChangeText={(alarmAmps) => updateValues({ alarmAmps })}
         />
-      </TileGrid>
+      </QuantityGrid>
       <RowGroup>
         <OptionRow
           label="Alarm time"

@@ -6,7 +6,7 @@ import AppText from '../../../components/content/AppText';
 import ContentCard from '../../../components/layout/ContentCard';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { spacing, TONE_COLORS } from '../../../theme/tokens';
+import { maxFontScale, spacing, TONE_COLORS } from '../../../theme/tokens';
 
 export interface ResultSummary {
   tone: keyof typeof SUMMARY_ICONS;
@@ -34,13 +34,12 @@ export default function ResultCard({ figures, summary }: Props): ReactNode {
       <View style={styles.figures}>
         {figures.map(({ label, value }, index) => (
           <View key={label} accessible style={[styles.figure, index > 0 && styles.divider]}>
-            <AppText variant="label" maxFontSizeMultiplier={1.2}>
+            <AppText variant="label" maxFontSizeMultiplier={maxFontScale.figure}>
               {label}
             </AppText>
             <AppText
               variant="largeTitle"
               color={value ? 'text' : 'textSubtle'}
-              maxFontSizeMultiplier={1.2}
               style={styles.value}
             >
               {value ?? '–'}

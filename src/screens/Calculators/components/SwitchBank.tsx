@@ -6,7 +6,7 @@ import AppText from '../../../components/content/AppText';
 import ContentCard from '../../../components/layout/ContentCard';
 import type { DipSwitch } from '../../../domain/calculators/dipSwitch';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { MIN_TARGET_SIZE, radius, spacing } from '../../../theme/tokens';
+import { maxFontScale, MIN_TARGET_SIZE, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   switches: DipSwitch[];
@@ -30,13 +30,13 @@ export default function SwitchBank({ switches, onToggle }: Props): ReactNode {
           onPress={() => onToggle(dipSwitch)}
           style={[styles.column, !isSingleRow && styles.wrappedColumn]}
         >
-          <AppText variant="label" maxFontSizeMultiplier={1} style={styles.value}>
+          <AppText variant="label" allowFontScaling={false} style={styles.value}>
             +{dipSwitch.value}
           </AppText>
           <View style={[styles.track, dipSwitch.isOn && styles.trackOn]}>
             <View style={[styles.thumb, dipSwitch.isOn && styles.thumbOn]} />
           </View>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale.control}>
             {dipSwitch.number}
           </AppText>
         </TouchTarget>

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import FormulaCard from './FormulaCard';
 import OptionRow from './OptionRow';
+import QuantityGrid from './QuantityGrid';
 import QuantityInput from './QuantityInput';
 import ResultCard, { type ResultSummary } from './ResultCard';
-import TileGrid from '../../../components/layout/TileGrid';
 import RowGroup from '../../../components/lists/RowGroup';
 import { formatQuantity, parseQuantity } from '../../../domain/calculators/quantity';
 import {
@@ -65,7 +65,7 @@ export default function VoltageDropCalculator(): ReactNode {
         ]}
         summary={summarizeDrop(drop, minimum.value)}
       />
-      <TileGrid columnCount={2}>
+      <QuantityGrid>
         <QuantityInput
           label="Load amps"
           value={values.amps}
@@ -90,7 +90,7 @@ export default function VoltageDropCalculator(): ReactNode {
           error={minimum.error}
           onChangeText={(minimumVolts) => updateValues({ minimumVolts })}
         />
-      </TileGrid>
+      </QuantityGrid>
       <RowGroup>
         <OptionRow
           label="AWG"

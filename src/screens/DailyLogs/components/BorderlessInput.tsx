@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
 import { useColorTokens } from '../../../theme/AppearanceProvider';
-import { MIN_TARGET_SIZE, typography } from '../../../theme/tokens';
+import { maxFontScale, MIN_TARGET_SIZE, typography } from '../../../theme/tokens';
 
 /** A text input inside a FieldFrame. */
 export default function BorderlessInput({ style, ...inputProps }: TextInputProps): ReactNode {
@@ -10,7 +10,7 @@ export default function BorderlessInput({ style, ...inputProps }: TextInputProps
   return (
     <TextInput
       placeholderTextColor={colors.textSubtle}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontScale.content}
       returnKeyType="done"
       {...inputProps}
       style={[styles.input, { color: colors.text }, style]}
@@ -24,6 +24,8 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
     padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontSize: typography.body.fontSize,
   },
 });

@@ -5,6 +5,7 @@ import BorderlessInput from './BorderlessInput';
 import FieldFrame from './FieldFrame';
 import Stepper from '../../../components/forms/Stepper';
 import { MAX_CREW_COUNT } from '../../../domain/limits';
+import { maxFontScale } from '../../../theme/tokens';
 
 interface Props {
   value: number;
@@ -26,7 +27,7 @@ export default function CrewField({ value, onChange }: Props): ReactNode {
           inputMode="numeric"
           selectTextOnFocus
           maxLength={String(MAX_CREW_COUNT).length}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={maxFontScale.control}
           value={String(value)}
           onChangeText={(text) => onChange(Number(text.replace(/\D/g, '')))}
           style={styles.count}

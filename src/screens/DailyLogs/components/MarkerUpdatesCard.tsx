@@ -63,11 +63,12 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.tight },
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.small,
+    columnGap: spacing.small,
     minHeight: MIN_TARGET_SIZE,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.tight },
   advances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: spacing.small },
   advance: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });

@@ -4,7 +4,7 @@ import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppIcon, { type IconName } from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   icon: IconName;
@@ -19,7 +19,9 @@ export default function ActionTile({ icon, text, label = text, onPress }: Props)
   return (
     <TouchTarget label={label} onPress={() => onPress()} style={styles.tile}>
       <AppIcon name={icon} size={20} />
-      <AppText variant="secondaryStrong">{text}</AppText>
+      <AppText variant="secondaryStrong" maxFontSizeMultiplier={maxFontScale.control}>
+        {text}
+      </AppText>
     </TouchTarget>
   );
 }

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import PhasePin from './PhasePin';
 import PhaseTrack from './PhaseTrack';
 import type { MarkerRecord } from '../../../api/generated/schema';
+import AppIcon from '../../../components/content/AppIcon';
 import ListRow from '../../../components/lists/ListRow';
 import RowGroup from '../../../components/lists/RowGroup';
 import PlanSnapshot from '../../../components/plans/PlanSnapshot';
 import NoticeCard from '../../../components/status/NoticeCard';
-import StatusChip from '../../../components/status/StatusChip';
 import { isPlaced } from '../../../domain/plans/sheetPositions';
 import type { ProjectData } from '../../../domain/projectData';
 import { formatRfiName } from '../../../domain/rfis/rfiLabels';
@@ -46,7 +46,8 @@ export default function MarkerOverview({ project, marker }: Props): ReactNode {
             <ListRow
               key={rfi.id}
               title={rfi.subject}
-              leading={<StatusChip label={formatRfiName(rfi)} tone="warning" icon="flag" />}
+              subtitle={`${formatRfiName(rfi)} is open`}
+              leading={<AppIcon name="flag" color="warning" />}
               hasChevron
               onPress={() =>
                 navigation.navigate('RfiDetail', { projectId: project.id, rfiId: rfi.id })

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import MarkerTarget, { type MarkerTargetProps } from './MarkerTarget';
 import AppIcon from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
+import TitleRow from '../../../components/layout/TitleRow';
 import GroupedRow from '../../../components/lists/GroupedRow';
 import PhaseRing from '../../../components/status/PhaseRing';
 import StatusChip from '../../../components/status/StatusChip';
@@ -24,16 +25,16 @@ function MarkerRow({ openRfiName, isFirst, isLast, ...targetProps }: Props): Rea
       <MarkerTarget {...targetProps} details={joinDetails(details, openRfiName)} style={styles.row}>
         <PhaseRing phase={marker.phase} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {marker.label}
-          </AppText>
+          <TitleRow>
+            <AppText variant="bodyStrong">{marker.label}</AppText>
+            {openRfiName && <StatusChip label={openRfiName} tone="warning" icon="flag" />}
+          </TitleRow>
           {details !== '' && (
             <AppText variant="secondary" numberOfLines={2}>
               {details}
             </AppText>
           )}
         </View>
-        {openRfiName && <StatusChip label={openRfiName} tone="warning" icon="flag" />}
         {isSelected === undefined ? (
           <AppIcon name="chevron-forward" size={18} color="textSubtle" />
         ) : (

@@ -9,7 +9,7 @@ import type { MarkerFilter } from '../../../domain/markers/markerFilters';
 import { PHASE_LABELS, PHASES } from '../../../domain/markers/phases';
 import { PHASE_COUNT_KEYS, sumPhaseCounts } from '../../../domain/markers/progress';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   counts: PhaseCounts;
@@ -42,7 +42,10 @@ export default function PhaseCountTiles({ counts, activePhase, onToggle }: Props
             ]}
           >
             <View style={styles.figure}>
-              <AppText variant={isCompact ? 'heading' : 'title'} maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant={isCompact ? 'heading' : 'title'}
+                maxFontSizeMultiplier={maxFontScale.figure}
+              >
                 {count}
               </AppText>
               <PhaseRing phase={phase} size={isCompact ? 15 : 18} />
@@ -51,7 +54,7 @@ export default function PhaseCountTiles({ counts, activePhase, onToggle }: Props
               variant="secondary"
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScale.figure}
               style={isCompact && styles.compactLabel}
             >
               {PHASE_LABELS[phase]}

@@ -7,7 +7,7 @@ import ContentCard from '../../../components/layout/ContentCard';
 import { getPhaseLabel, getPhaseRank, PHASES } from '../../../domain/markers/phases';
 import { useColorTokens } from '../../../theme/AppearanceProvider';
 import { PHASE_COLORS } from '../../../theme/phaseColors';
-import { spacing } from '../../../theme/tokens';
+import { maxFontScale, spacing } from '../../../theme/tokens';
 
 interface Props {
   phase: Phase | null;
@@ -33,7 +33,7 @@ export default function PhaseTrack({ phase }: Props): ReactNode {
               color={step === phase ? color : 'textSubtle'}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={maxFontScale.figure}
             >
               {getPhaseLabel(step)}
             </AppText>

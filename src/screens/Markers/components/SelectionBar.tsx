@@ -16,6 +16,7 @@ import {
 import { getPhaseLabel } from '../../../domain/markers/phases';
 import { formatCount } from '../../../domain/text';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { maxFontScale } from '../../../theme/tokens';
 import type { MarkerAdvance } from '../hooks/useMarkerAdvance';
 import type { MarkerSelection } from '../hooks/useMarkerSelection';
 
@@ -38,10 +39,12 @@ export default function SelectionBar({ markers, selection, advance }: Props): Re
     <BottomBar>
       <View style={styles.row}>
         <View aria-live="polite" style={styles.text}>
-          <AppText variant="bodyStrong">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale.control}>
             {formatCount(selectedMarkers.length, 'marker')} selected
           </AppText>
-          <AppText variant="secondary">{formatSelectionPhases(summary)}</AppText>
+          <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale.control}>
+            {formatSelectionPhases(summary)}
+          </AppText>
         </View>
         <TextButton
           label={selectedMarkers.length > 0 ? 'Clear' : 'Cancel'}

@@ -10,6 +10,7 @@ import {
   BUTTON_HEIGHT,
   colorTokens,
   FLOATING_SHADOW,
+  maxFontScale,
   radius,
   spacing,
 } from '../../../theme/tokens';
@@ -29,7 +30,11 @@ export default function UndoBar({ advance }: Props): ReactNode {
     <AppearanceProvider scheme="dark">
       <View style={styles.bar}>
         <AppIcon name="checkmark-circle" color="success" />
-        <AppText variant="bodyStrong" style={styles.message}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.message}
+        >
           {advance.undoMessage}
         </AppText>
         {/* The bar may appear under the finger that has just pressed Advance. */}
@@ -54,5 +59,5 @@ const styles = StyleSheet.create({
     backgroundColor: colorTokens.dark.surfaceInset,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flex: 1 },
+  message: { flex: 1, paddingVertical: spacing.small },
 });

@@ -52,9 +52,7 @@ export default function ProjectCard({ listedSummary }: Props): ReactNode {
               )}
             </AppText>
           </View>
-          <AppText variant="largeTitle" maxFontSizeMultiplier={1.2}>
-            {percent}%
-          </AppText>
+          <AppText variant="largeTitle">{percent}%</AppText>
         </View>
         <PhaseBar counts={phaseCounts} />
         <View style={styles.footer}>

@@ -8,7 +8,7 @@ import BrandMark from '../../../components/content/BrandMark';
 import ScreenFrame from '../../../components/layout/ScreenFrame';
 import ScrollContent from '../../../components/layout/ScrollContent';
 import AppearanceProvider from '../../../theme/AppearanceProvider';
-import { spacing } from '../../../theme/tokens';
+import { maxFontScale, spacing } from '../../../theme/tokens';
 
 interface Props {
   message: string;
@@ -31,15 +31,14 @@ export default function BrandFrame({ message, children }: Props): ReactNode {
           <View style={styles.content}>
             <BrandMark />
             <View style={styles.text}>
-              <AppText
-                role="heading"
-                variant="largeTitle"
-                maxFontSizeMultiplier={1.2}
-                style={styles.name}
-              >
+              <AppText role="heading" variant="largeTitle" style={styles.name}>
                 Redloop
               </AppText>
-              <AppText color="textSubtle" style={styles.message}>
+              <AppText
+                color="textSubtle"
+                maxFontSizeMultiplier={maxFontScale.control}
+                style={styles.message}
+              >
                 {message}
               </AppText>
             </View>

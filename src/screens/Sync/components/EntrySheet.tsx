@@ -9,7 +9,6 @@ import BottomSheet from '../../../components/layout/BottomSheet';
 import ContentCard from '../../../components/layout/ContentCard';
 import TileGrid from '../../../components/layout/TileGrid';
 import PhotoImage from '../../../components/photos/PhotoImage';
-import NoticeCard from '../../../components/status/NoticeCard';
 import { useWorkspace } from '../../../context/AppContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import type { UnsentEntry } from '../../../sync/unsentEntries';
@@ -35,16 +34,10 @@ export default function EntrySheet({ entry, onClose }: Props): ReactNode {
 
   // The buttons change sides, so that a double tap on "Discard" lands on "Keep it".
   const footer = isConfirming ? (
-    <>
-      <NoticeCard
-        title="Discard this for good?"
-        message="It is not on the server, and you can’t get it back."
-      />
-      <ButtonRow>
-        <ActionButton label="Keep it" variant="secondary" onPress={onClose} />
-        <ActionButton label="Yes, discard" isBusy={isDiscarding} onPress={discardEntry} />
-      </ButtonRow>
-    </>
+    <ButtonRow>
+      <ActionButton label="Keep it" variant="secondary" onPress={onClose} />
+      <ActionButton label="Yes, discard" isBusy={isDiscarding} onPress={discardEntry} />
+    </ButtonRow>
   ) : (
     <ButtonRow>
       <ActionButton label="Discard" variant="secondary" onPress={() => setIsConfirming(true)} />
@@ -52,8 +45,16 @@ export default function EntrySheet({ entry, onClose }: Props): ReactNode {
     </ButtonRow>
   );
   return (
-    <BottomSheet title={title} onClose={onClose} footer={footer}>
-      <AppText>{getFailureMessage(entry.failureCode)}</AppText>
+    <BottomSheet
+      title={isConfirming ? 'Discard this for good?' : title}
+      onClose={onClose}
+      footer={footer}
+    >
+      <AppText>
+        {isConfirming
+          ? 'It is not on the server, and you can’t get it back.'
+          : getFailureMessage(entry.failureCode)}
+      </AppText>
       <ContentCard>
         <AppText variant="secondary">{origin}</AppText>
         {text ? <AppText selectable>{text}</AppText> : null}

@@ -56,7 +56,7 @@ export default function CaptureControls({
             color={isSwitchOn ? 'accentText' : 'textSubtle'}
           />
         </View>
-        <AppText variant="chip" maxFontSizeMultiplier={1.4} style={styles.switchLabel}>
+        <AppText variant="chip" style={styles.switchLabel}>
           {isSwitchOn ? 'Narration on' : 'Narration off'}
         </AppText>
       </TouchTarget>
@@ -79,7 +79,7 @@ export default function CaptureControls({
           {isFinishing ? (
             <ActivityIndicator aria-hidden color={fixedColors.black} />
           ) : (
-            <AppText variant="button" color="background" maxFontSizeMultiplier={1.4}>
+            <AppText variant="button" color="background">
               Finish
             </AppText>
           )}

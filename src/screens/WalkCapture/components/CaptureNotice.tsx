@@ -8,7 +8,7 @@ import AppText from '../../../components/content/AppText';
 import { useServices } from '../../../context/AppContext';
 import { MAX_WALK_NARRATION_SECONDS, MAX_WALK_PHOTO_COUNT } from '../../../domain/limits';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
+import { maxFontScale, MIN_TARGET_SIZE, spacing } from '../../../theme/tokens';
 import type { PermissionGrants } from '../hooks/useCapturePermissions';
 import type { NarrationSegmenter } from '../session/NarrationSegmenter';
 
@@ -77,12 +77,17 @@ export default function CaptureNotice({
   return (
     <View aria-live="polite" style={styles.notice}>
       <AppIcon name={notice.icon} size={20} color="warning" />
-      <AppText variant="secondaryStrong" color="warning" style={styles.message}>
+      <AppText
+        variant="secondaryStrong"
+        color="warning"
+        maxFontSizeMultiplier={maxFontScale.control}
+        style={styles.message}
+      >
         {notice.message}
       </AppText>
       {notice.hasSettingsLink && (
         <TouchTarget label="Open settings" onPress={permissions.openSettings} style={styles.link}>
-          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale.control}>
             Settings
           </AppText>
         </TouchTarget>

@@ -6,7 +6,7 @@ import AppIcon from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import { formatElapsedTime } from '../../../domain/dates';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { spacing } from '../../../theme/tokens';
+import { maxFontScale, spacing } from '../../../theme/tokens';
 import type { NarrationSegmenter, NarrationStatus } from '../session/NarrationSegmenter';
 
 interface Props {
@@ -34,7 +34,7 @@ export default function NarrationIndicator({ narration }: Props): ReactNode {
       <AppText
         variant="bodyStrong"
         color="onAccent"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale.figure}
         style={styles.label}
       >
         {isRecording || seconds > 0

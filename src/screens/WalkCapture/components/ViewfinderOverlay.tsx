@@ -10,7 +10,7 @@ import AppText from '../../../components/content/AppText';
 import PhotoImage from '../../../components/photos/PhotoImage';
 import { MAX_WALK_PHOTO_COUNT } from '../../../domain/limits';
 import type { ProjectData } from '../../../domain/projectData';
-import { fixedColors, radius, spacing } from '../../../theme/tokens';
+import { fixedColors, maxFontScale, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   project: ProjectData;
@@ -41,7 +41,12 @@ export default function ViewfinderOverlay({
         style={styles.tag}
       >
         <AppIcon name="location" size={18} />
-        <AppText variant="secondaryStrong" numberOfLines={1} style={styles.tagLabel}>
+        <AppText
+          variant="secondaryStrong"
+          numberOfLines={1}
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.tagLabel}
+        >
           {locationTag || 'Tag a location'}
         </AppText>
         <AppIcon name="chevron-down" size={16} />
@@ -57,9 +62,7 @@ export default function ViewfinderOverlay({
           </TouchTarget>
         ))}
         <View aria-live="polite" style={styles.counter}>
-          <AppText variant="chip" maxFontSizeMultiplier={1.4}>
-            {`${photos.length} of ${MAX_WALK_PHOTO_COUNT} photos`}
-          </AppText>
+          <AppText variant="chip">{`${photos.length} of ${MAX_WALK_PHOTO_COUNT} photos`}</AppText>
         </View>
       </View>
       {isChoosingTag && (

@@ -11,7 +11,7 @@ import { formatDayAndTime } from '../../../domain/dates';
 import { getRecipientName, getSendDisabledReason } from '../../../domain/reports/reportRules';
 import { joinDetails } from '../../../domain/text';
 import { useIsOnline } from '../../../hooks/useSyncState';
-import { spacing } from '../../../theme/tokens';
+import { maxFontScale, spacing } from '../../../theme/tokens';
 import type { ReportDelivery } from '../hooks/useReportDelivery';
 
 interface Props {
@@ -31,8 +31,10 @@ export default function SendBar({ walk, hasPm, hasUnsavedEdits, delivery }: Prop
         <View style={styles.receipt}>
           <AppIcon name="checkmark-circle" size={32} color="success" />
           <View style={styles.receiptText}>
-            <AppText variant="bodyStrong">Sent to {recipientName}</AppText>
-            <AppText variant="secondary">
+            <AppText variant="bodyStrong" maxFontSizeMultiplier={maxFontScale.control}>
+              Sent to {recipientName}
+            </AppText>
+            <AppText variant="secondary" maxFontSizeMultiplier={maxFontScale.control}>
               {joinDetails(walk.sentAt && formatDayAndTime(walk.sentAt), 'Read-only')}
             </AppText>
           </View>

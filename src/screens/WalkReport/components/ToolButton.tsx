@@ -4,7 +4,7 @@ import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppIcon, { type IconName } from '../../../components/content/AppIcon';
 import AppText from '../../../components/content/AppText';
 import { createThemedStyles } from '../../../theme/createThemedStyles';
-import { radius, spacing } from '../../../theme/tokens';
+import { maxFontScale, radius, spacing } from '../../../theme/tokens';
 
 interface Props {
   label: string;
@@ -20,7 +20,11 @@ export default function ToolButton({ label, icon, text, onPress }: Props): React
     <TouchTarget label={label} onPress={() => onPress()} style={styles.button}>
       {icon && <AppIcon name={icon} size={20} />}
       {text ? (
-        <AppText variant="bodyStrong" style={styles.text}>
+        <AppText
+          variant="bodyStrong"
+          maxFontSizeMultiplier={maxFontScale.control}
+          style={styles.text}
+        >
           {text}
         </AppText>
       ) : null}

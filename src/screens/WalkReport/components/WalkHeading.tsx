@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { WalkRecord } from '../../../api/generated/schema';
 import AppText from '../../../components/content/AppText';
+import TitleRow from '../../../components/layout/TitleRow';
 import WalkStatusChip from '../../../components/status/WalkStatusChip';
 import { formatDay, formatTime } from '../../../domain/dates';
 import { formatCount, joinDetails } from '../../../domain/text';
@@ -18,14 +19,12 @@ export default function WalkHeading({ walk, photoCount }: Props): ReactNode {
   const times = new Set([walk.startedAt, walk.endedAt ?? walk.startedAt].map(formatTime));
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" style={styles.title}>
+      <TitleRow>
+        <AppText role="heading" variant="title">
           {getWalkTitle(walk)}
         </AppText>
-        <View style={styles.chip}>
-          <WalkStatusChip walk={walk} />
-        </View>
-      </View>
+        <WalkStatusChip walk={walk} />
+      </TitleRow>
       <AppText variant="secondary">
         {joinDetails(formatDay(walk.startedAt), [...times].join(' to '))}
       </AppText>
@@ -37,13 +36,5 @@ export default function WalkHeading({ walk, photoCount }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingVertical: spacing.tight },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.small,
-    marginBottom: spacing.tight,
-  },
-  title: { flexGrow: 1, maxWidth: '100%' },
-  chip: { paddingTop: 3 },
+  heading: { gap: 2, paddingVertical: spacing.tight },
 });

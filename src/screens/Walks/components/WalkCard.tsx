@@ -9,6 +9,7 @@ import TouchTarget from '../../../components/buttons/TouchTarget';
 import AppText from '../../../components/content/AppText';
 import ContentCard from '../../../components/layout/ContentCard';
 import TileGrid from '../../../components/layout/TileGrid';
+import TitleRow from '../../../components/layout/TitleRow';
 import PhotoImage from '../../../components/photos/PhotoImage';
 import WalkStatusChip, { getWalkStatusLabel } from '../../../components/status/WalkStatusChip';
 import { useCurrentUser } from '../../../context/AppContext';
@@ -61,12 +62,12 @@ export default function WalkCard({ project, row }: Props): ReactNode {
             <PhotoImage mediaId={photoIds[0]} style={styles.thumbnail} />
           )}
           <View style={styles.text}>
-            <View style={styles.titleRow}>
-              <AppText variant="bodyStrong" numberOfLines={2} style={styles.text}>
+            <TitleRow>
+              <AppText variant="bodyStrong" numberOfLines={2}>
                 {title}
               </AppText>
               <WalkStatusChip walk={walk} />
-            </View>
+            </TitleRow>
             <AppText variant="secondary">{details}</AppText>
           </View>
         </View>
@@ -87,7 +88,6 @@ export default function WalkCard({ project, row }: Props): ReactNode {
 const styles = StyleSheet.create({
   summary: { gap: spacing.medium },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.medium },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   text: { flex: 1 },
   thumbnail: { width: 48, height: 48 },
   photo: { aspectRatio: 4 / 3 },

@@ -21,7 +21,7 @@ export default function ArticleContent({ article }: Props): ReactNode {
   return (
     <>
       <View style={styles.title}>
-        <AppText role="heading" variant="title" numberOfLines={4} maxFontSizeMultiplier={1.4}>
+        <AppText role="heading" variant="title" numberOfLines={4}>
           {article.title}
         </AppText>
       </View>
