@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.orm import Session, joinedload
 
 from redloop.auth.schemas import TokenPair
@@ -17,6 +17,12 @@ from redloop.settings import Settings
 
 # No token may last longer, since sessions are pruned by this lifetime.
 REFRESH_TOKEN_LIFETIME = timedelta(days=90)
+SESSION_USER_QUERY = (
+    select(User)
+    .join(UserSession)
+    .where(UserSession.id == bindparam("session_id"), ~User.is_disabled)
+    .options(joinedload(User.company))
+)
 
 
 def start_user_session(session: Session, user: User) -> TokenClaims:
@@ -41,7 +47,8 @@ def authenticate_token(runtime: Runtime, token: str, audience: TokenAudience) ->
     The database session ends here, so that a slow upload holds no connection.
     """
     claims = decode_token(runtime.settings, token, audience)
-    with runtime.session_factory() as session:
+    # This commits, because psycopg discards a connection's prepared statements on a rollback.
+    with runtime.session_factory.begin() as session:
         user = _find_session_user(session, claims.session_id) if claims else None
     if user is None:
         raise ServiceError(ErrorCode.ACCESS_TOKEN_INVALID, "token is invalid, expired or revoked")
@@ -84,12 +91,7 @@ def _advance_generation(session: Session, claims: TokenClaims) -> TokenClaims | 
 
 
 def _find_session_user(session: Session, session_id: UUID) -> User | None:
-    return session.scalar(
-        select(User)
-        .join(UserSession)
-        .where(UserSession.id == session_id, ~User.is_disabled)
-        .options(joinedload(User.company))
-    )
+    return session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
 
 
 def _build_claims(user: User, user_session: UserSession) -> TokenClaims:
