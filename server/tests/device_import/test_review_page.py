@@ -1,17 +1,12 @@
 import pytest
-from bs4 import BeautifulSoup
 
 from redloop.models.device_imports import DeviceImport
 from redloop.models.markers import Marker
 from redloop.models.plans import SheetRevision
 from redloop.plans.storage import get_source_path
+from tests.html_pages import select_texts
 
 DEVICE_LIST = "Label\nSD-1\nSD-2\nSD-3\nSD-4\n"
-
-
-def select_texts(response, selector):
-    elements = BeautifulSoup(response.text, "html.parser").select(selector)
-    return [" ".join(element.get_text(" ").split()) for element in elements]
 
 
 def test_review_counts_placed_ambiguous_and_not_found(labeled_sheet, review_device_list):

@@ -1,5 +1,3 @@
-from sqlalchemy import event
-
 from redloop.models.markers import Marker, Phase
 from redloop.models.plans import SheetKind
 from tests.drawings import Drawing, approximate_position
@@ -131,14 +129,8 @@ def test_saving_again_does_not_undo_a_later_import(
     assert [marker.device_type for marker in list_rows(Marker)] == ["Heat"]
 
 
-def test_markers_are_written_in_one_statement(labeled_sheet, import_device_list, runtime):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(runtime.engine, "before_cursor_execute", record_statement)
-    import_device_list("Label\n" + "\n".join(f"SD-{number}" for number in range(500)))
-    event.remove(runtime.engine, "before_cursor_execute", record_statement)
+def test_markers_are_written_in_one_statement(labeled_sheet, import_device_list, record_statements):
+    with record_statements() as statements:
+        import_device_list("Label\n" + "\n".join(f"SD-{number}" for number in range(500)))
 
     assert sum(statement.startswith("INSERT INTO markers") for statement in statements) == 1

@@ -4,12 +4,7 @@ import pytest
 from PIL import Image
 
 from redloop.emails.images import downscale_image
-
-
-def encode_jpeg(image):
-    output = BytesIO()
-    image.save(output, "JPEG")
-    return output.getvalue()
+from tests.image_files import encode_image
 
 
 @pytest.mark.parametrize(
@@ -17,7 +12,7 @@ def encode_jpeg(image):
     [(1_000_000, (1200, 1600)), (100_000, (768, 1024)), (20_000, (384, 512))],
 )
 def test_image_size_follows_the_available_byte_count(max_byte_count, expected_size):
-    photo = encode_jpeg(Image.new("RGB", (1536, 2048), "red"))
+    photo = encode_image(Image.new("RGB", (1536, 2048), "red"), "JPEG")
 
     jpeg = downscale_image(photo, max_byte_count)
 
@@ -25,7 +20,7 @@ def test_image_size_follows_the_available_byte_count(max_byte_count, expected_si
 
 
 def test_small_image_is_not_enlarged():
-    photo = encode_jpeg(Image.new("RGB", (300, 200), "red"))
+    photo = encode_image(Image.new("RGB", (300, 200), "red"), "JPEG")
 
     jpeg = downscale_image(photo, max_byte_count=1_000_000)
 
@@ -33,7 +28,7 @@ def test_small_image_is_not_enlarged():
 
 
 def test_noisy_image_shrinks_until_it_fits():
-    photo = encode_jpeg(Image.effect_noise((1024, 768), sigma=100))
+    photo = encode_image(Image.effect_noise((1024, 768), sigma=100), "JPEG")
 
     jpeg = downscale_image(photo, max_byte_count=60_000)
 

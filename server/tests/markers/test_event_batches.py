@@ -2,7 +2,6 @@ from concurrent.futures import ThreadPoolExecutor
 from uuid import uuid4
 
 import pytest
-from sqlalchemy.event import listen, remove
 
 from redloop.limits import MAX_MARKER_EVENT_BATCH_SIZE
 from redloop.markers.events import PHASE_ORDER
@@ -74,21 +73,16 @@ def test_batch_size_is_limited(tech_client, project, create_marker, event_count,
     assert response.status_code == expected_status
 
 
-def test_statement_count_does_not_grow_with_the_batch(tech_client, project, create_marker, runtime):
+def test_statement_count_does_not_grow_with_the_batch(
+    tech_client, project, create_marker, record_statements
+):
     def count_statements(marker_count):
         events = [
             build_event(create_marker(phase=PHASE_ORDER[index % 4]), PHASE_ORDER[index % 4 + 1])
             for index in range(marker_count)
         ]
-        statements = []
-
-        def record_statement(statement, **_arguments):
-            statements.append(statement)
-
-        listen(runtime.engine, "before_cursor_execute", record_statement, named=True)
-        response = post_events(tech_client, project, *events)
-        remove(runtime.engine, "before_cursor_execute", record_statement)
-        response.raise_for_status()
+        with record_statements() as statements:
+            post_events(tech_client, project, *events).raise_for_status()
         return len(statements)
 
     assert count_statements(40) == count_statements(2)

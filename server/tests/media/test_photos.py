@@ -5,12 +5,7 @@ from PIL import ExifTags, Image
 
 from redloop.errors import ErrorCode, ServiceError
 from redloop.media.photos import render_photo_variants
-
-
-def encode_image(image, image_format, **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
+from tests.image_files import encode_image
 
 
 @pytest.mark.parametrize("image_format", ["JPEG", "PNG", "WEBP", "HEIF"])

@@ -1,5 +1,3 @@
-from io import BytesIO
-
 import pytest
 from PIL import ExifTags, Image
 
@@ -7,14 +5,8 @@ from redloop.limits import MAX_PLAN_BYTES, MAX_PLAN_PAGE_COUNT
 from redloop.models.plans import PlanImport, PlanImportPage, SheetRevision
 from redloop.plans.pdf import PlanFileError, open_pdf
 from redloop.plans.snapshots import crop_revision
+from tests.image_files import encode_image
 from tests.plan_files import build_pdf, build_plan_set, list_plan_files
-
-
-def encode_image(image, image_format="PNG", **options):
-    output = BytesIO()
-    image.save(output, image_format, **options)
-    return output.getvalue()
-
 
 REFUSED_FILES = {
     "encrypted": (lambda: build_pdf([[]], password="secret"), "encrypted with a password"),
