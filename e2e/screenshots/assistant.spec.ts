@@ -44,6 +44,9 @@ test('chat', async ({ phone, page }) => {
   await phone.openTab('Assistant');
   await expect(phone.getText('Module address 37')).toBeVisible();
   await captureScreen(page, 'assistant');
+  await page.getByLabel('Search conversations').fill('stadium');
+  await captureScreen(page, 'assistant-no-match');
+  await phone.pressButton('Clear search');
   await phone.pressButton(/^Module address 37/);
   await expect(phone.getButton(SAVE_LABEL)).toBeVisible();
   await phone.getText(/^Which DIP switches/).hover();
@@ -146,4 +149,13 @@ test('calculators', async ({ phone, page }) => {
   await page.getByLabel('Address', { exact: true }).fill('37');
   await page.getByLabel('Address', { exact: true }).blur();
   await captureScreen(page, 'calculator-dip-switch');
+});
+
+test('no company memory', async ({ phone, page }) => {
+  await page.route('**/company-memory', (route) => route.fulfill({ json: [] }));
+  await phone.signIn();
+  await phone.openTab('Assistant');
+  await phone.pressButton(/^Company memory/);
+  await expect(phone.getText('Nothing saved yet')).toBeVisible();
+  await captureScreen(page, 'assistant-memory-empty');
 });

@@ -30,3 +30,24 @@ test('daily log list, detail and editor', async ({ phone, page }) => {
   await expect(phone.getText('Waiting')).toBeVisible();
   await captureScreen(page, 'logs-offline');
 });
+
+test('photos of a daily log', async ({ phone, page }) => {
+  await phone.signIn();
+  await phone.openProjectTab('Logs', 'Municipal Hangar 4');
+  await phone.pressButton('New log');
+  await phone.denyPermission('camera');
+  await phone.pressButton('Take a photo');
+  await phone.getButton('Open settings').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'log-editor-camera-denied');
+
+  await phone.pressButton('Open settings');
+  for (let photoCount = 1; photoCount <= 20; photoCount += 1) {
+    await phone.pressButton('Take a photo');
+    await expect(phone.getButton(`Remove photo ${photoCount}`)).toBeEnabled();
+  }
+  await phone.getButton('Discard draft').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'log-editor-photo-limit');
+
+  await phone.pressButton('Discard draft');
+  await captureScreen(page, 'log-editor-discard');
+});

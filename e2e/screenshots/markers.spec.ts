@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+import type { ProjectChanges } from '../../src/api/generated/schema';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { openMarker, openMarkerList, searchMarkers } from '../support/markerSteps';
+import { PM_EMAIL, TECH_EMAIL } from '../support/PreviewPhone';
 
 test('marker list', async ({ phone, page }) => {
   await openMarkerList(phone);
@@ -78,4 +80,37 @@ test('marker detail', async ({ phone, page }) => {
   await phone.pressButton('Advance phase');
   await expect(phone.getButton('Undo')).toBeVisible();
   await captureScreen(page, 'marker-waiting');
+});
+
+test('images that are not on the phone', async ({ phone, page }) => {
+  await page.route(/\/(media|sheet-revisions)\//, (route) => route.abort());
+  await openMarkerList(phone, TECH_EMAIL);
+  await openMarker(phone, 'L2D004');
+  await expect(phone.getText('Plan not on this phone yet')).toBeVisible();
+  await captureScreen(page, 'marker-images-missing');
+
+  await phone.pressButton('Open photo 1 of 2');
+  await expect(phone.getText('Photo not here yet')).toBeVisible();
+  await captureScreen(page, 'photo-viewer-missing');
+  await phone.pressButton('Back');
+
+  await phone.pressButton('Open plan FA-102');
+  await expect(phone.getText('Plan not on this phone yet')).toBeVisible();
+  await captureScreen(page, 'plan-missing');
+});
+
+test('marker without a position', async ({ phone, page }) => {
+  await page.route('**/changes', async (route) => {
+    const json: ProjectChanges = await (await route.fetch()).json();
+    for (const marker of json.collections.markers) {
+      Object.assign(marker, { sheetId: null, x: null, y: null, phase: null });
+    }
+    json.collections.markerEvents = [];
+    await route.fulfill({ json });
+  });
+  await openMarkerList(phone, PM_EMAIL);
+  await phone.waitUntilSynced();
+  await openMarker(phone, 'L2D004');
+  await expect(phone.getButton('Place on a plan')).toBeVisible();
+  await captureScreen(page, 'marker-unplaced');
 });

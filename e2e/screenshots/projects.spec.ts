@@ -43,3 +43,16 @@ test('projects error', async ({ phone, page }) => {
   await phone.setOnline(false);
   await captureScreen(page, 'projects-offline');
 });
+
+test('project that is not on the phone', async ({ phone, page }) => {
+  await page.route('**/changes', (route) => route.abort());
+  await phone.signIn();
+  await phone.pressButton(/^Cedar Ridge Medical/);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'project-error');
+
+  await page.route('**/projects', (route) => route.fulfill({ json: [] }));
+  await phone.pressButton('Try again');
+  await expect(phone.getText('Not available to your company.')).toBeVisible();
+  await captureScreen(page, 'project-unassigned');
+});

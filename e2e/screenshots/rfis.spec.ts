@@ -85,3 +85,17 @@ test('RFIs as a tech', async ({ phone, page }) => {
   await phone.pressButton(/^RFI 11/);
   await captureScreen(page, 'rfi-detail-tech');
 });
+
+test('refused RFI', async ({ phone, page }) => {
+  const refusal = { status: 403, json: { code: 'company_forbidden', detail: 'Simulated refusal' } };
+  await page.route('**/rfis', (route) => route.fulfill(refusal));
+  await phone.signIn();
+  await phone.openProjectTab('RFIs');
+  await phone.pressButton('New RFI');
+  await phone.pressButton('Use this spot');
+  await page.getByLabel('Subject').fill('Beam at the detector');
+  await page.getByLabel('Question').fill('May we mount it on the beam?');
+  await phone.pressButton('Raise RFI');
+  await expect(phone.getText('RFI not sent')).toBeVisible();
+  await captureScreen(page, 'rfi-refused');
+});

@@ -19,6 +19,13 @@ test('settings, storage and lock', async ({ phone, page }) => {
   await page.reload();
   await expect(phone.getText('Not unlocked')).toBeVisible();
   await captureScreen(page, 'lock');
+
+  page.on('dialog', (prompt) => prompt.dismiss());
+  await phone.pressButton('Unlock');
+  await expect(phone.getText(/^1 attempt left/)).toBeVisible();
+  await phone.pressButton('Unlock');
+  await expect(phone.getText('Sign in again')).toBeVisible();
+  await captureScreen(page, 'sign-in-again');
 });
 
 test('recovery', async ({ phone, page }) => {

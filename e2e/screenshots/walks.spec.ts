@@ -4,10 +4,6 @@ import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { tagLocation, takePhotos } from '../support/walkSteps';
 
-function denyPermission(page: Page, name: string) {
-  return page.evaluate((value) => localStorage.setItem('preview.deniedPermissions', value), name);
-}
-
 function setFreeByteCount(page: Page, freeByteCount: number) {
   return page.evaluate((quota) => {
     navigator.storage.estimate = async () => ({ quota, usage: 0 });
@@ -39,6 +35,9 @@ test('walk list and capture', async ({ phone, page }) => {
   await phone.pressButton('Finish');
   await expect(phone.getText('Uploading')).toBeVisible();
   await captureScreen(page, 'walks-offline');
+
+  await phone.pressButton(/^Sync status/);
+  await captureScreen(page, 'sync-uploads');
 });
 
 test('no walks, denied permissions and storage trouble', async ({ phone, page }) => {
@@ -48,12 +47,12 @@ test('no walks, denied permissions and storage trouble', async ({ phone, page })
   await expect(phone.getText('No walks yet')).toBeVisible();
   await captureScreen(page, 'walks-empty');
 
-  await denyPermission(page, 'microphone');
+  await phone.denyPermission('microphone');
   await phone.pressButton('Start walk');
   await expect(phone.getButton('Open settings')).toBeVisible();
   await captureScreen(page, 'walk-capture-microphone-denied');
   await phone.pressButton('Close camera');
-  await denyPermission(page, 'camera');
+  await phone.denyPermission('camera');
   await phone.pressButton('Start walk');
   await expect(phone.getText('Camera access is off')).toBeVisible();
   await captureScreen(page, 'walk-capture-camera-denied');
@@ -82,7 +81,7 @@ test('no walks, denied permissions and storage trouble', async ({ phone, page })
 test('camera failure, denied location and busy microphone', async ({ phone, page }) => {
   await phone.signIn();
   await phone.openProjectTab('Walks', 'Harbor Point Garage');
-  await denyPermission(page, 'location');
+  await phone.denyPermission('location');
   await page.route('**/samples/photos/*', (route) => route.abort());
   await phone.pressButton('Start walk');
   await expect(phone.getButton('Restart camera')).toBeVisible();

@@ -40,3 +40,13 @@ test('wiki loading, error and empty', async ({ phone, page }) => {
   await expect(phone.getText('No articles yet')).toBeVisible();
   await captureScreen(page, 'wiki-empty');
 });
+
+test('removed article', async ({ phone, page }) => {
+  const refusal = { status: 404, json: { code: 'not_found', detail: 'The article was deleted' } };
+  await page.route('**/wiki/articles/*', (route) => route.fulfill(refusal));
+  await phone.signIn(NO_PROJECTS_EMAIL);
+  await phone.openTab('Wiki');
+  await phone.pressButton(/^Device mounting heights/);
+  await expect(phone.getText('No longer here')).toBeVisible();
+  await captureScreen(page, 'wiki-article-removed');
+});

@@ -43,6 +43,14 @@ export class PreviewPhone {
     }
   }
 
+  /** The permission stays denied until the user opens the settings. */
+  async denyPermission(name: string) {
+    await this.page.evaluate(
+      (value) => localStorage.setItem('preview.deniedPermissions', value),
+      name,
+    );
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
   }
