@@ -25,7 +25,7 @@ export function usePhotoSources({
   getLatestValues,
   updateValues,
 }: PhotoDraft): PhotoSources {
-  const { permissions, photoPicker } = useServices();
+  const { appLifecycle, permissions, photoPicker } = useServices();
   const workspace = useWorkspace();
   const importPhoto = usePhotoImport();
   const [isCameraDenied, setIsCameraDenied] = useState(false);
@@ -61,6 +61,15 @@ export function usePhotoSources({
 
   const recoverOnMount = useEffectEvent(recoverPhotos);
   useEffect(() => void recoverOnMount(), []);
+
+  useEffect(() => {
+    async function recheckCamera(): Promise<void> {
+      setIsCameraDenied(!(await permissions.checkPermission('camera').catch(() => false)));
+    }
+    if (isCameraDenied) {
+      return appLifecycle.subscribe((state) => state === 'active' && void recheckCamera());
+    }
+  }, [appLifecycle, isCameraDenied, permissions]);
 
   return { takePhoto, pickPhotos, removePhoto, isImporting: isTaking || isPicking, isCameraDenied };
 }

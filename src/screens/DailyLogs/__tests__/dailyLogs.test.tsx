@@ -187,6 +187,18 @@ test('Discard draft returns to the saved log', async () => {
   expect(screen.getByLabelText('Weather')).toHaveDisplayValue('Light snow, 28°F');
 });
 
+test('the camera notice goes away on return from the settings that allowed it', async () => {
+  const phone = await launchOnNewLog();
+  phone.services.permissions.deniedNames.add('camera');
+  await pressButton('Take a photo');
+  await pressButton('Open settings');
+  phone.services.permissions.deniedNames.clear();
+
+  await phone.changeAppState('active');
+
+  expect(screen.queryByText('Camera is off')).toBeNull();
+});
+
 test('the author edits a log', async () => {
   const { server } = await launchOnLog();
   await pressButton('Edit log');
