@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 
 import AppText from './AppText';
@@ -22,6 +22,7 @@ const parser = MarkdownIt().disable(['image', 'reference']);
 function MarkdownBlock({ source, renderText }: Props): ReactNode {
   const styles = useMarkdownStyles();
   const openLink = useLinkOpener();
+  const columnWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
 
   const rules: RenderRules = {
     textgroup: (node, children, [parent]) => (
@@ -57,9 +58,10 @@ function MarkdownBlock({ source, renderText }: Props): ReactNode {
         <ScrollView
           key={node.key}
           horizontal
+          persistentScrollbar
           tabIndex={0}
           style={styles.table}
-          contentContainerStyle={[styles.tableContent, { width: columnCount * MIN_COLUMN_WIDTH }]}
+          contentContainerStyle={[styles.tableContent, { width: columnCount * columnWidth }]}
         >
           {children}
         </ScrollView>
