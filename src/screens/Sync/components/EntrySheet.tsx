@@ -56,6 +56,7 @@ export default function EntrySheet({ entry, onClose }: Props): ReactNode {
           : getFailureMessage(entry.failureCode)}
       </AppText>
       <ContentCard>
+        {isConfirming && <AppText variant="bodyStrong">{title}</AppText>}
         <AppText variant="secondary">{origin}</AppText>
         {text ? <AppText selectable>{text}</AppText> : null}
         {photoIds.length > 0 && (
