@@ -63,12 +63,11 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingTop: spacing.tight },
   header: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: spacing.small,
+    gap: spacing.small,
     minHeight: MIN_TARGET_SIZE,
   },
-  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.tight },
+  title: { flex: 1 },
   advances: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 14, rowGap: spacing.small },
   advance: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
