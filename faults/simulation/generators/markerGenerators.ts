@@ -11,7 +11,7 @@ import {
 import type { MarkerEventInput, MarkerRecord } from '../../../src/api/generated/schema';
 import { buildEventInput } from '../../../src/domain/markers/markerEvents';
 import { getNextPhase, getPreviousPhase } from '../../../src/domain/markers/phases';
-import { canCorrectMarkers } from '../../../src/domain/roles';
+import { canCorrectMarkers, isSupervisor } from '../../../src/domain/roles';
 
 const BULK_MARKER_COUNT = 5;
 
@@ -38,7 +38,7 @@ export const markerGenerators = {
   },
 
   async addMarker(context) {
-    if (!canCorrectMarkers(context.user)) {
+    if (!isSupervisor(context.user)) {
       return undefined;
     }
     const marker = {
@@ -54,7 +54,7 @@ export const markerGenerators = {
 
   async setMarkerPosition(context) {
     const { random, project, user } = context;
-    const marker = drawRecentRecord(random, canCorrectMarkers(user) ? project.markers : []);
+    const marker = drawRecentRecord(random, isSupervisor(user) ? project.markers : []);
     const position = drawPosition(context);
     return (
       marker && {
