@@ -66,5 +66,5 @@ const styles = StyleSheet.create({
   },
   compactBadge: { width: 52, height: 52, marginBottom: 0 },
   text: { textAlign: 'center' },
-  actions: { gap: spacing.small, marginTop: spacing.medium },
+  actions: { gap: spacing.small, minWidth: 168, marginTop: spacing.medium },
 });
