@@ -114,3 +114,24 @@ test('marker without a position', async ({ phone, page }) => {
   await expect(phone.getButton('Place on a plan')).toBeVisible();
   await captureScreen(page, 'marker-unplaced');
 });
+
+test('markers at one position', async ({ phone, page }) => {
+  await page.route('**/changes', async (route) => {
+    const json: ProjectChanges = await (await route.fetch()).json();
+    for (const marker of json.collections.markers.filter(({ label }) =>
+      /^L2D00[1-3]/.test(label),
+    )) {
+      Object.assign(marker, { x: 0.5, y: 0.05 });
+    }
+    await route.fulfill({ json });
+  });
+  await openMarkerList(phone);
+  await openMarker(phone, 'L2D001');
+  await phone.pressButton('Open plan FA-102');
+  // A tap zooms in until the scale is at its maximum.
+  await expect(async () => {
+    await phone.pressButton(/^Group of 3 markers/);
+    await expect(phone.getText('3 markers here')).toBeVisible({ timeout: 2000 });
+  }).toPass();
+  await captureScreen(page, 'plan-cluster');
+});

@@ -2,10 +2,16 @@ import { expect } from '@playwright/test';
 
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { PHONE_VIEWPORT } from '../support/playwrightConfig';
 
 test('sign-in', async ({ phone, page }) => {
   await expect(phone.getButton('Sign in with your company')).toBeVisible();
   await captureScreen(page, 'sign-in');
+
+  const signInPage = await phone.openSignInPage();
+  await signInPage.setViewportSize(PHONE_VIEWPORT);
+  await expect(signInPage.getByLabel('Work email')).toBeVisible();
+  await captureScreen(signInPage, 'sign-in-page');
 });
 
 test('inactive company', async ({ phone, page }) => {

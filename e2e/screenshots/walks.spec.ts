@@ -1,7 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
+import { WAIT_TIMEOUT_MS } from '../../dev/topology/waitUntil';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
+import { TECH_EMAIL } from '../support/PreviewPhone';
 import { tagLocation, takePhotos } from '../support/walkSteps';
 
 function setFreeByteCount(page: Page, freeByteCount: number) {
@@ -98,4 +100,21 @@ test('camera failure, denied location and busy microphone', async ({ phone, page
   await narrationSwitch.click();
   await expect(phone.getText(/^The microphone is busy/)).toBeVisible();
   await captureScreen(page, 'walk-capture-interrupted');
+});
+
+test('walk that was finished on another phone', async ({ phone, otherPhone, page }) => {
+  await phone.signIn(TECH_EMAIL);
+  await phone.openProjectTab('Walks');
+  await phone.pressButton('Start walk');
+  await takePhotos(phone, 1);
+  await page.reload();
+  await phone.openProjectTab('Walks');
+  await phone.waitUntilSynced();
+  await phone.pressButton('Resume');
+
+  await otherPhone.signIn(TECH_EMAIL);
+  await otherPhone.openProjectTab('Walks');
+  await otherPhone.pressButton('Finish');
+  await expect(phone.getText('This walk is closed')).toBeVisible({ timeout: WAIT_TIMEOUT_MS });
+  await captureScreen(page, 'walk-capture-closed');
 });

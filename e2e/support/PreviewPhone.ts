@@ -21,11 +21,16 @@ export class PreviewPhone {
     await this.page.goto('/');
   }
 
-  async signIn(email = LEAD_EMAIL, password = TEST_PASSWORD) {
+  async openSignInPage() {
     const [popup] = await Promise.all([
       this.page.waitForEvent('popup'),
       this.pressButton('Sign in with your company'),
     ]);
+    return popup;
+  }
+
+  async signIn(email = LEAD_EMAIL, password = TEST_PASSWORD) {
+    const popup = await this.openSignInPage();
     await popup.getByLabel('Work email').fill(email);
     await popup.getByLabel('Password').fill(password);
     await popup.getByRole('button', { name: 'Sign in' }).click({ noWaitAfter: true });
